@@ -1,0 +1,71 @@
+import { useEffect, type ReactElement } from "react";
+import { AccessibilityInfo, Pressable } from "react-native";
+import Animated, { FadeInUp, FadeOut } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Icon, type IconName } from "@/components/ui/Icon";
+import { Text } from "@/components/ui/Text";
+import { radii, sizes, spacing } from "@/constants/theme";
+import { createThemedStyles } from "@/hooks/useTheme";
+
+export type ToastTone = "info" | "success" | "error";
+
+export interface ToastMessage {
+  text: string;
+  tone: ToastTone;
+}
+
+interface ToastProps {
+  message: ToastMessage;
+  onDismiss: () => void;
+}
+
+const TOAST_DURATION_MS = 5000;
+
+const TONE_ICONS: Record<ToastTone, IconName> = {
+  info: "information-circle",
+  success: "checkmark-circle",
+  error: "alert-circle",
+};
+
+/** Sits at the top of the screen, clear of the keyboard and of pinned action bars. */
+export function Toast({ message, onDismiss }: ToastProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message.text);
+    const timeoutId = setTimeout(onDismiss, TOAST_DURATION_MS);
+    return () => clearTimeout(timeoutId);
+  }, [message, onDismiss]);
+
+  return (
+    <Animated.View
+      entering={FadeInUp}
+      exiting={FadeOut}
+      style={[styles.container, { top: insets.top + spacing.sm }]}
+    >
+      <Pressable role="alert" onPress={onDismiss} style={styles.toast}>
+        <Icon name={TONE_ICONS[message.tone]} color="onInverse" />
+        <Text variant="bodyStrong" color="onInverse" style={styles.text}>
+          {message.text}
+        </Text>
+      </Pressable>
+    </Animated.View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  container: { position: "absolute", left: spacing.gutter, right: spacing.gutter },
+  toast: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    minHeight: sizes.button,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.card,
+    backgroundColor: colors.inverse,
+  },
+  text: { flex: 1 },
+}));

@@ -1,0 +1,9 @@
+/** Count Unicode code points, as the server does. `String.length` counts most emoji twice. */
+export function countCharacters(text: string): number {
+  return Array.from(text).length;
+}
+
+/** Join the non-empty `parts` of a metadata line: "Casa Lumen · Dining · București". */
+export function joinMetadata(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(" · ");
+}
