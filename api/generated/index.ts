@@ -1,0 +1,3 @@
+export * from './account/account';
+export * from './auth/auth';
+export * from './uploads/uploads';

@@ -1,0 +1,63 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
+import type {
+  PersistedClient,
+  PersistQueryClientOptions,
+} from "@tanstack/react-query-persist-client";
+import Constants from "expo-constants";
+import { Image } from "expo-image";
+
+import type { User } from "@/api/generated/model";
+import { getSession } from "@/api/sessionStore";
+
+const STORAGE_KEY = "queryCache";
+const MAX_AGE_MS = 30 * 24 * 60 * 60 * 1000;
+// Android's AsyncStorage cannot read a value above 2 MB.
+const MAX_PERSISTED_QUERIES = 200;
+
+/** Keep the most recently fetched queries, without the error of a failed refetch. */
+function serializeCache(client: PersistedClient): string {
+  const queries = [...client.clientState.queries]
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+    .slice(0, MAX_PERSISTED_QUERIES)
+    .map((query) => ({
+      ...query,
+      state: { ...query.state, status: "success", error: null, fetchFailureReason: null },
+    }));
+  return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
+}
+
+/**
+ * Return the options that persist the cache of `user`. Nothing is persisted while signed out, or
+ * for a moderator, whose queries hold other people's personal data.
+ */
+export function createPersistOptions(
+  user: User | null,
+): Omit<PersistQueryClientOptions, "queryClient"> {
+  const storage = {
+    getItem: (key: string) => AsyncStorage.getItem(key),
+    removeItem: (key: string) => AsyncStorage.removeItem(key),
+    setItem: async (key: string, value: string) => {
+      // Writes are throttled, so one can arrive after the account has signed out.
+      if (getSession()?.user.id === user?.id) await AsyncStorage.setItem(key, value);
+    },
+  };
+  return {
+    persister: createAsyncStoragePersister({
+      storage: user && user.role !== "moderator" ? storage : null,
+      key: STORAGE_KEY,
+      serialize: serializeCache,
+    }),
+    maxAge: MAX_AGE_MS,
+    buster: `${Constants.expoConfig?.version}:${user?.id}`,
+    dehydrateOptions: { shouldDehydrateQuery: (query) => query.state.data !== undefined },
+  };
+}
+
+export async function clearPersistedData(): Promise<void> {
+  await Promise.all([
+    AsyncStorage.removeItem(STORAGE_KEY),
+    Image.clearDiskCache(),
+    Image.clearMemoryCache(),
+  ]);
+}

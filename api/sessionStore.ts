@@ -1,0 +1,48 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+
+import type { Session } from "@/api/generated/model";
+
+const STORAGE_KEY = "session";
+
+interface StoredSession extends Session {
+  /** When the device received `token`, in epoch milliseconds. */
+  receivedAt: number;
+}
+
+let currentSession: StoredSession | null = null;
+const listeners = new Set<() => void>();
+
+function publishSession(session: StoredSession | null): void {
+  currentSession = session;
+  listeners.forEach((listener) => listener());
+}
+
+export function getSession(): StoredSession | null {
+  return currentSession;
+}
+
+export function subscribeToSession(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+export async function restoreSession(): Promise<void> {
+  const json = await AsyncStorage.getItem(STORAGE_KEY);
+  publishSession(json ? (JSON.parse(json) as StoredSession) : null);
+}
+
+export async function saveSession({
+  token,
+  user,
+  receivedAt = Date.now(),
+}: Session & { receivedAt?: number }): Promise<void> {
+  const session = { token, user, receivedAt };
+  publishSession(session);
+  await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(session));
+}
+
+/** Forget the session on this device without telling the server. */
+export async function clearSession(): Promise<void> {
+  publishSession(null);
+  await AsyncStorage.removeItem(STORAGE_KEY);
+}

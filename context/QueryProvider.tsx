@@ -1,0 +1,23 @@
+import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
+import { type PropsWithChildren, type ReactElement, useState } from "react";
+
+import type { User } from "@/api/generated/model";
+import { createPersistOptions } from "@/api/persistence";
+import { createQueryClient } from "@/api/queryClient";
+import { useToast } from "@/context/ToastContext";
+
+/** Provide the query cache of `user`. Give it a `key` that changes with the account. */
+export function QueryProvider({
+  user,
+  children,
+}: PropsWithChildren<{ user: User | null }>): ReactElement {
+  const { showToast } = useToast();
+  const [queryClient] = useState(() => createQueryClient((text) => showToast(text, "error")));
+  const [persistOptions] = useState(() => createPersistOptions(user));
+
+  return (
+    <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+      {children}
+    </PersistQueryClientProvider>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ComponentType } from "react";
+
+import type { User } from "@/api/generated/model";
+
+export interface CrashReporter {
+  /** Tag later reports with the account, or remove the tag when `user` is null. */
+  setUser(user: Pick<User, "id" | "role"> | null): void;
+  recordError(error: Error): void;
+}
+
+/** The picker is open while it is mounted. */
+export interface DateTimePickerProps {
+  mode: "date" | "time";
+  value: Date;
+  /** The IANA zone in which the user reads and picks `value`. Defaults to the device's. */
+  timeZone?: string;
+  minimumDate?: Date;
+  onConfirm: (value: Date) => void;
+  onDismiss: () => void;
+}
+
+export interface TextFile {
+  name: string;
+  mimeType: string;
+  content: string;
+}
+
+/** What the entry point hands to the app. */
+export interface Services {
+  apiUrl: string;
+  crashReporter: CrashReporter;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  shareFile(file: TextFile): Promise<void>;
+  /** Return the multipart value that uploads the local JPEG file at `uri`. */
+  createUploadPart(uri: string): Promise<Blob>;
+}

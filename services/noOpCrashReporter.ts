@@ -1,0 +1,6 @@
+import type { CrashReporter } from "@/services/Services";
+
+export const noOpCrashReporter: CrashReporter = {
+  setUser: () => undefined,
+  recordError: () => undefined,
+};
