@@ -10,7 +10,9 @@ from http import HTTPStatus
 from typing import ClassVar, Literal
 
 ErrorParams = Mapping[str, str | int]
-ConstraintCode = Literal["required", "invalid", "too_short", "too_long", "too_small", "too_large"]
+ConstraintCode = Literal[
+    "required", "invalid", "too_short", "too_long", "too_few", "too_many", "too_small", "too_large"
+]
 
 
 @dataclass(frozen=True)
@@ -63,3 +65,10 @@ class NotFoundError(ApiError):
 
     status = HTTPStatus.NOT_FOUND
     code = "not_found"
+
+
+class ServiceUnavailableError(ApiError):
+    """The database or the upload directory failed. The same request may succeed later."""
+
+    status = HTTPStatus.SERVICE_UNAVAILABLE
+    code = "service_unavailable"

@@ -3,17 +3,11 @@
 import re
 import unicodedata
 from dataclasses import dataclass
-from enum import StrEnum
 from urllib.parse import SplitResult, unquote
 
 from serata.errors import ApiError
+from serata.models.creator import SocialPlatform
 from serata.services.links import find_url, get_domain
-
-
-class SocialPlatform(StrEnum):
-    INSTAGRAM = "instagram"
-    TIKTOK = "tiktok"
-
 
 _FIELD = "socialHandle"
 _HANDLE = re.compile(r"(?=.*[a-z\d])[a-z\d_.]{1,30}", re.ASCII)

@@ -1,0 +1,34 @@
+from serata.http.access import ANY_USER, PUBLIC
+from serata.http.router import Router
+from serata.queries.account import fetch_me
+from serata.schemas.auth import LoginBody, RegistrationBody, Session
+from serata.services import registration, sessions
+from serata.services.sessions import CurrentUser
+
+router = Router("auth")
+
+
+@router.post("/auth/register", PUBLIC)
+def register_account(json: RegistrationBody) -> Session:
+    """Create an account and sign in."""
+    user = registration.register_user(json.email, json.password, json.role, json.language)
+    return Session(token=sessions.start_session(user.id), user=fetch_me(user.id))
+
+
+@router.post("/auth/login", PUBLIC)
+def log_in(json: LoginBody) -> Session:
+    """Sign in with an email and a password."""
+    user = registration.verify_credentials(json.email, json.password)
+    return Session(token=sessions.start_session(user.id), user=fetch_me(user.id))
+
+
+@router.post("/auth/refresh", ANY_USER)
+def refresh_session(user: CurrentUser) -> Session:
+    """Extend the session by 30 days."""
+    return Session(token=sessions.renew_session(user), user=fetch_me(user.id))
+
+
+@router.post("/auth/logout", ANY_USER)
+def log_out(user: CurrentUser) -> None:
+    """Revoke the session."""
+    sessions.revoke_session(user)

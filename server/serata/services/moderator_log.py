@@ -1,0 +1,31 @@
+from serata.database import db
+from serata.errors import ApiError
+from serata.models.moderator_action import ModeratorAction, ModeratorActionKind
+from serata.services.live_updates import publish_moderation_change
+
+
+class AlreadyHandledError(ApiError):
+    """Another moderator decided on the item first."""
+
+    code = "already_handled"
+
+
+def record_moderator_action(
+    moderator_id: int,
+    kind: ModeratorActionKind,
+    *,
+    affected_user_id: int | None = None,
+    experience_id: int | None = None,
+    reason: str | None = None,
+) -> None:
+    """Log the action, and refresh every moderator's queues."""
+    db.session.add(
+        ModeratorAction(
+            moderator_id=moderator_id,
+            kind=kind,
+            affected_user_id=affected_user_id,
+            experience_id=experience_id,
+            reason=reason,
+        )
+    )
+    publish_moderation_change()

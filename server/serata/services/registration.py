@@ -1,0 +1,50 @@
+"""Creating accounts and checking credentials."""
+
+from sqlalchemy import select
+from sqlalchemy.exc import IntegrityError
+
+from serata.database import db
+from serata.errors import ApiError
+from serata.models.user import Language, User, UserRole, UserStatus
+from serata.services.passwords import hash_password, verify_password
+
+
+class EmailTakenError(ApiError):
+    code = "email_taken"
+
+
+class InvalidCredentialsError(ApiError):
+    code = "invalid_credentials"
+
+
+class AccountDeletedError(ApiError):
+    code = "account_deleted"
+
+
+def register_user(email: str, password: str, role: UserRole, language: Language) -> User:
+    """Create an account. Raises `EmailTakenError` if another has the normalized `email`."""
+    status = UserStatus.VERIFIED if role is UserRole.MODERATOR else UserStatus.PENDING
+    user = User(
+        email=email,
+        password_hash=hash_password(password),
+        role=role,
+        status=status,
+        language=language,
+    )
+    db.session.add(user)
+    try:
+        db.session.flush()
+    except IntegrityError as error:
+        raise EmailTakenError("email belongs to another account", field="email") from error
+    return user
+
+
+def verify_credentials(email: str, password: str) -> User:
+    """Return the account. A deleted one is reported only to a caller who knows `password`."""
+    user = db.session.scalar(select(User).where(User.email == email))
+    is_correct = verify_password(password, user.password_hash if user else None)
+    if user is None or not is_correct:
+        raise InvalidCredentialsError("email or password is incorrect", field="password")
+    if user.status is UserStatus.DELETED:
+        raise AccountDeletedError("account has status=deleted", field="email")
+    return user

@@ -1,0 +1,7 @@
+"""The production entry of the HTTP API, for gunicorn's gevent workers and the `flask` command."""
+
+from gevent.threadpool import ThreadPoolExecutor
+
+from serata.production import create_production_app
+
+app = create_production_app(ThreadPoolExecutor)
