@@ -32,18 +32,21 @@ export async function sendRequest<TData>(
     const response = await httpClient.request<TData>({
       ...request,
       ...overrides,
-      headers: { ...request.headers, Authorization: token && `Bearer ${token}` },
+      headers: {
+        Authorization: token && `Bearer ${token}`,
+        ...request.headers,
+        ...overrides?.headers,
+      },
     });
     return response.data;
   } catch (error) {
     if (isCancel(error) || !isAxiosError(error)) throw error;
     // A late 401 for a replaced token says nothing about the current session.
-    if (error.status === HttpStatusCode.Unauthorized && token === getSession()?.token) {
-      await clearSession();
-    }
+    const isCurrentToken = token !== undefined && token === getSession()?.token;
+    if (error.status === HttpStatusCode.Unauthorized && isCurrentToken) await clearSession();
     throw toApiError(error);
   }
 }
 
 /** Orval types the errors of the generated hooks with this export. */
-export type ErrorType<_TBody> = ApiError;
+export type ErrorType<TBody> = TBody extends unknown ? ApiError : never;

@@ -7,7 +7,7 @@ import type {
 import Constants from "expo-constants";
 import { Image } from "expo-image";
 
-import type { User } from "@/api/generated/model";
+import type { Me } from "@/api/generated/model";
 import { getSession } from "@/api/sessionStore";
 
 const STORAGE_KEY = "queryCache";
@@ -32,7 +32,7 @@ function serializeCache(client: PersistedClient): string {
  * for a moderator, whose queries hold other people's personal data.
  */
 export function createPersistOptions(
-  user: User | null,
+  user: Me | null,
 ): Omit<PersistQueryClientOptions, "queryClient"> {
   const storage = {
     getItem: (key: string) => AsyncStorage.getItem(key),

@@ -1,7 +1,7 @@
 import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
 import { type PropsWithChildren, type ReactElement, useState } from "react";
 
-import type { User } from "@/api/generated/model";
+import type { Me } from "@/api/generated/model";
 import { createPersistOptions } from "@/api/persistence";
 import { createQueryClient } from "@/api/queryClient";
 import { useToast } from "@/context/ToastContext";
@@ -10,7 +10,7 @@ import { useToast } from "@/context/ToastContext";
 export function QueryProvider({
   user,
   children,
-}: PropsWithChildren<{ user: User | null }>): ReactElement {
+}: PropsWithChildren<{ user: Me | null }>): ReactElement {
   const { showToast } = useToast();
   const [queryClient] = useState(() => createQueryClient((text) => showToast(text, "error")));
   const [persistOptions] = useState(() => createPersistOptions(user));

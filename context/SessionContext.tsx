@@ -9,8 +9,8 @@ import {
   useSyncExternalStore,
 } from "react";
 
-import { logout } from "@/api/generated/auth/auth";
-import type { Session, User } from "@/api/generated/model";
+import { logOut } from "@/api/generated/auth/auth";
+import type { Session, Me } from "@/api/generated/model";
 import { clearPersistedData } from "@/api/persistence";
 import {
   clearSession,
@@ -24,7 +24,7 @@ import { useServices } from "@/context/ServicesContext";
 import { useSessionRefresh } from "@/hooks/useSessionRefresh";
 
 interface SessionContextValue {
-  user: User | null;
+  user: Me | null;
   token: string | null;
   signIn: (session: Session) => Promise<void>;
   /** End the session on this device, and revoke its token if the server can be reached. */
@@ -36,7 +36,7 @@ interface SessionContextValue {
 const SessionContext = createContext<SessionContextValue | null>(null);
 
 async function signOut(): Promise<void> {
-  await Promise.allSettled([logout(), clearSession()]);
+  await Promise.allSettled([logOut(), clearSession()]);
 }
 
 function SessionRefresher(): null {
@@ -87,7 +87,7 @@ export function useSession(): SessionContextValue {
 }
 
 /** Return the signed-in user. Requires a screen that is mounted only while signed in. */
-export function useCurrentUser(): User {
+export function useCurrentUser(): Me {
   const { user } = useSession();
   if (!user) throw new Error("useCurrentUser requires a signed-in user");
   return user;

@@ -1,11 +1,11 @@
 import type { ComponentType } from "react";
 
-import type { User } from "@/api/generated/model";
+import type { Me } from "@/api/generated/model";
 
 export interface CrashReporter {
   /** Tag later reports with the account, or remove the tag when `user` is null. */
-  setUser(user: Pick<User, "id" | "role"> | null): void;
-  recordError(error: Error): void;
+  setUser(user: Pick<Me, "id" | "role"> | null): void;
+  recordError(error: unknown): void;
 }
 
 /** The picker is open while it is mounted. */

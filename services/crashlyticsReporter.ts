@@ -20,6 +20,11 @@ export function createCrashlyticsReporter(): CrashReporter {
       void setUserId(crashlytics, user?.id ?? "");
       void setAttribute(crashlytics, "role", user?.role ?? "");
     },
-    recordError: (error) => recordError(crashlytics, error),
+    recordError(error) {
+      recordError(
+        crashlytics,
+        error instanceof Error ? error : new Error(`Thrown value of type ${typeof error}`),
+      );
+    },
   };
 }
