@@ -21,6 +21,33 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("slug", name=op.f("pk_cities")),
     )
     op.create_table(
+        "outgoing_emails",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("user_id", sa.BigInteger(), nullable=True),
+        sa.Column("recipient", sa.String(length=254), nullable=False),
+        sa.Column(
+            "language",
+            sa.Enum("en", "ro", name="language", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("content", sa.JSON(), nullable=False),
+        sa.Column("is_bulk", sa.Boolean(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("next_attempt_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outgoing_emails")),
+    )
+    op.create_index(
+        op.f("ix_outgoing_emails_is_bulk_next_attempt_at"),
+        "outgoing_emails",
+        ["is_bulk", "next_attempt_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_outgoing_emails_user_id"), "outgoing_emails", ["user_id"], unique=False
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("email", sa.String(length=254, collation="utf8mb4_bin"), nullable=True),
