@@ -1,0 +1,99 @@
+import { useEffect, useRef, type ReactElement } from "react";
+import type { FieldValues } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import type { Image } from "@/api/generated/model";
+import { FieldFrame } from "@/components/ui/form/Field";
+import {
+  useChoiceController,
+  type ChoiceFieldProps,
+} from "@/components/ui/form/useChoiceController";
+import { Row } from "@/components/ui/Layout";
+import { AddPhotoTile, PhotoPermissionNotice, PhotoTile } from "@/components/ui/PhotoTile";
+import { usePhotoUpload } from "@/hooks/usePhotoUpload";
+
+/** Up to `maxCount` uploaded photos in one row. The value is an `Image[]`. */
+export function PhotosField<TValues extends FieldValues>(
+  props: ChoiceFieldProps<TValues> & { maxCount: number },
+): ReactElement {
+  const { t } = useTranslation();
+  const { field, fieldState } = useChoiceController(props, t("common.photos.required"));
+  const upload = usePhotoUpload();
+  const images: Image[] = field.value;
+  // An upload ends after later renders, in which a photo may have been removed.
+  const latestImages = useRef(images);
+  useEffect(() => {
+    latestImages.current = images;
+  });
+
+  function renderSlot(index: number): ReactElement | null {
+    const image = images[index];
+    if (image) {
+      return (
+        <PhotoTile
+          image={image}
+          position={index + 1}
+          onRemove={() => field.onChange(images.filter((other) => other !== image))}
+          style={styles.portrait}
+        />
+      );
+    }
+    return index === images.length ? (
+      <AddPhotoTile
+        upload={upload}
+        onUploaded={(uploadedImage) => field.onChange([...latestImages.current, uploadedImage])}
+        style={styles.portrait}
+      />
+    ) : null;
+  }
+
+  return (
+    <FieldFrame
+      {...props}
+      counter={`${images.length}/${props.maxCount}`}
+      errorMessage={fieldState.error?.message}
+    >
+      <Row gap="sm">
+        {Array.from({ length: props.maxCount }, (_, index) => (
+          <View key={index} style={styles.slot}>
+            {renderSlot(index)}
+          </View>
+        ))}
+      </Row>
+      {upload.isPermissionDenied && <PhotoPermissionNotice />}
+    </FieldFrame>
+  );
+}
+
+/** One wide photo, such as a cover. The value is an `Image` or `null`. */
+export function PhotoField<TValues extends FieldValues>(
+  props: ChoiceFieldProps<TValues>,
+): ReactElement {
+  const { t } = useTranslation();
+  const { field, fieldState } = useChoiceController(props, t("common.photos.required"));
+  const upload = usePhotoUpload();
+  const image: Image | null = field.value;
+  return (
+    <FieldFrame {...props} errorMessage={fieldState.error?.message}>
+      {image ? (
+        <PhotoTile
+          image={image}
+          position={1}
+          size="full"
+          onRemove={() => field.onChange(null)}
+          style={styles.landscape}
+        />
+      ) : (
+        <AddPhotoTile upload={upload} onUploaded={field.onChange} style={styles.landscape} />
+      )}
+      {upload.isPermissionDenied && <PhotoPermissionNotice />}
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  slot: { flex: 1 },
+  portrait: { aspectRatio: 4 / 5 },
+  landscape: { aspectRatio: 16 / 9 },
+});

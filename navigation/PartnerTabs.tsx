@@ -1,0 +1,45 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { NewExperienceButton } from "@/navigation/NewExperienceButton";
+import { getTabOptions, useTabBarOptions } from "@/navigation/tabOptions";
+import type { PartnerTabParamList } from "@/navigation/types";
+import { ActivityScreen } from "@/screens/account/ActivityScreen";
+import { DashboardScreen } from "@/screens/partner/DashboardScreen";
+import { ProofScreen } from "@/screens/partner/ProofScreen";
+import { VenueScreen } from "@/screens/partner/VenueScreen";
+
+const Tab = createBottomTabNavigator<PartnerTabParamList>();
+
+export function PartnerTabs(): ReactElement {
+  const { t } = useTranslation();
+  const tabBarOptions = useTabBarOptions();
+  return (
+    <Tab.Navigator screenOptions={tabBarOptions}>
+      <Tab.Screen
+        name="Dashboard"
+        component={DashboardScreen}
+        options={getTabOptions(t("common.tabs.dashboard"), "grid")}
+      />
+      <Tab.Screen
+        name="Proof"
+        component={ProofScreen}
+        options={getTabOptions(t("common.tabs.proof"), "images")}
+      />
+      <Tab.Screen name="NewExperience" options={{ tabBarButton: () => <NewExperienceButton /> }}>
+        {() => null}
+      </Tab.Screen>
+      <Tab.Screen
+        name="PartnerActivity"
+        component={ActivityScreen}
+        options={getTabOptions(t("common.tabs.activity"), "notifications")}
+      />
+      <Tab.Screen
+        name="Venue"
+        component={VenueScreen}
+        options={getTabOptions(t("common.tabs.venue"), "storefront")}
+      />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,84 @@
+import { NavigationContainer } from "@react-navigation/native";
+import { useMemo, type ReactElement } from "react";
+import { Portal } from "react-native-paper";
+
+import { createNavigationTheme } from "@/constants/libraryThemes";
+import { useSession } from "@/context/SessionContext";
+import { useTheme } from "@/hooks/useTheme";
+import { CreatorTabs } from "@/navigation/CreatorTabs";
+import { ModeratorTabs } from "@/navigation/ModeratorTabs";
+import { navigationRef } from "@/navigation/navigationRef";
+import { getNavigatorKind, type NavigatorKind } from "@/navigation/navigatorKind";
+import { PartnerTabs } from "@/navigation/PartnerTabs";
+import { Stack } from "@/navigation/Stack";
+import { accountScreens } from "@/navigation/stacks/account";
+import { activityScreens } from "@/navigation/stacks/activity";
+import { attendanceScreens } from "@/navigation/stacks/attendance";
+import { authScreens } from "@/navigation/stacks/auth";
+import { communityScreens } from "@/navigation/stacks/community";
+import { discoveryScreens } from "@/navigation/stacks/discovery";
+import { helpScreens } from "@/navigation/stacks/help";
+import { partnerScreens } from "@/navigation/stacks/partner";
+import { profileScreens } from "@/navigation/stacks/profile";
+import { visitScreens } from "@/navigation/stacks/visit";
+import { MembershipScreen } from "@/screens/auth/MembershipScreen";
+import { DoorScreen } from "@/screens/partner/DoorScreen";
+
+/** The routes that each kind of user can reach. The first one is the home screen. */
+const SCREENS: Record<NavigatorKind, ReactElement> = {
+  signedOut: authScreens,
+  unverified: (
+    <>
+      <Stack.Screen name="Membership" component={MembershipScreen} />
+    </>
+  ),
+  creator: (
+    <>
+      <Stack.Screen name="CreatorTabs" component={CreatorTabs} />
+      {discoveryScreens}
+      {visitScreens}
+      {communityScreens}
+      {profileScreens}
+      {activityScreens}
+    </>
+  ),
+  partner: (
+    <>
+      <Stack.Screen name="PartnerTabs" component={PartnerTabs} />
+      {partnerScreens}
+      {attendanceScreens}
+    </>
+  ),
+  doorStaff: (
+    <>
+      <Stack.Screen name="Door" component={DoorScreen} />
+      {attendanceScreens}
+    </>
+  ),
+  moderator: (
+    <>
+      <Stack.Screen name="ModeratorTabs" component={ModeratorTabs} />
+      {communityScreens}
+    </>
+  ),
+};
+
+export function RootNavigator(): ReactElement {
+  const { user } = useSession();
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const navigatorKind = getNavigatorKind(user);
+
+  return (
+    // The key discards the history when the role or status changes.
+    <NavigationContainer key={navigatorKind} ref={navigationRef} theme={navigationTheme}>
+      <Portal.Host>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          {SCREENS[navigatorKind]}
+          {user && accountScreens}
+          {user && helpScreens}
+        </Stack.Navigator>
+      </Portal.Host>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,75 @@
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from "@react-navigation/native-stack";
+
+import type { AccountStackParamList } from "@/navigation/stacks/account";
+import type { ActivityStackParamList } from "@/navigation/stacks/activity";
+import type { AttendanceStackParamList } from "@/navigation/stacks/attendance";
+import type { AuthStackParamList } from "@/navigation/stacks/auth";
+import type { CommunityStackParamList } from "@/navigation/stacks/community";
+import type { DiscoveryStackParamList } from "@/navigation/stacks/discovery";
+import type { HelpStackParamList } from "@/navigation/stacks/help";
+import type { PartnerStackParamList } from "@/navigation/stacks/partner";
+import type { ProfileStackParamList } from "@/navigation/stacks/profile";
+import type { VisitStackParamList } from "@/navigation/stacks/visit";
+
+export type CreatorTabParamList = {
+  Feed: undefined;
+  Invitations: undefined;
+  Calendar: undefined;
+  Community: undefined;
+  Profile: undefined;
+};
+
+export type PartnerTabParamList = {
+  Dashboard: undefined;
+  Proof: undefined;
+  NewExperience: undefined;
+  PartnerActivity: undefined;
+  Venue: undefined;
+};
+
+export type ModeratorTabParamList = {
+  Verification: undefined;
+  Reports: undefined;
+  Tickets: undefined;
+  Matching: undefined;
+  Account: undefined;
+};
+
+/** The first route of each signed-in navigator. */
+type HomeParamList = {
+  Membership: undefined;
+  CreatorTabs: NavigatorScreenParams<CreatorTabParamList> | undefined;
+  PartnerTabs: NavigatorScreenParams<PartnerTabParamList> | undefined;
+  Door: undefined;
+  ModeratorTabs: NavigatorScreenParams<ModeratorTabParamList> | undefined;
+};
+
+export type RootStackParamList = HomeParamList &
+  AccountStackParamList &
+  ActivityStackParamList &
+  AttendanceStackParamList &
+  AuthStackParamList &
+  CommunityStackParamList &
+  DiscoveryStackParamList &
+  HelpStackParamList &
+  PartnerStackParamList &
+  ProfileStackParamList &
+  VisitStackParamList;
+
+export type RootNavigation = NativeStackNavigationProp<RootStackParamList>;
+
+export type RootScreenProps<TName extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  TName
+>;
+
+declare global {
+  namespace ReactNavigation {
+    // Types `useNavigation()` everywhere.
+    interface RootParamList extends RootStackParamList {}
+  }
+}
