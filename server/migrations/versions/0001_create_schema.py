@@ -116,6 +116,22 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("creator_id", "city_slug", name=op.f("pk_creator_cities")),
     )
     op.create_table(
+        "member_blocks",
+        sa.Column("blocker_id", sa.BigInteger(), nullable=False),
+        sa.Column("blocked_id", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.CheckConstraint(
+            "blocker_id <> blocked_id", name=op.f("ck_member_blocks_distinct_members")
+        ),
+        sa.ForeignKeyConstraint(
+            ["blocked_id"], ["users.id"], name=op.f("fk_member_blocks_blocked_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["blocker_id"], ["users.id"], name=op.f("fk_member_blocks_blocker_id")
+        ),
+        sa.PrimaryKeyConstraint("blocker_id", "blocked_id", name=op.f("pk_member_blocks")),
+    )
+    op.create_table(
         "moderator_actions",
         sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("moderator_id", sa.BigInteger(), nullable=False),
@@ -221,6 +237,28 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
     )
     op.create_table(
+        "tickets",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("user_id", sa.BigInteger(), nullable=False),
+        sa.Column("idempotency_key", sa.String(length=36), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum("open", "answered", "closed", name="ticketstate", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("subject", sa.String(length=120), nullable=False),
+        sa.Column("body", sa.String(length=2000), nullable=False),
+        sa.Column("answer", sa.String(length=2000), nullable=True),
+        sa.Column("answered_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_tickets_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tickets")),
+        sa.UniqueConstraint(
+            "user_id", "idempotency_key", name=op.f("uq_tickets_user_id_idempotency_key")
+        ),
+    )
+    op.create_index(op.f("ix_tickets_state"), "tickets", ["state"], unique=False)
+    op.create_table(
         "uploads",
         sa.Column(
             "name", mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=40), nullable=False
@@ -236,6 +274,43 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_uploads_reference_check_at"), "uploads", ["reference_check_at"], unique=False
+    )
+    op.create_table(
+        "community_posts",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("author_id", sa.BigInteger(), nullable=True),
+        sa.Column("idempotency_key", sa.String(length=36), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum("visible", "hidden", "deleted", name="poststate", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("text", sa.String(length=1000), nullable=False),
+        sa.Column(
+            "photo_name",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=40),
+            nullable=True,
+        ),
+        sa.Column("report_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_community_posts_author_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["photo_name"], ["uploads.name"], name=op.f("fk_community_posts_photo_name")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_community_posts")),
+        sa.UniqueConstraint(
+            "author_id",
+            "idempotency_key",
+            name=op.f("uq_community_posts_author_id_idempotency_key"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_community_posts_report_count"), "community_posts", ["report_count"], unique=False
+    )
+    op.create_index(
+        op.f("ix_community_posts_state_id"), "community_posts", ["state", "id"], unique=False
     )
     op.create_table(
         "creator_profiles",
@@ -474,6 +549,40 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_partner_members")),
     )
     op.create_table(
+        "post_reports",
+        sa.Column("post_id", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "payment_offer",
+                "contact_details",
+                "misleading",
+                "harassment",
+                "inappropriate",
+                "spam",
+                "other",
+                name="reportreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("note", sa.String(length=500), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("resolved_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("reporter_id", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["post_id"], ["community_posts.id"], name=op.f("fk_post_reports_post_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["reporter_id"], ["users.id"], name=op.f("fk_post_reports_reporter_id")
+        ),
+        sa.PrimaryKeyConstraint("post_id", "reporter_id", name=op.f("pk_post_reports")),
+    )
+    op.create_index(
+        op.f("ix_post_reports_resolved_at"), "post_reports", ["resolved_at"], unique=False
+    )
+    op.create_table(
         "access_requests",
         sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("experience_id", sa.BigInteger(), nullable=False),
@@ -523,6 +632,43 @@ def upgrade() -> None:
         op.f("ix_access_requests_experience_id_state_waitlist_position"),
         "access_requests",
         ["experience_id", "state", "waitlist_position"],
+        unique=False,
+    )
+    op.create_table(
+        "experience_reports",
+        sa.Column("experience_id", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "payment_offer",
+                "contact_details",
+                "misleading",
+                "harassment",
+                "inappropriate",
+                "spam",
+                "other",
+                name="reportreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("note", sa.String(length=500), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("resolved_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("reporter_id", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["experience_id"], ["experiences.id"], name=op.f("fk_experience_reports_experience_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["reporter_id"], ["users.id"], name=op.f("fk_experience_reports_reporter_id")
+        ),
+        sa.PrimaryKeyConstraint("experience_id", "reporter_id", name=op.f("pk_experience_reports")),
+    )
+    op.create_index(
+        op.f("ix_experience_reports_resolved_at"),
+        "experience_reports",
+        ["resolved_at"],
         unique=False,
     )
     op.create_table(

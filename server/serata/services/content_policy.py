@@ -71,14 +71,19 @@ def enforce_content_policy(
     for field, text in fields.items():
         if not text:
             continue
-        if phrase := find_payment_offer(text):
-            raise PaymentOfferError(
-                f"{field} offers payment for exposure", field=field, params={"phrase": phrase}
-            )
+        refuse_payment_offer(text, field=field)
         if not allow_contact_details and (phrase := find_contact_details(text, country_code)):
             raise ContactDetailsError(
                 f"{field} contains contact details", field=field, params={"phrase": phrase}
             )
+
+
+def refuse_payment_offer(text: str, *, field: str) -> None:
+    """Raise `PaymentOfferError` for `field` if `text` offers money for exposure."""
+    if phrase := find_payment_offer(text):
+        raise PaymentOfferError(
+            f"{field} offers payment for exposure", field=field, params={"phrase": phrase}
+        )
 
 
 def find_payment_offer(text: str) -> str | None:

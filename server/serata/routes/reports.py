@@ -1,0 +1,44 @@
+from serata.http.access import COMMUNITY_MEMBER, MODERATOR
+from serata.http.router import Router
+from serata.queries.reports import fetch_reported_experiences, fetch_reported_posts
+from serata.schemas.pagination import PageQuery
+from serata.schemas.reports import (
+    ReportBody,
+    ReportDecisionBody,
+    ReportedExperiencePage,
+    ReportedPostPage,
+)
+from serata.services import post_reports
+from serata.services.sessions import CurrentUser
+
+router = Router("reports")
+
+
+@router.post("/community/posts/<id:post_id>/reports", COMMUNITY_MEMBER)
+def report_post(user: CurrentUser, post_id: int, json: ReportBody) -> None:
+    """Report a post. The third member's report hides it."""
+    post_reports.report_post(user.id, post_id, json)
+
+
+@router.get("/moderation/reported-posts", MODERATOR)
+def list_reported_posts(query: PageQuery) -> ReportedPostPage:
+    """List the posts with unresolved reports, most reported first."""
+    return fetch_reported_posts(query)
+
+
+@router.post("/moderation/reported-posts/<id:post_id>/restore", MODERATOR)
+def restore_post(user: CurrentUser, post_id: int, json: ReportDecisionBody) -> None:
+    """Dismiss a post's reports and make it visible."""
+    post_reports.restore_post(user.id, post_id, json.reason)
+
+
+@router.post("/moderation/reported-posts/<id:post_id>/remove", MODERATOR)
+def remove_post(user: CurrentUser, post_id: int, json: ReportDecisionBody) -> None:
+    """Delete a reported post."""
+    post_reports.remove_post(user.id, post_id, json.reason)
+
+
+@router.get("/moderation/reported-experiences", MODERATOR)
+def list_reported_experiences(query: PageQuery) -> ReportedExperiencePage:
+    """List the experiences with unresolved reports, soonest first."""
+    return fetch_reported_experiences(query)
