@@ -583,6 +583,33 @@ def upgrade() -> None:
         op.f("ix_post_reports_resolved_at"), "post_reports", ["resolved_at"], unique=False
     )
     op.create_table(
+        "staff_invitations",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("partner_id", sa.BigInteger(), nullable=False),
+        sa.Column("idempotency_key", sa.String(length=36), nullable=False),
+        sa.Column("email", sa.String(length=254, collation="utf8mb4_bin"), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum(
+                "owner", "manager", "door_staff", name="memberrole", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("code_hash", sa.String(length=64), nullable=False),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["partner_id"], ["partners.id"], name=op.f("fk_staff_invitations_partner_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_staff_invitations")),
+        sa.UniqueConstraint("code_hash", name=op.f("uq_staff_invitations_code_hash")),
+        sa.UniqueConstraint(
+            "partner_id", "email", name=op.f("uq_staff_invitations_partner_id_email")
+        ),
+    )
+    op.create_index(
+        op.f("ix_staff_invitations_expires_at"), "staff_invitations", ["expires_at"], unique=False
+    )
+    op.create_table(
         "access_requests",
         sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("experience_id", sa.BigInteger(), nullable=False),

@@ -9,7 +9,8 @@ from typing import Any, get_type_hints
 import spectree
 from flask import Blueprint, Response, g, request
 from pydantic.alias_generators import to_camel
-from werkzeug.exceptions import UnsupportedMediaType
+from pydantic_core import from_json
+from werkzeug.exceptions import BadRequest, UnsupportedMediaType
 from werkzeug.routing import BaseConverter
 
 from serata.database import db
@@ -123,6 +124,10 @@ def _check_body(annotations: dict[str, object]) -> None:
         if parameter in annotations and request.mimetype != media_type:
             raise UnsupportedMediaType(f"Content-Type must be {media_type}")
     if "json" in annotations:
-        request.get_json()
+        try:
+            # Unlike the standard parser, this one limits nesting and refuses unpaired surrogates.
+            from_json(request.get_data(), allow_inf_nan=False)
+        except ValueError as error:
+            raise BadRequest(f"body is not valid JSON: {error}") from error
     if "form" in annotations:
         request.max_content_length = MAX_UPLOAD_BYTES
