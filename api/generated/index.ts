@@ -4,6 +4,7 @@ export * from './cities/cities.ts';
 export * from './community/community.ts';
 export * from './health/health.ts';
 export * from './reports/reports.ts';
+export * from './requests/requests.ts';
 export * from './staff/staff.ts';
 export * from './tickets/tickets.ts';
 export * from './uploads/uploads.ts';

@@ -21,6 +21,42 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("slug", name=op.f("pk_cities")),
     )
     op.create_table(
+        "matching_candidates",
+        sa.Column("creator_id", sa.BigInteger(), autoincrement=False, nullable=False),
+        sa.Column("city_slug", sa.String(length=40), nullable=False),
+        sa.Column("ranking_score", sa.Numeric(precision=2, scale=1), nullable=False),
+        sa.PrimaryKeyConstraint("creator_id", "city_slug", name=op.f("pk_matching_candidates")),
+    )
+    op.create_index(
+        op.f("ix_matching_candidates_city_slug_ranking_score_creator_id"),
+        "matching_candidates",
+        ["city_slug", "ranking_score", "creator_id"],
+        unique=False,
+    )
+    op.create_table(
+        "matching_lock",
+        sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_matching_lock")),
+    )
+    op.create_table(
+        "matching_tasks",
+        sa.Column("experience_id", sa.BigInteger(), autoincrement=False, nullable=False),
+        sa.Column("is_daily", sa.Boolean(), nullable=False),
+        sa.Column("batch_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("invitation_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "cursor_score", sa.Numeric(precision=2, scale=1), server_default="9.9", nullable=False
+        ),
+        sa.Column("cursor_creator_id", sa.BigInteger(), server_default="0", nullable=False),
+        sa.PrimaryKeyConstraint("experience_id", name=op.f("pk_matching_tasks")),
+    )
+    op.create_index(
+        op.f("ix_matching_tasks_is_daily_batch_count_invitation_count"),
+        "matching_tasks",
+        ["is_daily", "batch_count", "invitation_count"],
+        unique=False,
+    )
+    op.create_table(
         "outgoing_emails",
         sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("user_id", sa.BigInteger(), nullable=True),
@@ -114,6 +150,27 @@ def upgrade() -> None:
             ["creator_id"], ["users.id"], name=op.f("fk_creator_cities_creator_id")
         ),
         sa.PrimaryKeyConstraint("creator_id", "city_slug", name=op.f("pk_creator_cities")),
+    )
+    op.create_table(
+        "daily_matching_runs",
+        sa.Column("city_slug", sa.String(length=40), nullable=False),
+        sa.Column("local_date", sa.Date(), nullable=False),
+        sa.Column("next_creator_id", sa.BigInteger(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["city_slug"], ["cities.slug"], name=op.f("fk_daily_matching_runs_city_slug")
+        ),
+        sa.PrimaryKeyConstraint("city_slug", name=op.f("pk_daily_matching_runs")),
+    )
+    op.create_table(
+        "invitation_quotas",
+        sa.Column("creator_id", sa.BigInteger(), nullable=False),
+        sa.Column("sent_count", sa.SmallInteger(), nullable=False),
+        sa.Column("resets_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.CheckConstraint("sent_count <= 5", name=op.f("ck_invitation_quotas_sent_count")),
+        sa.ForeignKeyConstraint(
+            ["creator_id"], ["users.id"], name=op.f("fk_invitation_quotas_creator_id")
+        ),
+        sa.PrimaryKeyConstraint("creator_id", name=op.f("pk_invitation_quotas")),
     )
     op.create_table(
         "member_blocks",
@@ -631,6 +688,19 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("waitlist_position", sa.Integer(), nullable=True),
+        sa.Column(
+            "decline_cause",
+            sa.Enum(
+                "partner",
+                "released",
+                "expired",
+                "excluded",
+                name="declinecause",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.Column("answered_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.Column("confirmed_at", mysql.DATETIME(fsp=6), nullable=True),
@@ -733,4 +803,22 @@ def upgrade() -> None:
         "invitations",
         ["creator_id", "state"],
         unique=False,
+    )
+    op.create_index(
+        op.f("ix_invitations_state_experience_id"),
+        "invitations",
+        ["state", "experience_id"],
+        unique=False,
+    )
+    op.create_table(
+        "matching_exclusions",
+        sa.Column("experience_id", sa.BigInteger(), nullable=False),
+        sa.Column("creator_id", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["creator_id"], ["users.id"], name=op.f("fk_matching_exclusions_creator_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["experience_id"], ["experiences.id"], name=op.f("fk_matching_exclusions_experience_id")
+        ),
+        sa.PrimaryKeyConstraint("experience_id", "creator_id", name=op.f("pk_matching_exclusions")),
     )

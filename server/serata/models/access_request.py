@@ -23,7 +23,19 @@ class Attendance(StrEnum):
     NO_SHOW = auto()
 
 
+class DeclineCause(StrEnum):
+    PARTNER = auto()
+    # The partner released the spot of a confirmed creator.
+    RELEASED = auto()
+    # The experience started while the request was unanswered.
+    EXPIRED = auto()
+    # A moderator excluded the creator from the experience.
+    EXCLUDED = auto()
+
+
+REVERSIBLE_DECLINE_CAUSES = (DeclineCause.PARTNER, DeclineCause.RELEASED)
 UNANSWERED_REQUEST_STATES = (AccessRequestState.REQUESTED, AccessRequestState.WAITLISTED)
+OPEN_REQUEST_STATES = (*UNANSWERED_REQUEST_STATES, AccessRequestState.CONFIRMED)
 # The states that `Experience.confirmed_count` counts.
 ATTENDEE_REQUEST_STATES = (
     AccessRequestState.CONFIRMED,
@@ -46,9 +58,12 @@ class AccessRequest(Base):
     experience_id: Mapped[ExperienceReference]
     creator_id: Mapped[UserReference]
     state: Mapped[AccessRequestState]
+    # 1..n without gaps in each experience.
     waitlist_position: Mapped[int | None]
+    decline_cause: Mapped[DeclineCause | None]
+    # A creator who asks again after a withdrawal gets a new time.
     created_at: Mapped[CreationTime]
-    # The partner's first confirm or decline.
+    # When the request first left `requested` by an answer, or expired while a spot was free.
     answered_at: Mapped[datetime | None]
     confirmed_at: Mapped[datetime | None]
     check_in_at: Mapped[datetime | None]

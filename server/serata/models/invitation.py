@@ -18,6 +18,7 @@ class Invitation(Base):
     __table_args__ = (
         UniqueConstraint("experience_id", "creator_id"),
         Index(None, "creator_id", "state"),
+        Index(None, "state", "experience_id"),
     )
 
     id: Mapped[PrimaryKey]

@@ -1,0 +1,79 @@
+"""A creator holds at most one confirmed spot at a time."""
+
+from sqlalchemy import ColumnElement, Exists, SQLColumnExpression, bindparam, exists, select
+from sqlalchemy.orm import aliased
+
+from serata.database import execute_statement
+from serata.errors import ApiError
+from serata.models.access_request import AccessRequest, AccessRequestState
+from serata.models.creator import CreatorProfile
+from serata.models.experience import Experience, ExperienceState
+from serata.models.user import User, UserStatus
+
+
+class CreatorUnavailableError(ApiError):
+    """The message gives no cause, because the partner must not learn of other bookings."""
+
+    code = "creator_unavailable"
+
+
+def _build_overlap_predicate(creator_id: SQLColumnExpression[int]) -> Exists:
+    other_request = aliased(AccessRequest)
+    return exists().where(
+        other_request.creator_id == creator_id,
+        other_request.state.in_([AccessRequestState.CONFIRMED, AccessRequestState.ATTENDED]),
+        other_request.experience_id == Experience.id,
+        Experience.id != bindparam("experience_id"),
+        Experience.state != ExperienceState.CANCELLED,
+        Experience.start_at < bindparam("end_at"),
+        Experience.end_at > bindparam("start_at"),
+    )
+
+
+_IS_ACTIVE: ColumnElement[bool] = exists().where(
+    User.id == bindparam("creator_id"), User.status == UserStatus.VERIFIED
+)
+_LOCK_PROFILE = (
+    select(CreatorProfile.user_id)
+    .where(CreatorProfile.user_id == bindparam("creator_id"))
+    .with_for_update()
+)
+_CREATOR_IS_ACTIVE = select(_IS_ACTIVE)
+_CREATOR_IS_FREE = select(_IS_ACTIVE & ~_build_overlap_predicate(bindparam("creator_id")))
+_DOUBLE_BOOKED_CREATOR_IDS = select(AccessRequest.creator_id).where(
+    AccessRequest.experience_id == bindparam("experience_id"),
+    AccessRequest.state == AccessRequestState.CONFIRMED,
+    _build_overlap_predicate(AccessRequest.creator_id),
+)
+
+
+def reserve_creator(creator_id: int, experience: Experience) -> None:
+    """Lock the creator's profile, so that no other experience confirms them until the commit.
+
+    Requires a row lock on `experience`. Raises `CreatorUnavailableError` if the creator is not
+    verified, or is confirmed for an experience that overlaps it.
+    """
+    parameters = {"creator_id": creator_id, **_get_schedule_parameters(experience)}
+    execute_statement(_LOCK_PROFILE, parameters)
+    # A statement of its own: one that waited for the lock would not see the holder's commit.
+    if not execute_statement(_CREATOR_IS_FREE, parameters).scalar():
+        raise CreatorUnavailableError(f"creator {creator_id} is unavailable")
+
+
+def check_creator_is_active(creator_id: int) -> None:
+    if not execute_statement(_CREATOR_IS_ACTIVE, {"creator_id": creator_id}).scalar():
+        raise CreatorUnavailableError(f"creator {creator_id} is unavailable")
+
+
+def list_double_booked_creator_ids(experience: Experience) -> list[int]:
+    """Return the confirmed creators of `experience` who hold another spot at its current time."""
+    result = execute_statement(_DOUBLE_BOOKED_CREATOR_IDS, _get_schedule_parameters(experience))
+    return list(result.scalars())
+
+
+def _get_schedule_parameters(experience: Experience) -> dict[str, object]:
+    return {
+        "experience_id": experience.id,
+        "start_at": experience.start_at,
+        "end_at": experience.end_at,
+    }
