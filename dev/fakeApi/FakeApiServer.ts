@@ -1,0 +1,105 @@
+import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from "axios";
+
+import type { ErrorResponse } from "@/api/generated/model";
+import { matchRoute } from "@/dev/fakeApi/operations";
+
+/** A request function of the generated client. Its name is the route's `operationId`. */
+type Operation<TResponse = unknown> = (...parameters: never[]) => Promise<TResponse>;
+
+interface FakeRequest<TBody = Record<string, unknown>> {
+  pathParams: Record<string, string>;
+  query: Record<string, unknown>;
+  body: TBody;
+  token: string | undefined;
+}
+
+type Handler<TResponse, TBody> = (request: FakeRequest<TBody>) => TResponse | Promise<TResponse>;
+
+type Failure = { status?: number } & Partial<ErrorResponse>;
+
+/** Throw this from a handler to send an error: 422 with a `code`, and 500 without one. */
+export class FakeApiFailure extends Error {
+  constructor(readonly failure: Failure) {
+    super(`Fake failure with code=${failure.code}`);
+  }
+}
+
+/** An in-memory API behind an axios adapter. It holds records and responses, not rules. */
+export class FakeApiServer {
+  /** While false, requests get no response. */
+  isReachable = true;
+  /** The delay of every response. */
+  delayMs = 0;
+
+  private readonly handlers = new Map<string, Handler<unknown, never>>();
+  private readonly holds = new Map<string, Promise<void>>();
+  private requests: (FakeRequest & { operationId: string })[] = [];
+
+  /** Answer `operation` with `response`, or with what a handler returns for each request. */
+  respond<TResponse, TBody = Record<string, unknown>>(
+    operation: Operation<TResponse>,
+    response: NoInfer<TResponse> | Handler<NoInfer<TResponse>, TBody>,
+  ): void {
+    const handler = typeof response === "function" ? response : () => response;
+    this.handlers.set(operation.name, handler as Handler<unknown, never>);
+  }
+
+  /** Answer `operation` with an error, such as `{ status: 409, code: "experience_full" }`. */
+  fail(operation: Operation, failure: Failure = {}): void {
+    this.respond(operation, () => Promise.reject(new FakeApiFailure(failure)));
+  }
+
+  /** Withhold the responses to `operation` until the returned function is called. */
+  hold(operation: Operation): () => void {
+    const { promise, resolve } = Promise.withResolvers<void>();
+    this.holds.set(operation.name, promise);
+    return resolve;
+  }
+
+  getRequests(operation: Operation): FakeRequest[] {
+    return this.requests.filter(({ operationId }) => operationId === operation.name);
+  }
+
+  reset(): void {
+    this.isReachable = true;
+    this.delayMs = 0;
+    this.handlers.clear();
+    this.holds.clear();
+    this.requests = [];
+  }
+
+  readonly adapter = async (config: InternalAxiosRequestConfig): Promise<AxiosResponse> => {
+    if (!this.isReachable) throw new AxiosError("Network Error", AxiosError.ERR_NETWORK, config);
+
+    const { operationId, pathParams } = matchRoute(config.method ?? "get", config.url ?? "");
+    const request = {
+      pathParams,
+      query: config.params ?? {},
+      body: typeof config.data === "string" ? JSON.parse(config.data) : config.data,
+      token: config.headers.Authorization?.toString().replace("Bearer ", ""),
+    };
+    this.requests.push({ ...request, operationId });
+    await this.holds.get(operationId);
+    if (this.delayMs > 0) await new Promise((resolve) => setTimeout(resolve, this.delayMs));
+
+    const response = { config, headers: {}, statusText: "" };
+    try {
+      return { ...response, status: 200, data: await this.runHandler(operationId, request) };
+    } catch (error) {
+      if (!(error instanceof FakeApiFailure)) throw error;
+      const { status = error.failure.code ? 422 : 500, ...body } = error.failure;
+      const data = { message: error.message, params: {}, fieldErrors: [], ...body };
+      throw new AxiosError(error.message, undefined, config, null, { ...response, status, data });
+    }
+  };
+
+  private async runHandler(operationId: string, request: FakeRequest): Promise<unknown> {
+    const handler = this.handlers.get(operationId);
+    if (!handler) {
+      console.warn(`FakeApiServer has no response for operation=${operationId}`);
+      throw new FakeApiFailure({ status: 501 });
+    }
+    // Serializing gives the app its own copy, so a handler can go on changing its records.
+    return JSON.parse(JSON.stringify((await handler(request as FakeRequest<never>)) ?? null));
+  }
+}

@@ -1,0 +1,41 @@
+import { screen, userEvent } from "@testing-library/react-native";
+
+import { useState } from "react";
+
+import { Button, Text } from "@/components/ui";
+import { buildUser } from "@/dev/fakeApi/fixtures/users";
+import { renderScreen } from "@/tests/support/renderScreen";
+import { testServices } from "@/tests/support/testServices";
+
+const renderError = new Error("render failed");
+
+function FailingScreen() {
+  const [hasFailed, setHasFailed] = useState(false);
+  if (hasFailed) throw renderError;
+  return (
+    <>
+      <Text>Working screen</Text>
+      <Button label="Fail" onPress={() => setHasFailed(true)} />
+    </>
+  );
+}
+
+beforeEach(async () => {
+  // React logs each error that a boundary catches.
+  jest.spyOn(console, "error").mockImplementation(() => undefined);
+  await renderScreen(FailingScreen, { user: buildUser({ id: "7", role: "partner" }) });
+  await userEvent.press(await screen.findByRole("button", { name: "Fail" }));
+});
+
+it("reports a render error", () => {
+  expect(testServices.crashReporter.recordError).toHaveBeenCalledWith(renderError);
+});
+
+it("tags reports with the user's id and role only", () => {
+  expect(testServices.crashReporter.setUser).toHaveBeenLastCalledWith({ id: "7", role: "partner" });
+});
+
+it("mounts the app again on Restart", async () => {
+  await userEvent.press(await screen.findByRole("button", { name: "Restart Serata" }));
+  expect(await screen.findByText("Working screen")).toBeOnTheScreen();
+});

@@ -1,0 +1,5 @@
+declare const stopTestServer: () => void;
+
+export default function stopServer() {
+  stopTestServer();
+}

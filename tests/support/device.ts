@@ -1,0 +1,55 @@
+import NetInfo, { type NetInfoState } from "@react-native-community/netinfo";
+import { act } from "@testing-library/react-native";
+import {
+  type ImagePickerResult,
+  launchImageLibraryAsync,
+  type MediaLibraryPermissionResponse,
+  requestMediaLibraryPermissionsAsync,
+} from "expo-image-picker";
+
+import { FakeDateTimePicker } from "@/tests/support/testServices";
+
+let networkState = { isConnected: true } as NetInfoState;
+let networkListener: ((state: NetInfoState) => void) | undefined;
+
+function setPhotoPermission(granted: boolean) {
+  jest
+    .mocked(requestMediaLibraryPermissionsAsync)
+    .mockResolvedValue({ granted } as MediaLibraryPermissionResponse);
+}
+
+/** Restore a connected phone whose library returns one photo. */
+export function resetDevice() {
+  networkState = { isConnected: true } as NetInfoState;
+  jest.mocked(NetInfo.addEventListener).mockImplementation((listener) => {
+    networkListener = listener;
+    listener(networkState);
+    return () => undefined;
+  });
+  setPhotoPermission(true);
+  jest.mocked(launchImageLibraryAsync).mockResolvedValue({
+    canceled: false,
+    assets: [{ uri: "file:///photo.jpg", width: 800, height: 1000 }],
+  } satisfies ImagePickerResult);
+}
+
+export function isDeviceConnected() {
+  return networkState.isConnected;
+}
+
+/** Switch airplane mode. While it is on, no request of the app reaches a server. */
+export async function setAirplaneMode(isOn: boolean) {
+  networkState = { isConnected: !isOn } as NetInfoState;
+  await act(() => networkListener?.(networkState));
+}
+
+export function denyPhotoPermission() {
+  setPhotoPermission(false);
+}
+
+/** Confirm `value` in the date or time picker that is open. */
+export async function pickDateTime(value: Date) {
+  const props = FakeDateTimePicker.mock.lastCall?.[0];
+  if (!props) throw new Error("pickDateTime requires an open picker");
+  await act(() => props.onConfirm(value));
+}
