@@ -162,6 +162,27 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("city_slug", name=op.f("pk_daily_matching_runs")),
     )
     op.create_table(
+        "email_codes",
+        sa.Column("user_id", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum(
+                "email_confirmation",
+                "password_reset",
+                name="emailcodepurpose",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("code_hash", sa.String(length=64), nullable=True),
+        sa.Column("sent_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("wrong_guess_count", sa.Integer(), nullable=False),
+        sa.Column("first_wrong_guess_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_email_codes_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "purpose", name=op.f("pk_email_codes")),
+    )
+    op.create_table(
         "invitation_quotas",
         sa.Column("creator_id", sa.BigInteger(), nullable=False),
         sa.Column("sent_count", sa.SmallInteger(), nullable=False),
@@ -480,7 +501,7 @@ def upgrade() -> None:
         ),
         sa.Column("submitted_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.Column("contact_role", sa.String(length=80), nullable=False),
-        sa.Column("website", sa.String(length=200), nullable=True),
+        sa.Column("website", sa.String(length=2000), nullable=True),
         sa.Column("company_number", sa.String(length=40), nullable=True),
         sa.ForeignKeyConstraint(["city_slug"], ["cities.slug"], name=op.f("fk_partners_city_slug")),
         sa.ForeignKeyConstraint(
@@ -665,6 +686,66 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_staff_invitations_expires_at"), "staff_invitations", ["expires_at"], unique=False
+    )
+    op.create_table(
+        "verifications",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("creator_id", sa.BigInteger(), nullable=True),
+        sa.Column("partner_id", sa.BigInteger(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "application",
+                "profile_change",
+                name="verificationkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "pending",
+                "approved",
+                "rejected",
+                "withdrawn",
+                name="verificationstate",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("submitted_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("reject_reason", sa.String(length=500), nullable=True),
+        sa.Column(
+            "social_platform",
+            sa.Enum("instagram", "tiktok", name="socialplatform", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column("social_handle", sa.String(length=30), nullable=True),
+        sa.Column("follower_count", sa.Integer(), nullable=True),
+        sa.Column("partner_name", sa.String(length=80), nullable=True),
+        sa.CheckConstraint(
+            "(creator_id IS NULL) != (partner_id IS NULL)",
+            name=op.f("ck_verifications_one_subject"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["creator_id"], ["users.id"], name=op.f("fk_verifications_creator_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["partner_id"], ["partners.id"], name=op.f("fk_verifications_partner_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_verifications")),
+        sa.UniqueConstraint("creator_id", name=op.f("uq_verifications_creator_id")),
+        sa.UniqueConstraint("partner_id", name=op.f("uq_verifications_partner_id")),
+    )
+    op.create_index(
+        op.f("ix_verifications_state_kind_submitted_at"),
+        "verifications",
+        ["state", "kind", "submitted_at"],
+        unique=False,
     )
     op.create_table(
         "access_requests",

@@ -44,7 +44,7 @@ class Partner(Base):
     submitted_at: Mapped[datetime]
     # Only moderators and the partner's own members see these three.
     contact_role: Mapped[str] = mapped_column(String(80))
-    website: Mapped[str | None] = mapped_column(String(200))
+    website: Mapped[str | None] = mapped_column(String(2000))
     company_number: Mapped[str | None] = mapped_column(String(40))
 
 

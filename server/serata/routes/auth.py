@@ -1,8 +1,14 @@
 from serata.http.access import ANY_USER, PUBLIC
 from serata.http.router import Router
 from serata.queries.account import fetch_me
-from serata.schemas.auth import LoginBody, RegistrationBody, Session
-from serata.services import registration, sessions
+from serata.schemas.auth import (
+    LoginBody,
+    PasswordResetBody,
+    PasswordResetRequestBody,
+    RegistrationBody,
+    Session,
+)
+from serata.services import credentials, registration, sessions
 from serata.services.sessions import CurrentUser
 
 router = Router("auth")
@@ -32,3 +38,16 @@ def refresh_session(user: CurrentUser) -> Session:
 def log_out(user: CurrentUser) -> None:
     """Revoke the session."""
     sessions.revoke_session(user)
+
+
+@router.post("/auth/password-reset/code", PUBLIC)
+def request_password_reset(json: PasswordResetRequestBody) -> None:
+    """Email a reset code. The answer is the same for an unknown address."""
+    credentials.request_password_reset(json.email)
+
+
+@router.post("/auth/password-reset", PUBLIC)
+def reset_password(json: PasswordResetBody) -> Session:
+    """Set a new password with the emailed code, revoke every session and sign in."""
+    user = credentials.reset_password(json.email, json.code, json.new_password)
+    return Session(token=sessions.start_session(user.id), user=fetch_me(user.id))

@@ -1,7 +1,7 @@
 from typing import Literal
 
 from serata.models.user import Language, UserRole
-from serata.schemas.account import Me
+from serata.schemas.account import EmailedCode, Me
 from serata.schemas.base import RequestModel, ResponseModel
 from serata.schemas.fields import Email, ExistingPassword, NewPassword
 
@@ -19,6 +19,16 @@ class RegistrationBody(NewCredentials):
 class LoginBody(RequestModel):
     email: Email
     password: ExistingPassword
+
+
+class PasswordResetRequestBody(RequestModel):
+    email: Email
+
+
+class PasswordResetBody(RequestModel):
+    email: Email
+    code: EmailedCode
+    new_password: NewPassword
 
 
 class Session(ResponseModel):

@@ -31,12 +31,17 @@ def register_user(email: str, password: str, role: UserRole, language: Language)
         status=status,
         language=language,
     )
+    save_user(user)
+    return user
+
+
+def save_user(user: User) -> None:
+    """Write `user`. Raises `EmailTakenError` if another account has its `email`."""
     db.session.add(user)
     try:
         db.session.flush()
     except IntegrityError as error:
         raise EmailTakenError("email belongs to another account", field="email") from error
-    return user
 
 
 def verify_credentials(email: str, password: str) -> User:

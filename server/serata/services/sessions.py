@@ -15,6 +15,7 @@ from serata.models.user import AuthSession, User, UserRole, UserStatus
 from serata.runtime import get_now
 
 SESSION_LIFETIME = timedelta(days=30)
+CLEANUP_BATCH_SIZE = 1000
 
 
 @dataclass(frozen=True, slots=True)
@@ -88,6 +89,24 @@ def renew_session(user: CurrentUser) -> str:
 
 def revoke_session(user: CurrentUser) -> None:
     execute_statement(delete(AuthSession).where(AuthSession.id == user.session_id))
+
+
+def revoke_user_sessions(user_id: int, *, except_session_id: int | None = None) -> None:
+    execute_statement(
+        delete(AuthSession).where(
+            AuthSession.user_id == user_id, AuthSession.id != except_session_id
+        )
+    )
+
+
+def delete_expired_sessions() -> bool:
+    """Delete one batch of expired sessions, and return whether more may remain."""
+    statement = (
+        delete(AuthSession)
+        .where(AuthSession.expires_at <= get_now())
+        .with_dialect_options(mysql_limit=CLEANUP_BATCH_SIZE)
+    )
+    return execute_statement(statement).rowcount == CLEANUP_BATCH_SIZE
 
 
 def _create_token(user_id: int, session_id: int) -> str:
