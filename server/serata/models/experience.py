@@ -43,6 +43,27 @@ class ExperienceState(StrEnum):
 
 
 OPEN_EXPERIENCE_STATES = (ExperienceState.PUBLISHED, ExperienceState.FULL)
+# The columns that the editor writes.
+CONTENT_COLUMN_NAMES = (
+    "title",
+    "type",
+    "description",
+    "city_slug",
+    "address_text",
+    "cover_name",
+    "start_at",
+    "end_at",
+    "local_start_date",
+    "local_start_minute",
+    "capacity",
+    "included",
+    "rules",
+    "companion_allowed",
+    "stories_required",
+    "review_required",
+    "hashtags",
+    "arrival_window_min",
+)
 
 
 class Experience(Base):
@@ -103,6 +124,13 @@ class Experience(Base):
     def is_open(self, now: datetime) -> bool:
         """Return whether requests can be made and answered at `now`."""
         return self.state in OPEN_EXPERIENCE_STATES and now < self.start_at
+
+    def get_content(self) -> dict[str, object]:
+        return {name: getattr(self, name) for name in CONTENT_COLUMN_NAMES}
+
+    def copy_content(self, source: "Experience") -> None:
+        for name, value in source.get_content().items():
+            setattr(self, name, value)
 
     def set_schedule(self, start_at: datetime, end_at: datetime, time_zone: ZoneInfo) -> None:
         local_start = start_at.astimezone(time_zone)

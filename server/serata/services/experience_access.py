@@ -1,0 +1,53 @@
+"""Loading an experience for its partner. Another partner's experience is a `NotFoundError`."""
+
+from collections.abc import Sequence
+
+from sqlalchemy import select
+
+from serata.database import db, execute_statement, get_record, lock_record
+from serata.errors import NotFoundError
+from serata.models.access_request import (
+    UNANSWERED_REQUEST_STATES,
+    AccessRequest,
+    AccessRequestState,
+)
+from serata.models.experience import OPEN_EXPERIENCE_STATES, Experience
+from serata.runtime import get_now
+
+
+def get_partner_experience(partner_id: int, experience_id: int) -> Experience:
+    return _require_owner(partner_id, get_record(Experience, experience_id))
+
+
+def lock_partner_experience(partner_id: int, experience_id: int) -> Experience:
+    return _require_owner(partner_id, lock_record(Experience, experience_id))
+
+
+def lock_upcoming_experiences(partner_id: int) -> Sequence[Experience]:
+    """Lock the open experiences of `partner_id`. Call it before taking any other lock."""
+    return db.session.scalars(
+        select(Experience)
+        .where(
+            Experience.partner_id == partner_id,
+            Experience.state.in_(OPEN_EXPERIENCE_STATES),
+            Experience.start_at > get_now(),
+        )
+        .order_by(Experience.id)
+        .with_for_update()
+        .execution_options(populate_existing=True)
+    ).all()
+
+
+def list_open_requester_ids(experience_id: int) -> Sequence[int]:
+    """Return the creators whose request is requested, waitlisted or confirmed."""
+    statement = select(AccessRequest.creator_id).where(
+        AccessRequest.experience_id == experience_id,
+        AccessRequest.state.in_([*UNANSWERED_REQUEST_STATES, AccessRequestState.CONFIRMED]),
+    )
+    return execute_statement(statement).scalars().all()
+
+
+def _require_owner(partner_id: int, experience: Experience) -> Experience:
+    if experience.partner_id != partner_id:
+        raise NotFoundError(f"Experience {experience.id} does not exist")
+    return experience
