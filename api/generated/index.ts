@@ -1,4 +1,5 @@
 export * from './account/account.ts';
+export * from './activity/activity.ts';
 export * from './auth/auth.ts';
 export * from './cities/cities.ts';
 export * from './community/community.ts';

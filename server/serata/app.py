@@ -14,6 +14,7 @@ from serata.database import build_engine_url, db
 from serata.http.error_handlers import register_error_handlers
 from serata.http.request_log import register_request_log
 from serata.http.router import RecordIdConverter, Router
+from serata.http.sockets import register_sockets
 from serata.modules import import_submodules
 from serata.runtime import Runtime
 
@@ -42,6 +43,7 @@ def create_app(runtime: Runtime) -> Flask:
     register_request_log(app)
     register_error_handlers(app)
     register_routes(app)
+    register_sockets(app, runtime)
     register_commands(app)
     app.after_request(_add_security_headers)
     return app

@@ -9,7 +9,7 @@ from pydantic import ValidationError
 
 from serata.app import create_app
 from serata.config import Settings
-from serata.runtime import Runtime, get_system_time
+from serata.runtime import Runtime, SocketAsyncMode, get_system_time
 from serata.smtp_mailer import SmtpMailer
 
 # Bounds a worker's memory, as each decode can take over 100 MB.
@@ -17,7 +17,9 @@ MAX_CONCURRENT_DECODES = 1
 MAX_CONCURRENT_PASSWORD_HASHES = 2
 
 
-def create_production_app(create_executor: Callable[[int], Executor]) -> Flask:
+def create_production_app(
+    create_executor: Callable[[int], Executor], socket_async_mode: SocketAsyncMode = "threading"
+) -> Flask:
     logging.basicConfig(format="%(message)s")
     logging.getLogger("serata").setLevel(logging.INFO)
     settings = _load_settings()
@@ -28,6 +30,7 @@ def create_production_app(create_executor: Callable[[int], Executor]) -> Flask:
             mailer=SmtpMailer(settings),
             image_executor=create_executor(MAX_CONCURRENT_DECODES),
             password_executor=create_executor(MAX_CONCURRENT_PASSWORD_HASHES),
+            socket_async_mode=socket_async_mode,
         )
     )
 

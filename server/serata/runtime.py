@@ -5,11 +5,13 @@ from concurrent.futures import Executor
 from dataclasses import dataclass
 from datetime import UTC, datetime
 from email.message import EmailMessage
-from typing import Protocol
+from typing import Literal, Protocol
 
 from flask import current_app
 
 from serata.config import Settings
+
+SocketAsyncMode = Literal["gevent", "threading"]
 
 
 class Mailer(Protocol):
@@ -25,6 +27,7 @@ class Runtime:
     # Separate pools keep a burst of uploads from delaying sign-in.
     image_executor: Executor
     password_executor: Executor
+    socket_async_mode: SocketAsyncMode = "threading"
 
 
 def get_system_time() -> datetime:

@@ -4,4 +4,4 @@ from gevent.threadpool import ThreadPoolExecutor
 
 from serata.production import create_production_app
 
-app = create_production_app(ThreadPoolExecutor)
+app = create_production_app(ThreadPoolExecutor, socket_async_mode="gevent")

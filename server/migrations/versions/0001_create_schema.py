@@ -21,6 +21,24 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("slug", name=op.f("pk_cities")),
     )
     op.create_table(
+        "digest_schedules",
+        sa.Column("user_id", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "invitations",
+                "requests",
+                "moderation",
+                name="digestkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("next_allowed_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.PrimaryKeyConstraint("user_id", "kind", name=op.f("pk_digest_schedules")),
+    )
+    op.create_table(
         "matching_candidates",
         sa.Column("creator_id", sa.BigInteger(), autoincrement=False, nullable=False),
         sa.Column("city_slug", sa.String(length=40), nullable=False),
@@ -83,6 +101,65 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_outgoing_emails_user_id"), "outgoing_emails", ["user_id"], unique=False
     )
+    op.create_table(
+        "sent_reminders",
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "application_approved",
+                "application_rejected",
+                "profile_change_approved",
+                "profile_change_rejected",
+                "account_suspended",
+                "account_reinstated",
+                "password_changed",
+                "ticket_answered",
+                "invitation_received",
+                "request_confirmed",
+                "request_promoted",
+                "request_declined",
+                "request_reopened",
+                "request_expired",
+                "request_released",
+                "experience_rescheduled",
+                "experience_relocated",
+                "experience_cancelled",
+                "schedule_conflict",
+                "withdrawal_reminder",
+                "start_reminder",
+                "deliverable_reminder",
+                "deliverable_accepted",
+                "deliverable_rejected",
+                "deliverable_missed",
+                "marked_no_show",
+                "appeal_decided",
+                "post_hidden",
+                "post_restored",
+                "post_removed",
+                "request_received",
+                "request_withdrawn",
+                "attendee_notice_received",
+                "deliverable_submitted",
+                "unanswered_requests_reminder",
+                "attendance_reminder",
+                "rating_reminder",
+                "experience_removed",
+                "staff_joined",
+                "ownership_received",
+                name="notificationkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("subject_id", sa.BigInteger(), nullable=False),
+        sa.Column("reference_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("sent_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.PrimaryKeyConstraint(
+            "kind", "subject_id", "reference_at", name=op.f("pk_sent_reminders")
+        ),
+    )
+    op.create_index(op.f("ix_sent_reminders_sent_at"), "sent_reminders", ["sent_at"], unique=False)
     op.create_table(
         "users",
         sa.Column("id", sa.BigInteger(), nullable=False),
@@ -311,8 +388,24 @@ def upgrade() -> None:
         sa.Column("params", sa.JSON(none_as_null=True), nullable=True),
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.Column("read_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("email_due_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        op.f("ix_notifications_kind_email_due_at"),
+        "notifications",
+        ["kind", "email_due_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_id"), "notifications", ["user_id", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_read_at"),
+        "notifications",
+        ["user_id", "read_at"],
+        unique=False,
     )
     op.create_table(
         "tickets",

@@ -1,7 +1,7 @@
 from datetime import datetime
 from enum import StrEnum, auto
 
-from sqlalchemy import JSON, BigInteger
+from sqlalchemy import JSON, BigInteger, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from serata.models.base import Base, CreationTime, PrimaryKey, UserReference
@@ -56,6 +56,11 @@ class NotificationKind(StrEnum):
 
 class Notification(Base):
     __tablename__ = "notifications"
+    __table_args__ = (
+        Index(None, "user_id", "id"),
+        Index(None, "user_id", "read_at"),
+        Index(None, "kind", "email_due_at"),
+    )
 
     id: Mapped[PrimaryKey]
     user_id: Mapped[UserReference]
@@ -68,3 +73,34 @@ class Notification(Base):
     params: Mapped[dict[str, str] | None] = mapped_column(JSON(none_as_null=True))
     created_at: Mapped[CreationTime]
     read_at: Mapped[datetime | None]
+    # NULL for a kind that is not emailed, and once the email is queued or skipped.
+    email_due_at: Mapped[datetime | None]
+
+
+class DigestKind(StrEnum):
+    INVITATIONS = auto()
+    REQUESTS = auto()
+    MODERATION = auto()
+
+
+class DigestSchedule(Base):
+    """When a user may next be sent a digest."""
+
+    __tablename__ = "digest_schedules"
+
+    user_id: Mapped[int] = mapped_column(BigInteger, primary_key=True)
+    kind: Mapped[DigestKind] = mapped_column(primary_key=True)
+    next_allowed_at: Mapped[datetime]
+
+
+class SentReminder(Base):
+    """Keeps a reminder from being sent twice."""
+
+    __tablename__ = "sent_reminders"
+
+    kind: Mapped[NotificationKind] = mapped_column(primary_key=True)
+    # The request for a creator's reminder, and the experience for a partner's.
+    subject_id: Mapped[int] = mapped_column(BigInteger, primary_key=True)
+    # The time to which the reminder refers. A new start time therefore gets a new reminder.
+    reference_at: Mapped[datetime] = mapped_column(primary_key=True)
+    sent_at: Mapped[datetime] = mapped_column(index=True)

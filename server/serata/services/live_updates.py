@@ -1,13 +1,26 @@
 """Events that tell signed-in apps what to refetch, collected until the transaction commits."""
 
-from collections.abc import Iterable
+from collections import defaultdict
+from collections.abc import Iterable, Sequence
+from dataclasses import dataclass, field
 from enum import StrEnum, auto
 
-from sqlalchemy import select
+from flask import current_app
+from sqlalchemy import Row, bindparam, event, select
+from sqlalchemy.orm import Session, SessionTransaction
 
 from serata.database import db, execute_statement
-from serata.models.partner import PartnerMember
+from serata.models.partner import MemberRole, PartnerMember
 from serata.models.user import User, UserRole
+from serata.socket_managers import DISCONNECT_EVENT
+
+CHANGE_EVENT = "change"
+_PENDING_EVENTS_KEY = "pending_events"
+
+_PARTNER_MEMBERS = select(PartnerMember.user_id, PartnerMember.role).where(
+    PartnerMember.partner_id == bindparam("partner_id")
+)
+_MODERATOR_IDS = select(User.id).where(User.role == UserRole.MODERATOR)
 
 
 class Topic(StrEnum):
@@ -20,17 +33,63 @@ class Topic(StrEnum):
     ACTIVITY = auto()
 
 
+@dataclass
+class _PendingEvents:
+    topics_by_user_id: dict[int, set[Topic]] = field(default_factory=dict)
+    disconnected_user_ids: set[int] = field(default_factory=set)
+
+
 def publish_change(user_ids: Iterable[int], topic: Topic) -> None:
     """Tell `user_ids` after the commit that `topic` changed. A notification implies this."""
-    changes: set[tuple[int, Topic]] = db.session.info.setdefault("changes", set())
-    changes.update((user_id, topic) for user_id in user_ids)
+    topics_by_user_id = _get_pending_events().topics_by_user_id
+    for user_id in user_ids:
+        topics_by_user_id.setdefault(user_id, set()).add(topic)
 
 
 def publish_partner_change(partner_id: int, topic: Topic) -> None:
-    statement = select(PartnerMember.user_id).where(PartnerMember.partner_id == partner_id)
-    publish_change(execute_statement(statement).scalars(), topic)
+    publish_change((member.user_id for member in list_partner_members(partner_id)), topic)
 
 
 def publish_moderation_change() -> None:
-    statement = select(User.id).where(User.role == UserRole.MODERATOR)
-    publish_change(execute_statement(statement).scalars(), Topic.MODERATION)
+    publish_change(execute_statement(_MODERATOR_IDS).scalars(), Topic.MODERATION)
+
+
+def disconnect_user(user_id: int) -> None:
+    """Close every socket of `user_id` after the commit. A valid session reconnects."""
+    _get_pending_events().disconnected_user_ids.add(user_id)
+
+
+def list_partner_members(partner_id: int) -> Sequence[Row[int, MemberRole]]:
+    return execute_statement(_PARTNER_MEMBERS, {"partner_id": partner_id}).all()
+
+
+def get_user_room(user_id: int) -> str:
+    return f"user:{user_id}"
+
+
+def _get_pending_events() -> _PendingEvents:
+    pending: _PendingEvents = db.session.info.setdefault(_PENDING_EVENTS_KEY, _PendingEvents())
+    return pending
+
+
+@event.listens_for(db.session, "after_commit")
+def _emit_pending_events(session: Session) -> None:
+    # This hook also runs when a savepoint is released.
+    if session.in_nested_transaction() or _PENDING_EVENTS_KEY not in session.info:
+        return
+    pending: _PendingEvents = session.info.pop(_PENDING_EVENTS_KEY)
+    # Users with the same topics share one message, so a matching batch publishes once.
+    rooms_by_topics = defaultdict(list)
+    for user_id, topics in pending.topics_by_user_id.items():
+        rooms_by_topics[frozenset(topics)].append(get_user_room(user_id))
+    socketio = current_app.extensions["socketio"]
+    for shared_topics, rooms in rooms_by_topics.items():
+        socketio.emit(CHANGE_EVENT, {"topics": sorted(shared_topics)}, to=rooms)
+    for user_id in pending.disconnected_user_ids:
+        socketio.emit(DISCONNECT_EVENT, to=get_user_room(user_id))
+
+
+@event.listens_for(db.session, "after_transaction_end")
+def _discard_pending_events(session: Session, transaction: SessionTransaction) -> None:
+    if transaction.parent is None:
+        session.info.pop(_PENDING_EVENTS_KEY, None)

@@ -13,6 +13,8 @@ from serata.errors import ForbiddenError, UnauthenticatedError
 from serata.models.partner import MemberRole, PartnerMember
 from serata.models.user import AuthSession, User, UserRole, UserStatus
 from serata.runtime import get_now
+from serata.services.live_updates import disconnect_user
+from serata.services.push_tokens import set_push_token
 
 SESSION_LIFETIME = timedelta(days=30)
 CLEANUP_BATCH_SIZE = 1000
@@ -88,7 +90,9 @@ def renew_session(user: CurrentUser) -> str:
 
 
 def revoke_session(user: CurrentUser) -> None:
+    set_push_token(user.id, None)
     execute_statement(delete(AuthSession).where(AuthSession.id == user.session_id))
+    disconnect_user(user.id)
 
 
 def revoke_user_sessions(user_id: int, *, except_session_id: int | None = None) -> None:

@@ -1,0 +1,129 @@
+"""Real sockets against the threaded server that the dev and test entries use."""
+
+from contextlib import ExitStack, closing
+from threading import Thread
+
+import pytest
+import socketio
+from werkzeug.serving import make_server
+
+from serata.database import db
+from serata.models.notification import NotificationKind
+from serata.models.partner import MemberRole
+from serata.models.user import UserStatus
+from serata.services.live_updates import Topic, publish_change, publish_moderation_change
+from serata.services.notifications import notify_partner, notify_users
+from tests.support.factories import (
+    create_moderator,
+    create_partner,
+    create_partner_member,
+    create_user,
+)
+from tests.support.sockets import SocketClient
+
+
+@pytest.fixture(scope="module")
+def base_url(session_app):
+    server = make_server("127.0.0.1", 0, session_app, threaded=True)
+    Thread(target=server.serve_forever).start()
+    yield f"http://127.0.0.1:{server.port}"
+    server.shutdown()
+
+
+@pytest.fixture
+def connect_socket(app, base_url):
+    with ExitStack() as stack:
+        yield lambda caller: stack.enter_context(
+            closing(SocketClient(base_url, {"token": caller.token}))
+        )
+
+
+def commit_change(user, topic):
+    publish_change([user.id], topic)
+    db.session.commit()
+
+
+def test_notification_names_activity_and_the_topic_of_its_record(client, connect_socket):
+    user = create_user()
+    socket = connect_socket(client.sign_in(user))
+
+    notify_users([user.id], NotificationKind.REQUEST_CONFIRMED, experience_id=1)
+    db.session.commit()
+
+    assert socket.receive_topics() == ["activity", "experiences"]
+
+
+def test_change_reaches_only_its_own_user(client, connect_socket):
+    user, other_user = create_user(), create_user()
+    socket = connect_socket(client.sign_in(user))
+
+    commit_change(other_user, Topic.TICKETS)
+    commit_change(user, Topic.ACCOUNT)
+
+    assert socket.receive_topics() == ["account"]
+
+
+def test_change_reaches_every_device_of_its_user(client, connect_socket):
+    user = create_user()
+    sockets = [connect_socket(client.sign_in(user)) for _ in range(2)]
+
+    commit_change(user, Topic.ACCOUNT)
+
+    assert [socket.receive_topics() for socket in sockets] == [["account"], ["account"]]
+
+
+def test_rolled_back_change_is_not_sent(client, connect_socket):
+    user = create_user()
+    socket = connect_socket(client.sign_in(user))
+
+    notify_users([user.id], NotificationKind.TICKET_ANSWERED)
+    with db.session.begin_nested():
+        publish_change([user.id], Topic.INVITATIONS)
+    db.session.rollback()
+    commit_change(user, Topic.ACCOUNT)
+
+    assert socket.receive_topics() == ["account"]
+
+
+def test_door_staff_get_the_change_without_the_notification(client, connect_socket):
+    partner = create_partner()
+    socket = connect_socket(client.sign_in(create_partner_member(partner, MemberRole.DOOR_STAFF)))
+
+    notify_partner(partner.id, NotificationKind.REQUEST_WITHDRAWN, experience_id=1)
+    db.session.commit()
+
+    assert socket.receive_topics() == ["experiences"]
+
+
+def test_moderation_change_reaches_a_moderator(client, connect_socket):
+    socket = connect_socket(client.sign_in(create_moderator()))
+
+    publish_moderation_change()
+    db.session.commit()
+
+    assert socket.receive_topics() == ["moderation"]
+
+
+@pytest.mark.parametrize("auth", [None, "token", {"token": 7}, {"token": "not.a.token"}])
+def test_connection_without_a_valid_token_is_refused(app, base_url, auth):
+    with pytest.raises(socketio.exceptions.ConnectionError, match="namespaces failed"):
+        SocketClient(base_url, auth)
+
+
+@pytest.mark.parametrize("status", [UserStatus.SUSPENDED, UserStatus.DELETED])
+def test_connection_of_an_inactive_user_is_refused(client, connect_socket, status):
+    caller = client.sign_in(create_user(status=status))
+
+    with pytest.raises(socketio.exceptions.ConnectionError, match="namespaces failed"):
+        connect_socket(caller)
+
+
+def test_sign_out_closes_the_socket_and_its_token_cannot_reconnect(client, connect_socket):
+    caller = client.sign_in(create_user())
+    socket = connect_socket(caller)
+
+    caller.post("/auth/logout")
+
+    assert socket.wait_until_disconnected()
+    with pytest.raises(socketio.exceptions.ConnectionError, match="namespaces failed"):
+        connect_socket(caller)
