@@ -34,6 +34,14 @@ class DeclineCause(StrEnum):
 
 
 REVERSIBLE_DECLINE_CAUSES = (DeclineCause.PARTNER, DeclineCause.RELEASED)
+
+
+class AttendeeNotice(StrEnum):
+    ATTENDING = auto()
+    RUNNING_LATE = auto()
+    CANNOT_ATTEND = auto()
+
+
 UNANSWERED_REQUEST_STATES = (AccessRequestState.REQUESTED, AccessRequestState.WAITLISTED)
 OPEN_REQUEST_STATES = (*UNANSWERED_REQUEST_STATES, AccessRequestState.CONFIRMED)
 # The states that `Experience.confirmed_count` counts.
@@ -68,3 +76,5 @@ class AccessRequest(Base):
     confirmed_at: Mapped[datetime | None]
     check_in_at: Mapped[datetime | None]
     attendance: Mapped[Attendance | None]
+    attendance_marked_at: Mapped[datetime | None]
+    notice: Mapped[AttendeeNotice | None]

@@ -77,6 +77,7 @@ class Experience(Base):
         Index(None, "city_slug", "start_at"),
         Index(None, "partner_id", "start_at"),
         Index(None, "state", "start_at"),
+        Index(None, "deliverables_settled_at", "state", "end_at"),
     )
 
     id: Mapped[PrimaryKey]
@@ -116,6 +117,8 @@ class Experience(Base):
     rescheduled_at: Mapped[datetime | None]
     # Set on publication and by edits that change who matches; cleared by the matching job.
     matching_due_at: Mapped[datetime | None] = mapped_column(index=True)
+    # Set by the job that submits or rejects the deliverables that are still due at dueAt.
+    deliverables_settled_at: Mapped[datetime | None]
 
     @property
     def remaining_capacity(self) -> int:
