@@ -665,6 +665,7 @@ def upgrade() -> None:
         sa.Column("published_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.Column("rescheduled_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.Column("matching_due_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("deliverables_settled_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.CheckConstraint(
             "confirmed_count BETWEEN 0 AND capacity", name=op.f("ck_experiences_confirmed_count")
         ),
@@ -687,6 +688,12 @@ def upgrade() -> None:
         op.f("ix_experiences_city_slug_start_at"),
         "experiences",
         ["city_slug", "start_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_experiences_deliverables_settled_at_state_end_at"),
+        "experiences",
+        ["deliverables_settled_at", "state", "end_at"],
         unique=False,
     )
     op.create_index(
@@ -884,6 +891,19 @@ def upgrade() -> None:
             sa.Enum("on_time", "late", "no_show", name="attendance", native_enum=False, length=40),
             nullable=True,
         ),
+        sa.Column("attendance_marked_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column(
+            "notice",
+            sa.Enum(
+                "attending",
+                "running_late",
+                "cannot_attend",
+                name="attendeenotice",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
         sa.CheckConstraint(
             "(state = 'waitlisted') = (waitlist_position IS NOT NULL)",
             name=op.f("ck_access_requests_waitlist_position"),
@@ -995,4 +1015,111 @@ def upgrade() -> None:
             ["experience_id"], ["experiences.id"], name=op.f("fk_matching_exclusions_experience_id")
         ),
         sa.PrimaryKeyConstraint("experience_id", "creator_id", name=op.f("pk_matching_exclusions")),
+    )
+    op.create_table(
+        "appeals",
+        sa.Column("request_id", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "open",
+                "upheld",
+                "corrected",
+                "removed",
+                name="appealstate",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("message", sa.String(length=1000), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("decision_reason", sa.String(length=500), nullable=True),
+        sa.Column("decided_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["request_id"], ["access_requests.id"], name=op.f("fk_appeals_request_id")
+        ),
+        sa.PrimaryKeyConstraint("request_id", name=op.f("pk_appeals")),
+    )
+    op.create_index(
+        op.f("ix_appeals_state_created_at"), "appeals", ["state", "created_at"], unique=False
+    )
+    op.create_table(
+        "deliverables",
+        sa.Column("request_id", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "due",
+                "submitted",
+                "accepted",
+                "rejected",
+                name="deliverablestate",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("story_count", sa.SmallInteger(), nullable=False),
+        sa.Column("review_url", sa.String(length=2000), nullable=True),
+        sa.Column("submitted_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("has_late_resubmission", sa.Boolean(), nullable=False),
+        sa.Column("decided_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("content_rating", sa.SmallInteger(), nullable=True),
+        sa.Column(
+            "reject_reason",
+            sa.Enum(
+                "missing_story",
+                "missing_hashtag",
+                "missing_disclosure",
+                "unreadable_proof",
+                "wrong_venue",
+                "missing_review",
+                name="rejectreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("reject_note", sa.String(length=500), nullable=True),
+        sa.CheckConstraint(
+            "content_rating BETWEEN 1 AND 5", name=op.f("ck_deliverables_content_rating")
+        ),
+        sa.CheckConstraint("story_count BETWEEN 0 AND 4", name=op.f("ck_deliverables_story_count")),
+        sa.ForeignKeyConstraint(
+            ["request_id"], ["access_requests.id"], name=op.f("fk_deliverables_request_id")
+        ),
+        sa.PrimaryKeyConstraint("request_id", name=op.f("pk_deliverables")),
+    )
+    op.create_index(
+        op.f("ix_deliverables_state_submitted_at"),
+        "deliverables",
+        ["state", "submitted_at"],
+        unique=False,
+    )
+    op.create_table(
+        "stories",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("request_id", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "upload_name",
+            mysql.VARCHAR(charset="ascii", collation="ascii_bin", length=40),
+            nullable=True,
+        ),
+        sa.Column("url", sa.String(length=2000), nullable=True),
+        sa.Column("content_key", sa.String(length=64), nullable=False),
+        sa.Column("idempotency_key", sa.String(length=36), nullable=True),
+        sa.CheckConstraint(
+            "(upload_name IS NULL) != (url IS NULL)", name=op.f("ck_stories_upload_or_url")
+        ),
+        sa.ForeignKeyConstraint(
+            ["request_id"], ["deliverables.request_id"], name=op.f("fk_stories_request_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["upload_name"], ["uploads.name"], name=op.f("fk_stories_upload_name")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stories")),
+        sa.UniqueConstraint(
+            "request_id", "content_key", name=op.f("uq_stories_request_id_content_key")
+        ),
     )
