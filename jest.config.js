@@ -32,22 +32,34 @@ function createPlatformProject(platform, overrides) {
   };
 }
 
+const screenProjects = PLATFORMS.map((platform) =>
+  createPlatformProject(platform, {
+    displayName: platform,
+    testMatch: ["<rootDir>/**/*.test.{ts,tsx}"],
+    testPathIgnorePatterns: ["/node_modules/", "<rootDir>/tests/(acceptance|build)/"],
+    setupFilesAfterEnv: ["./tests/support/setup.ts", "./tests/support/fakeServerSetup.ts"],
+  }),
+);
+
+const acceptanceProjects = PLATFORMS.map((platform) =>
+  createPlatformProject(platform, {
+    displayName: `acceptance-${platform}`,
+    testMatch: ["<rootDir>/tests/acceptance/*.test.{ts,tsx}"],
+    globalSetup: "./tests/acceptance/globalSetup.ts",
+    globalTeardown: "./tests/acceptance/globalTeardown.ts",
+    setupFilesAfterEnv: ["./tests/support/setup.ts", "./tests/acceptance/setup.ts"],
+  }),
+);
+
+const buildProject = {
+  displayName: "build",
+  roots: ["<rootDir>/tests/build"],
+  moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+  transform: { "\\.ts$": ["babel-jest", { presets: ["babel-preset-expo"] }] },
+};
+
 module.exports = {
   testTimeout: 60_000,
   workerIdleMemoryLimit: "1.5GB",
-  projects: PLATFORMS.flatMap((platform) => [
-    createPlatformProject(platform, {
-      displayName: platform,
-      testMatch: ["<rootDir>/**/*.test.{ts,tsx}"],
-      testPathIgnorePatterns: ["/node_modules/", "<rootDir>/tests/(acceptance|build)/"],
-      setupFilesAfterEnv: ["./tests/support/setup.ts", "./tests/support/fakeServerSetup.ts"],
-    }),
-    createPlatformProject(platform, {
-      displayName: `acceptance-${platform}`,
-      testMatch: ["<rootDir>/tests/acceptance/*.test.{ts,tsx}"],
-      globalSetup: "./tests/acceptance/globalSetup.ts",
-      globalTeardown: "./tests/acceptance/globalTeardown.ts",
-      setupFilesAfterEnv: ["./tests/support/setup.ts", "./tests/acceptance/setup.ts"],
-    }),
-  ]),
+  projects: [...screenProjects, ...acceptanceProjects, buildProject],
 };
