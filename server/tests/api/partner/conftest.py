@@ -1,0 +1,14 @@
+import pytest
+
+from tests.support.factories import create_partner
+
+
+@pytest.fixture
+def partner(app):
+    return create_partner(name="Casa Lumen")
+
+
+@pytest.fixture
+def owner(client, partner):
+    """A client that is signed in as the owner of `partner`."""
+    return client.sign_in(partner)
