@@ -8,6 +8,7 @@ from sqlalchemy import URL, NullPool, create_engine, delete, text
 from sqlalchemy.exc import OperationalError
 
 from serata.database import build_engine_url, db
+from serata.http.rate_limits import limiter
 from serata.models.city import City
 
 DEFAULT_DATABASE_URL = "mysql://root@127.0.0.1:3306/serata_dev"
@@ -47,6 +48,8 @@ def delete_all_records(app: Flask) -> None:
                 connection.execute(delete(table))
         connection.execute(delete(City).where(City.country_code != LAUNCH_COUNTRY_CODE))
     app.extensions.pop("city_cache", None)
+    # The counters are keyed by user id, and would outlive their users.
+    limiter.reset()
 
 
 def _execute_on_server(url: URL, template: str) -> None:

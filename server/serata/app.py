@@ -12,6 +12,7 @@ from serata import models, routes
 from serata.cli import register_commands
 from serata.database import build_engine_url, db
 from serata.http.error_handlers import register_error_handlers
+from serata.http.rate_limits import register_rate_limits
 from serata.http.request_log import register_request_log
 from serata.http.router import RecordIdConverter, Router
 from serata.http.sockets import register_sockets
@@ -42,6 +43,7 @@ def create_app(runtime: Runtime) -> Flask:
 
     register_request_log(app)
     register_error_handlers(app)
+    register_rate_limits(app, settings)
     register_routes(app)
     register_sockets(app, runtime)
     register_commands(app)

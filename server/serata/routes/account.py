@@ -1,3 +1,4 @@
+from serata.http import rate_limits
 from serata.http.access import ANY_USER
 from serata.http.router import Router
 from serata.queries.account import fetch_me
@@ -38,12 +39,14 @@ def update_notif_prefs(user: CurrentUser, json: NotifPrefsBody) -> Me:
 
 
 @router.put("/me/password", ANY_USER)
+@rate_limits.limit_failures_per_user
 def change_password(user: CurrentUser, json: PasswordChangeBody) -> None:
     """Set a new password and revoke the other sessions."""
     credentials.change_password(user, json.current_password, json.new_password)
 
 
 @router.put("/me/email", ANY_USER)
+@rate_limits.limit_confirmation_emails
 def change_email(user: CurrentUser, json: EmailChangeBody) -> Me:
     """Correct the email address, and send a confirmation code to the new one."""
     credentials.change_email(user.id, json.email, json.password)
@@ -51,6 +54,7 @@ def change_email(user: CurrentUser, json: EmailChangeBody) -> Me:
 
 
 @router.post("/me/email/code", ANY_USER)
+@rate_limits.limit_confirmation_emails
 def send_email_code(user: CurrentUser) -> None:
     """Email a code that confirms the address."""
     credentials.send_confirmation_code(user.id)
@@ -64,6 +68,7 @@ def confirm_email(user: CurrentUser, json: EmailConfirmationBody) -> Me:
 
 
 @router.get("/me/export", ANY_USER)
+@rate_limits.limit_exports
 def export_account(user: CurrentUser) -> AccountExport:
     """Return the data that is stored about the caller."""
     return fetch_account_export(user)

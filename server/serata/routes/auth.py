@@ -1,3 +1,4 @@
+from serata.http import rate_limits
 from serata.http.access import ANY_USER, PUBLIC
 from serata.http.router import Router
 from serata.queries.account import fetch_me
@@ -15,6 +16,7 @@ router = Router("auth")
 
 
 @router.post("/auth/register", PUBLIC)
+@rate_limits.limit_registrations
 def register_account(json: RegistrationBody) -> Session:
     """Create an account and sign in."""
     user = registration.register_user(json.email, json.password, json.role, json.language)
@@ -22,6 +24,8 @@ def register_account(json: RegistrationBody) -> Session:
 
 
 @router.post("/auth/login", PUBLIC)
+@rate_limits.limit_failures_per_network
+@rate_limits.limit_failures_per_email
 def log_in(json: LoginBody) -> Session:
     """Sign in with an email and a password."""
     user = registration.verify_credentials(json.email, json.password)
@@ -41,12 +45,16 @@ def log_out(user: CurrentUser) -> None:
 
 
 @router.post("/auth/password-reset/code", PUBLIC)
+@rate_limits.limit_reset_emails_per_network
+@rate_limits.limit_reset_emails_per_email
 def request_password_reset(json: PasswordResetRequestBody) -> None:
     """Email a reset code. The answer is the same for an unknown address."""
     credentials.request_password_reset(json.email)
 
 
 @router.post("/auth/password-reset", PUBLIC)
+@rate_limits.limit_failures_per_network
+@rate_limits.limit_failures_per_email
 def reset_password(json: PasswordResetBody) -> Session:
     """Set a new password with the emailed code, revoke every session and sign in."""
     user = credentials.reset_password(json.email, json.code, json.new_password)

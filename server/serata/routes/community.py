@@ -1,3 +1,4 @@
+from serata.http import rate_limits
 from serata.http.access import COMMUNITY_MEMBER, CREATOR
 from serata.http.router import Router
 from serata.queries.community import fetch_blocked_members, fetch_posts
@@ -16,6 +17,7 @@ def list_posts(user: CurrentUser, query: PageQuery) -> PostPage:
 
 
 @router.post("/community/posts", COMMUNITY_MEMBER)
+@rate_limits.limit_posts
 def create_post(user: CurrentUser, json: PostBody) -> PostReceipt:
     """Publish a post."""
     return PostReceipt(id=posts.create_post(user.id, json))

@@ -1,3 +1,4 @@
+from serata.http import rate_limits
 from serata.http.access import COMMUNITY_MEMBER, MODERATOR
 from serata.http.router import Router
 from serata.queries.reports import fetch_reported_experiences, fetch_reported_posts
@@ -15,6 +16,7 @@ router = Router("reports")
 
 
 @router.post("/community/posts/<id:post_id>/reports", COMMUNITY_MEMBER)
+@rate_limits.limit_reports
 def report_post(user: CurrentUser, post_id: int, json: ReportBody) -> None:
     """Report a post. The third member's report hides it."""
     post_reports.report_post(user.id, post_id, json)

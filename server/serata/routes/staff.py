@@ -1,3 +1,4 @@
+from serata.http import rate_limits
 from serata.http.access import PARTNER_APPLICANT, PARTNER_OWNER
 from serata.http.router import Router
 from serata.queries.staff import fetch_staff
@@ -15,6 +16,7 @@ def list_staff(user: CurrentUser) -> StaffList:
 
 
 @router.post("/partner/staff/invitations", PARTNER_OWNER)
+@rate_limits.limit_staff_invitations
 def invite_staff(user: CurrentUser, json: StaffInvitationBody) -> None:
     """Email a single-use code to a colleague."""
     staff_invitations.invite_staff(user, json)
@@ -27,6 +29,7 @@ def revoke_staff_invitation(user: CurrentUser, invitation_id: int) -> None:
 
 
 @router.post("/partner/staff/join", PARTNER_APPLICANT)
+@rate_limits.limit_failures_per_user
 def redeem_staff_code(user: CurrentUser, json: StaffCodeBody) -> None:
     """Join a partner with an emailed code, in place of Onboarding."""
     staff_invitations.redeem_staff_code(user.id, json.code)

@@ -1,3 +1,4 @@
+from serata.http import rate_limits
 from serata.http.access import ANY_USER, MODERATOR
 from serata.http.router import Router
 from serata.queries.tickets import (
@@ -30,6 +31,7 @@ def list_tickets(user: CurrentUser, query: PageQuery) -> TicketPage:
 
 
 @router.post("/tickets", ANY_USER)
+@rate_limits.limit_tickets
 def create_ticket(user: CurrentUser, json: TicketBody) -> TicketView:
     """Send a question to the moderators."""
     return fetch_own_ticket(user.id, tickets.create_ticket(user.id, json))

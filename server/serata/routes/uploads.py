@@ -3,6 +3,7 @@ from datetime import timedelta
 from flask import Response, send_file
 
 from serata.errors import NotFoundError
+from serata.http import rate_limits
 from serata.http.access import ACTIVE_USER, PUBLIC
 from serata.http.router import Router
 from serata.schemas.images import Image, UploadForm, build_image
@@ -15,6 +16,7 @@ CACHE_LIFETIME = timedelta(days=365)
 
 
 @router.post("/uploads", ACTIVE_USER)
+@rate_limits.limit_uploads
 def upload_image(user: CurrentUser, form: UploadForm) -> Image:
     """Store a photo, re-encoded without its metadata."""
     return build_image(uploads.store_upload(user.id, form.file.stream))

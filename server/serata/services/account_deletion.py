@@ -1,15 +1,19 @@
 """What deleting an account does at once. `erasure` removes its data later."""
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import delete, select
 
 from serata.database import db, execute_statement, lock_record
+from serata.errors import ForbiddenError
 from serata.models.creator import CreatorCity, CreatorProfile
 from serata.models.partner import MemberRole, Partner, PartnerMember
+from serata.models.staff_invitation import StaffInvitation
 from serata.models.user import User, UserRole, UserStatus
 from serata.runtime import get_now
-from serata.services.live_updates import Topic, publish_change
+from serata.services.access_requests import withdraw_open_requests
+from serata.services.experience_cancellation import cancel_upcoming_experiences
 from serata.services.posts import anonymize_posts
 from serata.services.sessions import CurrentUser, revoke_user_sessions
+from serata.services.staff import get_owner, lock_owned_partner, remove_member
 from serata.services.submissions import load_verification, withdraw_verification
 
 
@@ -18,9 +22,9 @@ def delete_account(caller: CurrentUser) -> None:
     if caller.role is UserRole.CREATOR:
         _close_creator_profile(caller.id)
     elif caller.member_role is MemberRole.OWNER:
-        _close_partner(caller.partner_id)
+        _close_partner(caller)
     elif caller.member_role:
-        execute_statement(delete(PartnerMember).filter_by(user_id=caller.id))
+        _leave_partner(caller)
     anonymize_posts(caller.id)
 
     user = lock_record(User, caller.id)
@@ -31,24 +35,27 @@ def delete_account(caller: CurrentUser) -> None:
 
 
 def _close_creator_profile(creator_id: int) -> None:
+    withdraw_open_requests(creator_id)
     if db.session.get(CreatorProfile, creator_id, with_for_update=True):
         withdraw_verification(load_verification(creator_id=creator_id))
         execute_statement(delete(CreatorCity).filter_by(creator_id=creator_id))
 
 
-def _close_partner(partner_id: int) -> None:
-    lock_record(Partner, partner_id)
-    withdraw_verification(load_verification(partner_id=partner_id))
+def _close_partner(owner: CurrentUser) -> None:
+    cancel_upcoming_experiences(owner.partner_id)
+    partner = lock_owned_partner(owner)
+    withdraw_verification(load_verification(partner_id=partner.id))
+    execute_statement(delete(StaffInvitation).filter_by(partner_id=partner.id))
     # The owner's membership stays until erasure, which finds the partner by it.
-    staff_ids = db.session.scalars(
-        select(PartnerMember.user_id).where(
-            PartnerMember.partner_id == partner_id, PartnerMember.role != MemberRole.OWNER
-        )
-    ).all()
-    execute_statement(delete(PartnerMember).where(PartnerMember.user_id.in_(staff_ids)))
-    execute_statement(
-        update(User)
-        .where(User.id.in_(staff_ids), User.status == UserStatus.VERIFIED)
-        .values(status=UserStatus.PENDING)
+    staff_ids = select(PartnerMember.user_id).where(
+        PartnerMember.partner_id == partner.id, PartnerMember.user_id != owner.id
     )
-    publish_change(staff_ids, Topic.ACCOUNT)
+    for user_id in db.session.scalars(staff_ids).all():
+        remove_member(owner, user_id)
+
+
+def _leave_partner(member: CurrentUser) -> None:
+    partner = lock_record(Partner, member.partner_id)
+    if get_owner(partner.id).id == member.id:
+        raise ForbiddenError(f"user {member.id} became the owner of partner {partner.id}")
+    execute_statement(delete(PartnerMember).filter_by(user_id=member.id))

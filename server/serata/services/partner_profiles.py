@@ -9,6 +9,8 @@ from serata.runtime import get_now
 from serata.schemas.profile import OnboardingBody, PartnerBody
 from serata.services.cities import get_city
 from serata.services.content_policy import enforce_content_policy
+from serata.services.experience_access import lock_upcoming_experiences
+from serata.services.experience_relocation import announce_partner_relocation
 from serata.services.links import normalize_review_url
 from serata.services.live_updates import Topic, publish_partner_change
 from serata.services.sessions import CurrentUser
@@ -45,9 +47,12 @@ def submit_onboarding(user_id: int, body: OnboardingBody) -> None:
 
 def update_partner(user: CurrentUser, body: PartnerBody) -> None:
     """Edit a verified partner. A changed name awaits a moderator."""
+    upcoming_experiences = lock_upcoming_experiences(user.partner_id)
     partner = lock_record(Partner, user.partner_id)
     verification = load_verification(partner_id=partner.id)
 
+    if body.address_text != partner.address_text:
+        announce_partner_relocation(upcoming_experiences)
     _apply_unverified_fields(partner, user.id, body)
     if body.name == partner.name:
         withdraw_verification(verification)

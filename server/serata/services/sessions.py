@@ -14,6 +14,7 @@ from serata.models.partner import MemberRole, PartnerMember
 from serata.models.user import AuthSession, User, UserRole, UserStatus
 from serata.runtime import get_now
 from serata.services.live_updates import disconnect_user
+from serata.services.live_updates import disconnect_user
 from serata.services.push_tokens import set_push_token
 
 SESSION_LIFETIME = timedelta(days=30)
@@ -96,6 +97,7 @@ def revoke_session(user: CurrentUser) -> None:
 
 
 def revoke_user_sessions(user_id: int, *, except_session_id: int | None = None) -> None:
+    disconnect_user(user_id)
     execute_statement(
         delete(AuthSession).where(
             AuthSession.user_id == user_id, AuthSession.id != except_session_id
