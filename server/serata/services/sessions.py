@@ -14,7 +14,6 @@ from serata.models.partner import MemberRole, PartnerMember
 from serata.models.user import AuthSession, User, UserRole, UserStatus
 from serata.runtime import get_now
 from serata.services.live_updates import disconnect_user
-from serata.services.live_updates import disconnect_user
 from serata.services.push_tokens import set_push_token
 
 SESSION_LIFETIME = timedelta(days=30)

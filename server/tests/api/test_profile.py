@@ -133,7 +133,10 @@ def test_new_home_city_replaces_the_old_one(creator, city, expected_slugs):
         ({"extraCities": ["iasi", "brasov", "constanta"]}, {"extraCities": "too_many"}),
         ({"extraCities": ["atlantis"]}, {"extraCities": "unknown_city"}),
         ({"availability": AVAILABILITY | {"weekdays": []}}, {"availability.weekdays": "too_few"}),
-        ({"availability": AVAILABILITY | {"weekdays": [7]}}, {"availability.weekdays": "too_large"}),
+        (
+            {"availability": AVAILABILITY | {"weekdays": [7]}},
+            {"availability.weekdays": "too_large"},
+        ),
         ({"availability": AVAILABILITY | {"timeTo": "24:00"}}, {"availability.timeTo": "invalid"}),
     ],
 )
