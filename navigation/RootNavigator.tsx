@@ -4,6 +4,7 @@ import { Portal } from "react-native-paper";
 
 import { createNavigationTheme } from "@/constants/libraryThemes";
 import { useSession } from "@/context/SessionContext";
+import { useAccountLanguageSync } from "@/hooks/useAccountLanguageSync";
 import { useTheme } from "@/hooks/useTheme";
 import { CreatorTabs } from "@/navigation/CreatorTabs";
 import { ModeratorTabs } from "@/navigation/ModeratorTabs";
@@ -14,24 +15,19 @@ import { Stack } from "@/navigation/Stack";
 import { accountScreens } from "@/navigation/stacks/account";
 import { activityScreens } from "@/navigation/stacks/activity";
 import { attendanceScreens } from "@/navigation/stacks/attendance";
-import { authScreens } from "@/navigation/stacks/auth";
+import { authScreens, membershipScreens } from "@/navigation/stacks/auth";
 import { communityScreens } from "@/navigation/stacks/community";
 import { discoveryScreens } from "@/navigation/stacks/discovery";
 import { helpScreens } from "@/navigation/stacks/help";
 import { partnerScreens } from "@/navigation/stacks/partner";
-import { profileScreens } from "@/navigation/stacks/profile";
+import { profileScreens, venueProfileScreens } from "@/navigation/stacks/profile";
 import { visitScreens } from "@/navigation/stacks/visit";
-import { MembershipScreen } from "@/screens/auth/MembershipScreen";
 import { DoorScreen } from "@/screens/partner/DoorScreen";
 
 /** The routes that each kind of user can reach. The first one is the home screen. */
 const SCREENS: Record<NavigatorKind, ReactElement> = {
   signedOut: authScreens,
-  unverified: (
-    <>
-      <Stack.Screen name="Membership" component={MembershipScreen} />
-    </>
-  ),
+  unverified: membershipScreens,
   creator: (
     <>
       <Stack.Screen name="CreatorTabs" component={CreatorTabs} />
@@ -46,6 +42,7 @@ const SCREENS: Record<NavigatorKind, ReactElement> = {
     <>
       <Stack.Screen name="PartnerTabs" component={PartnerTabs} />
       {partnerScreens}
+      {venueProfileScreens}
       {attendanceScreens}
     </>
   ),
@@ -68,6 +65,7 @@ export function RootNavigator(): ReactElement {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const navigatorKind = getNavigatorKind(user);
+  useAccountLanguageSync();
 
   return (
     // The key discards the history when the role or status changes.

@@ -39,9 +39,8 @@ export type ModeratorTabParamList = {
   Account: undefined;
 };
 
-/** The first route of each signed-in navigator. */
+/** The first route of each verified role's navigator. */
 type HomeParamList = {
-  Membership: undefined;
   CreatorTabs: NavigatorScreenParams<CreatorTabParamList> | undefined;
   PartnerTabs: NavigatorScreenParams<PartnerTabParamList> | undefined;
   Door: undefined;

@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { useNavigation, useNavigationState, useRoute } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -72,12 +72,14 @@ export function StackScreen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
+  const route = useRoute();
+  const isFirstRoute = useNavigationState((state) => state.routes[0]?.key === route.key);
   const isShowingSavedData = useIsShowingSavedData();
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <Row gap="xs" style={styles.stackHeader}>
         <View style={styles.stackSide}>
-          {navigation.canGoBack() && (
+          {!isFirstRoute && (
             <IconButton
               icon="chevron-back"
               variant="plain"

@@ -1,9 +1,94 @@
+import { useNavigation } from "@react-navigation/native";
+import { useQueryClient } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
-import { TabScreen } from "@/components/ui";
+import { PendingChangeNotice } from "@/components/account/PendingChangeNotice";
+import { PreferenceRows } from "@/components/account/PreferenceRows";
+import { SettingsButton } from "@/components/account/SettingsButton";
+import { BioCodeCard } from "@/components/membership/BioCodeCard";
+import {
+  Avatar,
+  Button,
+  Card,
+  Column,
+  ListGroup,
+  ListRow,
+  Row,
+  ScrollBody,
+  TabScreen,
+  Text,
+  VerifiedBadge,
+} from "@/components/ui";
+import { useCurrentUser } from "@/context/SessionContext";
+import { useCurrentCreator } from "@/hooks/useCurrentCreator";
+import { useFormatters } from "@/hooks/useFormatters";
+import { joinMetadata } from "@/utils/text";
 
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
-  return <TabScreen title={t("common.tabs.profile")} />;
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const { formatCompactCount } = useFormatters();
+  const { createdAt } = useCurrentUser();
+  const creator = useCurrentCreator();
+  const { pendingChange } = creator;
+  const formatFollowers = (count: number): string =>
+    t("common.followers", { count, formattedCount: formatCompactCount(count) });
+
+  return (
+    <TabScreen
+      overline={t("account.profile.memberSince", { year: new Date(createdAt).getFullYear() })}
+      title={t("common.tabs.profile")}
+      actions={<SettingsButton />}
+    >
+      <ScrollBody onRefresh={() => queryClient.refetchQueries({ type: "active" })}>
+        <Card>
+          <Row>
+            <Avatar image={creator.photos[0]} name={creator.displayName} size={56} />
+            <Column gap="none" isFlexible>
+              <Row gap="xs">
+                <Text variant="header" style={styles.name}>
+                  {creator.displayName}
+                </Text>
+                <VerifiedBadge />
+              </Row>
+              <Text variant="metadata">
+                {joinMetadata(creator.city.name, formatFollowers(creator.followers))}
+              </Text>
+            </Column>
+            <Button
+              label={t("common.actions.edit")}
+              accessibilityLabel={t("account.profile.edit")}
+              variant="inverse"
+              size="medium"
+              onPress={() => navigation.navigate("EditProfile")}
+            />
+          </Row>
+        </Card>
+        {pendingChange && (
+          <PendingChangeNotice
+            change={pendingChange}
+            summary={joinMetadata(
+              `@${pendingChange.socialHandle}`,
+              formatFollowers(pendingChange.followers),
+            )}
+          />
+        )}
+        {pendingChange?.rejectReason === null && <BioCodeCard creator={creator} />}
+        <PreferenceRows creator={creator} />
+        <ListGroup>
+          <ListRow
+            icon="ticket"
+            title={t("account.profile.myRequests")}
+            subtitle={t("account.profile.myRequestsHint")}
+            onPress={() => navigation.navigate("MyRequests")}
+          />
+        </ListGroup>
+      </ScrollBody>
+    </TabScreen>
+  );
 }
+
+const styles = StyleSheet.create({ name: { flexShrink: 1 } });

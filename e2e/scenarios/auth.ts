@@ -1,0 +1,111 @@
+import { logIn, requestPasswordReset } from "@/api/generated/auth/auth";
+import { getMe } from "@/api/generated/account/account";
+import { MAIN_STATE, scenario } from "@/e2e/support/scenario";
+import { createAccount, TEST_PASSWORD } from "@/tests/arrange/accounts";
+import {
+  createPendingCreator,
+  createPendingPartner,
+  createVerifiedCreator,
+  decideApplication,
+} from "@/tests/arrange/members";
+
+scenario("welcome", MAIN_STATE, async ({ app }) => {
+  await app.open();
+  await app.expectText(app.t("auth.welcome.message"));
+});
+
+scenario("create account", MAIN_STATE, async ({ app }) => {
+  await app.open();
+  await app.press(app.t("auth.welcome.applyAsCreator"));
+  await app.expectText(app.t("auth.createAccount.heading"));
+});
+
+scenario("create account with errors", async ({ app }) => {
+  await app.open();
+  await app.press("Join as a venue or brand");
+  await app.fillField("Email", "ana@example");
+  await app.fillField("Password", "short");
+  await app.press("Create account");
+  await app.expectText("Enter an address like name@example.com.");
+});
+
+scenario("sign in", MAIN_STATE, async ({ app }) => {
+  await app.open();
+  await app.press(app.t("auth.signIn.title"));
+  await app.expectText(app.t("auth.signIn.heading"));
+});
+
+scenario("sign in to a deleted account", async ({ app }) => {
+  await app.fail(logIn, { code: "account_deleted" });
+  await app.open();
+  await app.navigate("SignIn");
+  await app.fillField("Email", "ana@example.com");
+  await app.fillField("Password", TEST_PASSWORD);
+  await app.press("Sign in");
+  await app.expectText("This account has been deleted.");
+});
+
+scenario("forgot password", async ({ app }) => {
+  await app.hold(requestPasswordReset);
+  await app.open();
+  await app.navigate("ForgotPassword", { email: "ana@example.com" });
+  await app.press("Send code");
+});
+
+scenario("reset password", MAIN_STATE, async ({ app }) => {
+  await app.open();
+  await app.navigate("ResetPassword", { email: "ana@example.com" });
+  await app.expectText(app.t("auth.code.heading"));
+});
+
+scenario("application", MAIN_STATE, async ({ app }) => {
+  await app.open(await createAccount("creator"));
+  await app.expectText(app.t("auth.application.heading"));
+});
+
+scenario("application with a photo and errors", MAIN_STATE, async ({ app }) => {
+  await app.open(await createAccount("creator"));
+  await app.pickPhoto(app.t("common.photos.add"));
+  await app.expectText("1/3");
+  await app.press(app.t("auth.application.submit"));
+  await app.page.getByText(app.t("auth.application.readGuidelines")).scrollIntoViewIfNeeded();
+});
+
+scenario("partner onboarding", MAIN_STATE, async ({ app }) => {
+  await app.open(await createAccount("partner"));
+  await app.expectText(app.t("auth.onboarding.heading"));
+});
+
+scenario("pending creator", MAIN_STATE, async ({ app }) => {
+  await app.open(await createPendingCreator());
+  await app.expectText(app.t("auth.bioCode.title"));
+});
+
+scenario("pending partner", async ({ app }) => {
+  await app.open(await createPendingPartner());
+  await app.expectText("We're taking a look");
+});
+
+scenario("rejected creator", MAIN_STATE, async ({ app }) => {
+  const session = await createPendingCreator();
+  await decideApplication(session, "We couldn't find the code in your bio.");
+  await app.open(session);
+  await app.expectText(app.t("auth.status.resubmit"));
+});
+
+scenario("suspended creator", async ({ app }) => {
+  const session = await createVerifiedCreator();
+  await app.respond(getMe, {
+    ...session.user,
+    status: "suspended",
+    statusReason: "Three confirmed visits were missed without notice.",
+  });
+  await app.open(session);
+  await app.expectText("Your account is on hold");
+});
+
+scenario("confirm email", async ({ app }) => {
+  await app.open(await createPendingCreator());
+  await app.press("Confirm your email");
+  await app.expectText("Check your email");
+});

@@ -1,0 +1,85 @@
+import type { ReactElement } from "react";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { useRegisterAccount } from "@/api/generated/auth/auth";
+import { EmailField, NewPasswordField } from "@/components/auth/CredentialFields";
+import { FormIntro } from "@/components/auth/FormIntro";
+import { Button, FormBody, RadioField, Row, StackScreen, TextLink } from "@/components/ui";
+import { useSession } from "@/context/SessionContext";
+import { useLanguage } from "@/hooks/useLanguage";
+import { useServerFieldErrors } from "@/hooks/useServerFieldErrors";
+import type { RootScreenProps } from "@/navigation/types";
+import { openPrivacyPolicy } from "@/utils/privacyPolicy";
+
+export function CreateAccountScreen({ route }: RootScreenProps<"CreateAccount">): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { signIn } = useSession();
+  const form = useForm({ defaultValues: { role: route.params.role, email: "", password: "" } });
+  const register = useRegisterAccount({
+    mutation: { onSuccess: signIn, onError: useServerFieldErrors(form) },
+  });
+  const submit = form.handleSubmit((values) => register.mutate({ data: { ...values, language } }));
+
+  return (
+    <StackScreen
+      title={t("auth.createAccount.title")}
+      subtitle={t("auth.step", { step: 1, total: 2 })}
+    >
+      <FormBody
+        control={form.control}
+        footer={
+          <Button
+            label={t("auth.createAccount.title")}
+            isBusy={register.isPending}
+            onPress={submit}
+          />
+        }
+      >
+        <FormIntro
+          title={t("auth.createAccount.heading")}
+          message={t("auth.createAccount.message")}
+        />
+        <RadioField
+          control={form.control}
+          name="role"
+          label={t("auth.createAccount.role")}
+          options={[
+            {
+              value: "creator",
+              icon: "sparkles",
+              label: t("auth.createAccount.creator"),
+              description: t("auth.createAccount.creatorDescription"),
+            },
+            {
+              value: "partner",
+              icon: "storefront",
+              label: t("auth.createAccount.partner"),
+              description: t("auth.createAccount.partnerDescription"),
+            },
+          ]}
+        />
+        <EmailField
+          control={form.control}
+          name="email"
+          returnKeyType="next"
+          onSubmitEditing={() => form.setFocus("password")}
+        />
+        <NewPasswordField
+          control={form.control}
+          name="password"
+          label={t("auth.fields.password")}
+          returnKeyType="go"
+          onSubmitEditing={() => void submit()}
+        />
+        <Row>
+          <TextLink
+            label={t("auth.createAccount.privacy")}
+            onPress={() => openPrivacyPolicy(language)}
+          />
+        </Row>
+      </FormBody>
+    </StackScreen>
+  );
+}
