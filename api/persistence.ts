@@ -8,7 +8,6 @@ import Constants from "expo-constants";
 import { Image } from "expo-image";
 
 import type { Me } from "@/api/generated/model";
-import { getSession } from "@/api/sessionStore";
 
 const STORAGE_KEY = "queryCache";
 const MAX_AGE_MS = 30 * 24 * 60 * 60 * 1000;
@@ -27,30 +26,41 @@ function serializeCache(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
 }
 
+interface CachePersistence {
+  options: Omit<PersistQueryClientOptions, "queryClient">;
+  /** Allow writes until the returned function is called. */
+  enableWrites: () => () => void;
+}
+
 /**
- * Return the options that persist the cache of `user`. Nothing is persisted while signed out, or
- * for a moderator, whose queries hold other people's personal data.
+ * Create the persistence of the cache of `user`. Nothing is persisted while signed out, or for a
+ * moderator, whose queries hold other people's personal data.
  */
-export function createPersistOptions(
-  user: Me | null,
-): Omit<PersistQueryClientOptions, "queryClient"> {
+export function createCachePersistence(user: Me | null): CachePersistence {
+  // Writes are throttled, so one can arrive after the account has signed out.
+  let isWritable = false;
   const storage = {
     getItem: (key: string) => AsyncStorage.getItem(key),
     removeItem: (key: string) => AsyncStorage.removeItem(key),
-    setItem: async (key: string, value: string) => {
-      // Writes are throttled, so one can arrive after the account has signed out.
-      if (getSession()?.user.id === user?.id) await AsyncStorage.setItem(key, value);
-    },
+    setItem: (key: string, value: string) => isWritable && AsyncStorage.setItem(key, value),
   };
   return {
-    persister: createAsyncStoragePersister({
-      storage: user && user.role !== "moderator" ? storage : null,
-      key: STORAGE_KEY,
-      serialize: serializeCache,
-    }),
-    maxAge: MAX_AGE_MS,
-    buster: `${Constants.expoConfig?.version}:${user?.id}`,
-    dehydrateOptions: { shouldDehydrateQuery: (query) => query.state.data !== undefined },
+    options: {
+      persister: createAsyncStoragePersister({
+        storage: user && user.role !== "moderator" ? storage : null,
+        key: STORAGE_KEY,
+        serialize: serializeCache,
+      }),
+      maxAge: MAX_AGE_MS,
+      buster: `${Constants.expoConfig?.version}:${user?.id}`,
+      dehydrateOptions: { shouldDehydrateQuery: (query) => query.state.data !== undefined },
+    },
+    enableWrites() {
+      isWritable = true;
+      return () => {
+        isWritable = false;
+      };
+    },
   };
 }
 

@@ -1,8 +1,8 @@
 import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
-import { type PropsWithChildren, type ReactElement, useState } from "react";
+import { type PropsWithChildren, type ReactElement, useEffect, useState } from "react";
 
 import type { Me } from "@/api/generated/model";
-import { createPersistOptions } from "@/api/persistence";
+import { createCachePersistence } from "@/api/persistence";
 import { createQueryClient } from "@/api/queryClient";
 import { useToast } from "@/context/ToastContext";
 
@@ -13,10 +13,12 @@ export function QueryProvider({
 }: PropsWithChildren<{ user: Me | null }>): ReactElement {
   const { showToast } = useToast();
   const [queryClient] = useState(() => createQueryClient((text) => showToast(text, "error")));
-  const [persistOptions] = useState(() => createPersistOptions(user));
+  const [persistence] = useState(() => createCachePersistence(user));
+
+  useEffect(() => persistence.enableWrites(), [persistence]);
 
   return (
-    <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+    <PersistQueryClientProvider client={queryClient} persistOptions={persistence.options}>
       {children}
     </PersistQueryClientProvider>
   );

@@ -1,5 +1,6 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import NetInfo, { type NetInfoState } from "@react-native-community/netinfo";
-import { act } from "@testing-library/react-native";
+import { act, waitFor } from "@testing-library/react-native";
 import {
   type ImagePickerResult,
   launchImageLibraryAsync,
@@ -52,4 +53,9 @@ export async function pickDateTime(value: Date) {
   const props = FakeDateTimePicker.mock.lastCall?.[0];
   if (!props) throw new Error("pickDateTime requires an open picker");
   await act(() => props.onConfirm(value));
+}
+
+/** Wait until the cache that survives a cold start contains `text`. Its writes are throttled. */
+export async function waitUntilCached(text: string) {
+  await waitFor(async () => expect(await AsyncStorage.getItem("queryCache")).toContain(text));
 }

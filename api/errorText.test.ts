@@ -1,0 +1,16 @@
+import { getCodeText } from "@/api/errorText";
+import { ErrorCode } from "@/api/generated/model";
+import { en } from "@/locales/en";
+import { ro } from "@/locales/ro";
+
+it.each([
+  ["en", en.errors],
+  ["ro", ro.errors],
+])("has %s text for every ErrorCode", (_language, texts) => {
+  const translatedCodes = Object.keys(texts).map((key) => key.replace(/_(one|few|other)$/, ""));
+  expect(Object.values(ErrorCode).filter((code) => !translatedCodes.includes(code))).toEqual([]);
+});
+
+it("falls back to a general text for a code that only a newer server sends", () => {
+  expect(getCodeText({ code: "added_later", params: {} })).toBe(en.errors.server_failure);
+});

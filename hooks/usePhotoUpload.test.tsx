@@ -1,0 +1,70 @@
+import { screen, userEvent } from "@testing-library/react-native";
+import { ImageManipulator } from "expo-image-manipulator";
+import { launchImageLibraryAsync } from "expo-image-picker";
+import { useState } from "react";
+
+import { uploadImage } from "@/api/generated/uploads/uploads";
+import { Button, Text } from "@/components/ui";
+import { buildImage } from "@/dev/fakeApi/fixtures/images";
+import { usePhotoUpload } from "@/hooks/usePhotoUpload";
+import { denyPhotoPermission } from "@/tests/support/device";
+import { server } from "@/tests/support/fakeServer";
+import { renderScreen } from "@/tests/support/renderScreen";
+
+function UploadProbe() {
+  const upload = usePhotoUpload();
+  const [result, setResult] = useState("");
+  const showResult = (image: { id: string } | null) => setResult(image?.id ?? "no image");
+  return (
+    <>
+      <Text>{result}</Text>
+      {upload.isPermissionDenied && <Text>denied</Text>}
+      <Button label="Pick" onPress={() => upload.pickAndUpload().then(showResult)} />
+      {upload.hasFailed && (
+        <Button label="Retry" onPress={() => upload.retryUpload().then(showResult)} />
+      )}
+    </>
+  );
+}
+
+async function pressButton(name: string) {
+  await userEvent.press(await screen.findByRole("button", { name }));
+}
+
+beforeEach(async () => {
+  server.respond(uploadImage, buildImage("uploaded"));
+  await renderScreen(UploadProbe);
+});
+
+it("resizes the picked photo and uploads it", async () => {
+  const manipulate = jest.spyOn(ImageManipulator, "manipulate");
+  await pressButton("Pick");
+  expect(await screen.findByText("uploaded")).toBeOnTheScreen();
+  expect(manipulate).toHaveBeenCalledWith("file:///photo.jpg", { maxWidth: 2048, maxHeight: 2048 });
+});
+
+it("retries a failed upload without opening the library again", async () => {
+  server.fail(uploadImage);
+  await pressButton("Pick");
+  await screen.findByText("Couldn't save — try again");
+
+  server.respond(uploadImage, buildImage("uploaded"));
+  await pressButton("Retry");
+
+  expect(await screen.findByText("uploaded")).toBeOnTheScreen();
+  expect(launchImageLibraryAsync).toHaveBeenCalledTimes(1);
+});
+
+it("uploads nothing when the user cancels", async () => {
+  jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: true, assets: null });
+  await pressButton("Pick");
+  await screen.findByText("no image");
+  expect(server.getRequests(uploadImage)).toEqual([]);
+});
+
+it("reports a denied permission without opening the library", async () => {
+  denyPhotoPermission();
+  await pressButton("Pick");
+  expect(await screen.findByText("denied")).toBeOnTheScreen();
+  expect(launchImageLibraryAsync).not.toHaveBeenCalled();
+});
