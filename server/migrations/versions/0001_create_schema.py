@@ -124,6 +124,7 @@ def upgrade() -> None:
                 "experience_rescheduled",
                 "experience_relocated",
                 "experience_cancelled",
+                "excluded_from_experience",
                 "schedule_conflict",
                 "withdrawal_reminder",
                 "start_reminder",
@@ -354,6 +355,7 @@ def upgrade() -> None:
                 "experience_rescheduled",
                 "experience_relocated",
                 "experience_cancelled",
+                "excluded_from_experience",
                 "schedule_conflict",
                 "withdrawal_reminder",
                 "start_reminder",
@@ -559,6 +561,12 @@ def upgrade() -> None:
         op.f("ix_creator_profiles_display_name"), "creator_profiles", ["display_name"], unique=False
     )
     op.create_index(
+        op.f("ix_creator_profiles_ranking_score"),
+        "creator_profiles",
+        ["ranking_score"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_creator_profiles_social_platform_social_handle"),
         "creator_profiles",
         ["social_platform", "social_handle"],
@@ -697,6 +705,12 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        "ix_experiences_feed",
+        "experiences",
+        ["start_at", "id", "state", "city_slug", "type", "local_start_date", "local_start_minute"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_experiences_matching_due_at"), "experiences", ["matching_due_at"], unique=False
     )
     op.create_index(
@@ -786,6 +800,17 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_staff_invitations_expires_at"), "staff_invitations", ["expires_at"], unique=False
+    )
+    op.create_table(
+        "trust_figures",
+        sa.Column("partner_id", sa.BigInteger(), nullable=False),
+        sa.Column("hosted_count", sa.Integer(), nullable=True),
+        sa.Column("median_answer_minutes", sa.Integer(), nullable=True),
+        sa.Column("computed_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["partner_id"], ["partners.id"], name=op.f("fk_trust_figures_partner_id")
+        ),
+        sa.PrimaryKeyConstraint("partner_id", name=op.f("pk_trust_figures")),
     )
     op.create_table(
         "verifications",

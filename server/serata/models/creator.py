@@ -22,7 +22,7 @@ class SocialPlatform(StrEnum):
 
 class CreatorProfile(Base):
     __tablename__ = "creator_profiles"
-    __table_args__ = (Index(None, "social_platform", "social_handle"),)
+    __table_args__ = (Index(None, "social_platform", "social_handle"), Index(None, "ranking_score"))
 
     user_id: Mapped[UserReference] = mapped_column(primary_key=True)
     display_name: Mapped[str] = mapped_column(String(40), index=True)

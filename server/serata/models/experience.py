@@ -77,6 +77,17 @@ class Experience(Base):
         Index(None, "city_slug", "start_at"),
         Index(None, "partner_id", "start_at"),
         Index(None, "state", "start_at"),
+        # In the feed's order, with every column that the match rule reads.
+        Index(
+            "ix_experiences_feed",
+            "start_at",
+            "id",
+            "state",
+            "city_slug",
+            "type",
+            "local_start_date",
+            "local_start_minute",
+        ),
         Index(None, "deliverables_settled_at", "state", "end_at"),
     )
 

@@ -29,6 +29,7 @@ class NotificationKind(StrEnum):
     EXPERIENCE_RESCHEDULED = auto()
     EXPERIENCE_RELOCATED = auto()
     EXPERIENCE_CANCELLED = auto()
+    EXCLUDED_FROM_EXPERIENCE = auto()  # reason
     SCHEDULE_CONFLICT = auto()
     WITHDRAWAL_REMINDER = auto()
     START_REMINDER = auto()

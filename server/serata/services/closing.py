@@ -12,7 +12,7 @@ from serata.models.access_request import (
 from serata.models.experience import OPEN_EXPERIENCE_STATES, Experience, ExperienceState
 from serata.models.notification import NotificationKind
 from serata.runtime import get_now
-from serata.services.live_updates import Topic, publish_change, publish_partner_change
+from serata.services.live_updates import Topic, publish_partner_change
 from serata.services.notifications import notify_users
 from serata.services.request_states import list_unanswered_creator_ids
 
@@ -55,5 +55,4 @@ def expire_unanswered_requests(experience: Experience) -> None:
     )
     experience.waitlist_count = 0
     notify_users(creator_ids, NotificationKind.REQUEST_EXPIRED, experience_id=experience.id)
-    publish_change(creator_ids, Topic.EXPERIENCES)
     publish_partner_change(experience.partner_id, Topic.EXPERIENCES)
