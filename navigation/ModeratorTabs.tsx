@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useTabCounts } from "@/components/moderation/queueCounts";
 import { getTabOptions, useTabBarOptions } from "@/navigation/tabOptions";
 import type { ModeratorTabParamList } from "@/navigation/types";
 import { MatchingScreen } from "@/screens/moderator/MatchingScreen";
@@ -15,22 +16,27 @@ const Tab = createBottomTabNavigator<ModeratorTabParamList>();
 export function ModeratorTabs(): ReactElement {
   const { t } = useTranslation();
   const tabBarOptions = useTabBarOptions();
+  const counts = useTabCounts();
   return (
     <Tab.Navigator screenOptions={tabBarOptions}>
       <Tab.Screen
         name="Verification"
         component={VerificationQueueScreen}
-        options={getTabOptions(t("common.tabs.verification"), "shield-checkmark")}
+        options={getTabOptions(
+          t("common.tabs.verification"),
+          "shield-checkmark",
+          counts?.verification,
+        )}
       />
       <Tab.Screen
         name="Reports"
         component={ReportsScreen}
-        options={getTabOptions(t("common.tabs.reports"), "flag")}
+        options={getTabOptions(t("common.tabs.reports"), "flag", counts?.reports)}
       />
       <Tab.Screen
         name="Tickets"
         component={TicketsScreen}
-        options={getTabOptions(t("common.tabs.tickets"), "chatbubbles")}
+        options={getTabOptions(t("common.tabs.tickets"), "chatbubbles", counts?.tickets)}
       />
       <Tab.Screen
         name="Matching"

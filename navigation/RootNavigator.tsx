@@ -19,6 +19,7 @@ import { authScreens, membershipScreens } from "@/navigation/stacks/auth";
 import { communityScreens } from "@/navigation/stacks/community";
 import { discoveryScreens } from "@/navigation/stacks/discovery";
 import { helpScreens } from "@/navigation/stacks/help";
+import { moderationScreens } from "@/navigation/stacks/moderation";
 import { partnerScreens } from "@/navigation/stacks/partner";
 import { profileScreens, venueProfileScreens } from "@/navigation/stacks/profile";
 import { visitScreens } from "@/navigation/stacks/visit";
@@ -55,6 +56,7 @@ const SCREENS: Record<NavigatorKind, ReactElement> = {
   moderator: (
     <>
       <Stack.Screen name="ModeratorTabs" component={ModeratorTabs} />
+      {moderationScreens}
       {communityScreens}
     </>
   ),

@@ -11,6 +11,7 @@ import type { AuthStackParamList } from "@/navigation/stacks/auth";
 import type { CommunityStackParamList } from "@/navigation/stacks/community";
 import type { DiscoveryStackParamList } from "@/navigation/stacks/discovery";
 import type { HelpStackParamList } from "@/navigation/stacks/help";
+import type { ModerationStackParamList } from "@/navigation/stacks/moderation";
 import type { PartnerStackParamList } from "@/navigation/stacks/partner";
 import type { ProfileStackParamList } from "@/navigation/stacks/profile";
 import type { VisitStackParamList } from "@/navigation/stacks/visit";
@@ -55,6 +56,7 @@ export type RootStackParamList = HomeParamList &
   CommunityStackParamList &
   DiscoveryStackParamList &
   HelpStackParamList &
+  ModerationStackParamList &
   PartnerStackParamList &
   ProfileStackParamList &
   VisitStackParamList;

@@ -1,9 +1,33 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { TabScreen } from "@/components/ui";
+import { useGetQueueCounts } from "@/api/generated/moderation/moderation";
+import { formatQueueLabel } from "@/components/moderation/queueCounts";
+import { ReportedExperienceQueue } from "@/components/moderation/ReportedExperienceQueue";
+import { ReportedPostQueue } from "@/components/moderation/ReportedPostQueue";
+import { ChipSelect, TabScreen } from "@/components/ui";
+
+const QUEUES = [
+  { name: "posts", Queue: ReportedPostQueue },
+  { name: "experiences", Queue: ReportedExperienceQueue },
+] as const;
 
 export function ReportsScreen(): ReactElement {
   const { t } = useTranslation();
-  return <TabScreen title={t("common.tabs.reports")} />;
+  const { data: counts } = useGetQueueCounts();
+  const [selectedName, setSelectedName] = useState<(typeof QUEUES)[number]["name"]>("posts");
+  const options = QUEUES.map(({ name }) => ({
+    value: name,
+    label: formatQueueLabel(t(`moderation.reports.queues.${name}`), counts?.[name]),
+  }));
+
+  return (
+    <TabScreen
+      overline={t("moderation.overline")}
+      title={t("common.tabs.reports")}
+      toolbar={<ChipSelect options={options} value={selectedName} onChange={setSelectedName} />}
+    >
+      {QUEUES.map(({ name, Queue }) => name === selectedName && <Queue key={name} />)}
+    </TabScreen>
+  );
 }

@@ -1,13 +1,27 @@
 """Accounts as moderators see them."""
 
-from sqlalchemy import func, select
+import re
+from collections.abc import Collection
 
+from sqlalchemy import bindparam, func, or_, select, true
+
+from serata.database import execute_statement
+from serata.errors import NotFoundError
 from serata.models.creator import CreatorProfile
 from serata.models.partner import Partner, PartnerMember
-from serata.models.user import User, UserStatus
-from serata.queries.pagination import AnyRow
+from serata.models.user import User, UserRole, UserStatus
+from serata.queries.pagination import AnyRow, PagedStatement
 from serata.schemas.images import build_optional_image
-from serata.schemas.members import MemberSummary
+from serata.schemas.members import (
+    MemberDetail,
+    MemberFilter,
+    MemberPage,
+    MemberSearchQuery,
+    MemberSummary,
+)
+from serata.services.cities import get_city
+from serata.services.handles import SocialHandle
+from serata.services.suspension import is_suspendable
 
 # The columns that `build_member_summary` reads, for every account that is not deleted.
 MEMBER_SUMMARY = (
@@ -25,6 +39,73 @@ MEMBER_SUMMARY = (
     .outerjoin(Partner, Partner.id == PartnerMember.partner_id)
     .where(User.status != UserStatus.DELETED)
 )
+_SUMMARIES = MEMBER_SUMMARY.where(User.id.in_(bindparam("member_ids")))
+_DETAIL = MEMBER_SUMMARY.add_columns(
+    User.status_reason,
+    User.created_at,
+    PartnerMember.role.label("member_role"),
+    func.coalesce(CreatorProfile.home_city_slug, Partner.city_slug).label("city_slug"),
+    CreatorProfile.social_platform,
+    CreatorProfile.social_handle,
+    CreatorProfile.score,
+).where(User.id == bindparam("member_id"))
+
+# The collations of these columns ignore diacritics, except the email's.
+_MATCHES_SEARCH = or_(
+    *(
+        column.contains(bindparam("search"), escape="/")
+        for column in (
+            CreatorProfile.display_name,
+            CreatorProfile.social_handle,
+            Partner.name,
+            User.email,
+        )
+    )
+)
+_FILTER_PREDICATES = {
+    MemberFilter.ALL: true(),
+    MemberFilter.CREATORS: User.role == UserRole.CREATOR,
+    MemberFilter.PARTNERS: User.role == UserRole.PARTNER,
+    MemberFilter.SUSPENDED: User.status == UserStatus.SUSPENDED,
+}
+_SEARCHES_BY_FILTER = {
+    member_filter: PagedStatement(
+        MEMBER_SUMMARY.add_columns(User.id).where(predicate, _MATCHES_SEARCH),
+        User.id,
+        descending=True,
+    )
+    for member_filter, predicate in _FILTER_PREDICATES.items()
+}
+
+
+def fetch_members(query: MemberSearchQuery) -> MemberPage:
+    search = re.sub(r"[%_/]", r"/\g<0>", query.search.lower().removeprefix("@"))
+    rows, next_cursor = _SEARCHES_BY_FILTER[query.filter].fetch_page(query, search=search)
+    return MemberPage(items=[build_member_summary(row) for row in rows], next_cursor=next_cursor)
+
+
+def fetch_member_summaries(member_ids: Collection[int]) -> dict[int, MemberSummary]:
+    rows = execute_statement(_SUMMARIES, {"member_ids": member_ids})
+    return {row.member_id: build_member_summary(row) for row in rows}
+
+
+def fetch_member(member_id: int) -> MemberDetail:
+    row = execute_statement(_DETAIL, {"member_id": member_id}).first()
+    if row is None:
+        raise NotFoundError(f"user {member_id} does not exist")
+    handle = SocialHandle(row.social_platform, row.social_handle) if row.social_handle else None
+    return MemberDetail(
+        **dict(build_member_summary(row)),
+        status_reason=row.status_reason,
+        member_role=row.member_role,
+        city_name=get_city(row.city_slug).name if row.city_slug else None,
+        social_handle=row.social_handle,
+        profile_url=handle.profile_url if handle else None,
+        score=row.score,
+        created_at=row.created_at,
+        can_suspend=is_suspendable(row.role, row.status),
+        can_reinstate=row.status is UserStatus.SUSPENDED,
+    )
 
 
 def build_member_summary(row: AnyRow) -> MemberSummary:

@@ -1,0 +1,74 @@
+import { useMutation, useQueryClient } from "@tanstack/react-query";
+import type { ReactElement } from "react";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { ApiError } from "@/api/ApiError";
+import { ConfirmSheet, TextField } from "@/components/ui";
+import { useToast } from "@/context/ToastContext";
+import { useServerFieldErrors } from "@/hooks/useServerFieldErrors";
+
+/** A moderator's decision that takes a reason. */
+export interface Decision {
+  title: string;
+  /** Names the consequence. */
+  message: string;
+  confirmLabel: string;
+  successText: string;
+  isDestructive?: boolean;
+  defaultReason?: string;
+  send: (body: { reason: string }) => Promise<unknown>;
+}
+
+interface ReasonSheetProps {
+  decision: Decision;
+  onClose: () => void;
+}
+
+const MAX_REASON_LENGTH = 500;
+
+/**
+ * Asks for the reason and sends `decision`; mount it to open it. It closes after a success, and
+ * when another moderator decided first.
+ */
+export function ReasonSheet({ decision, onClose }: ReasonSheetProps): ReactElement {
+  const { successText, defaultReason = "", send, ...sheetProps } = decision;
+  const { t } = useTranslation();
+  const { showToast } = useToast();
+  const queryClient = useQueryClient();
+  const form = useForm({ defaultValues: { reason: defaultReason } });
+  const showFieldErrors = useServerFieldErrors(form);
+  const mutation = useMutation({
+    mutationFn: send,
+    onSuccess: () => {
+      showToast(successText, "success");
+      onClose();
+    },
+    onError: (error) => {
+      showFieldErrors(error);
+      if (error instanceof ApiError && error.code === "already_handled") {
+        void queryClient.invalidateQueries();
+        onClose();
+      }
+    },
+  });
+
+  return (
+    <ConfirmSheet
+      {...sheetProps}
+      isOpen
+      isBusy={mutation.isPending}
+      onClose={onClose}
+      onConfirm={form.handleSubmit((body) => mutation.mutate(body))}
+    >
+      <TextField
+        isRequired
+        multiline
+        control={form.control}
+        name="reason"
+        label={t("moderation.reason")}
+        maxLength={MAX_REASON_LENGTH}
+      />
+    </ConfirmSheet>
+  );
+}

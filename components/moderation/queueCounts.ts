@@ -1,0 +1,22 @@
+import { useGetQueueCounts } from "@/api/generated/moderation/moderation";
+import type { QueueCounts } from "@/api/generated/model";
+
+export type TabCounts = Record<"verification" | "reports" | "tickets", number>;
+
+/** Return how many items wait behind each of the moderator's tabs. */
+export function getTabCounts(counts: QueueCounts): TabCounts {
+  return {
+    verification: counts.verifications,
+    reports: counts.posts + counts.experiences + counts.appeals,
+    tickets: counts.tickets,
+  };
+}
+
+export function useTabCounts(): TabCounts | undefined {
+  return useGetQueueCounts({ query: { select: getTabCounts } }).data;
+}
+
+/** Return a chip's `label`, followed by `count` unless that is 0 or unknown. */
+export function formatQueueLabel(label: string, count: number | undefined): string {
+  return count ? `${label} ${count}` : label;
+}

@@ -1,0 +1,137 @@
+import pytest
+
+from serata.models.ticket import TicketState
+from serata.models.user import UserStatus
+from tests.support.client import get_error
+from tests.support.community_factories import create_experience_report, create_post, create_ticket
+from tests.support.factories import (
+    create_creator,
+    create_experience,
+    create_moderator,
+    create_partner,
+    create_user,
+)
+from tests.support.statements import count_statements
+
+
+@pytest.fixture
+def moderator_client(client):
+    return client.sign_in(create_moderator())
+
+
+def search_names(caller, **query):
+    members = caller.get("/moderation/members", **query).json["items"]
+    return [member["name"] or member["email"] for member in members]
+
+
+def suspend_creator(caller, creator, reason):
+    caller.post(f"/moderation/members/{creator.user_id}/suspend", {"reason": reason})
+
+
+def test_counts_the_items_that_await_a_decision(moderator_client):
+    for report_count in (0, 1, 3):
+        create_post(report_count=report_count)
+    experience = create_experience()
+    for _ in range(2):
+        create_experience_report(experience)
+    create_ticket()
+    create_ticket(state=TicketState.ANSWERED)
+    create_ticket(create_creator(status=UserStatus.DELETED))
+
+    counts = moderator_client.get("/moderation/counts").json
+
+    assert counts == {"verifications": 0, "posts": 2, "experiences": 1, "appeals": 0, "tickets": 1}
+
+
+@pytest.mark.parametrize(
+    ("search", "expected"),
+    [
+        ("Timișoara", ["Bistro Timișoara"]),
+        ("Timişoara", ["Bistro Timișoara"]),
+        (" timisoara ", ["Bistro Timișoara"]),
+        ("pop", ["Ana Pop"]),
+        ("@Ana_Eats", ["Ana Pop"]),
+        ("NEW.member@", ["new.member@example.com"]),
+        ("_", ["Ana Pop"]),
+        ("%", []),
+        ("/", []),
+        ("Removed", []),
+    ],
+)
+def test_searches_names_handles_and_emails(moderator_client, search, expected):
+    create_partner(name="Bistro Timișoara")
+    create_creator(display_name="Ana Pop", social_handle="ana_eats")
+    create_creator(display_name="Removed", status=UserStatus.DELETED)
+    create_user(email="new.member@example.com")
+
+    assert search_names(moderator_client, search=search) == expected
+
+
+@pytest.mark.parametrize(
+    ("member_filter", "expected"),
+    [("creators", ["Radu", "Ana"]), ("partners", ["Lumen"]), ("suspended", ["Radu"])],
+)
+def test_filters_members_newest_first(moderator_client, member_filter, expected):
+    create_creator(display_name="Ana")
+    create_partner(name="Lumen")
+    create_creator(display_name="Radu", status=UserStatus.SUSPENDED)
+
+    assert search_names(moderator_client, filter=member_filter) == expected
+
+
+def test_pages_the_members(moderator_client):
+    for name in ("Ana", "Radu"):
+        create_creator(display_name=name)
+
+    cursor = moderator_client.get("/moderation/members", limit=1).json["nextCursor"]
+
+    assert search_names(moderator_client, limit=1, cursor=cursor) == ["Ana"]
+
+
+def test_a_members_detail_says_which_action_applies(moderator_client):
+    creator = create_creator(social_handle="ana.pop")
+
+    member = moderator_client.get(f"/moderation/members/{creator.user_id}").json
+
+    assert member["profileUrl"] == "https://www.instagram.com/ana.pop"
+    assert (member["canSuspend"], member["canReinstate"]) == (True, False)
+
+
+def test_a_deleted_member_returns_404(moderator_client):
+    user = create_user(status=UserStatus.DELETED)
+
+    assert get_error(moderator_client.get(f"/moderation/members/{user.id}")) == (404, "not_found")
+
+
+def test_the_log_names_the_actor_the_member_and_the_reason(client):
+    moderator = create_moderator()
+    caller = client.sign_in(moderator)
+    for name in ("Ana", "Radu"):
+        suspend_creator(caller, create_creator(display_name=name), f"About {name}")
+
+    entries = caller.get("/moderation/actions").json["items"]
+
+    assert [
+        (entry["moderatorEmail"], entry["member"]["name"], entry["reason"]) for entry in entries
+    ] == [
+        (moderator.email, "Radu", "About Radu"),
+        (moderator.email, "Ana", "About Ana"),
+    ]
+
+
+def test_the_log_filters_by_member(moderator_client):
+    creator = create_creator()
+    suspend_creator(moderator_client, creator, "Expected")
+    suspend_creator(moderator_client, create_creator(), "Other")
+
+    entries = moderator_client.get("/moderation/actions", memberId=creator.user_id).json["items"]
+
+    assert [entry["reason"] for entry in entries] == ["Expected"]
+
+
+@pytest.mark.parametrize(("name", "expected"), [("members", 2), ("actions", 3), ("counts", 2)])
+def test_statement_count_does_not_grow_with_the_list(moderator_client, name, expected):
+    for _ in range(4):
+        suspend_creator(moderator_client, create_creator(), "Spam")
+
+    assert count_statements(lambda: moderator_client.get(f"/moderation/{name}")) == expected
