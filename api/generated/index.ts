@@ -12,6 +12,7 @@ export * from './discovery/discovery.ts';
 export * from './health/health.ts';
 export * from './invitations/invitations.ts';
 export * from './matching/matching.ts';
+export * from './moderation/moderation.ts';
 export * from './partner-experiences/partner-experiences.ts';
 export * from './profile/profile.ts';
 export * from './reports/reports.ts';

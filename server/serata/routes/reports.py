@@ -41,6 +41,7 @@ def remove_post(user: CurrentUser, post_id: int, json: ReportDecisionBody) -> No
 
 
 @router.post("/experiences/<id:experience_id>/reports", CREATOR)
+@rate_limits.limit_reports
 def report_experience(user: CurrentUser, experience_id: int, json: ReportBody) -> None:
     """Report an experience to the moderators."""
     experience_reports.report_experience(user.id, experience_id, json)

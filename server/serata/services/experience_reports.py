@@ -19,6 +19,7 @@ from serata.services.live_updates import publish_moderation_change
 from serata.services.match_rule import IS_VISIBLE
 from serata.services.moderator_log import AlreadyHandledError, record_moderator_action
 from serata.services.notifications import notify_partner
+from serata.services.request_states import IS_CREATOR_REQUEST
 
 
 def report_experience(creator_id: int, experience_id: int, body: ReportBody) -> None:
@@ -61,11 +62,7 @@ def _is_visible(creator_id: int, experience_id: int) -> bool:
     statement = (
         select(Experience.id)
         .join(CreatorProfile, CreatorProfile.user_id == creator_id)
-        .outerjoin(
-            AccessRequest,
-            (AccessRequest.experience_id == Experience.id)
-            & (AccessRequest.creator_id == creator_id),
-        )
+        .outerjoin(AccessRequest, IS_CREATOR_REQUEST)
         .where(Experience.id == experience_id, IS_VISIBLE)
     )
     parameters = {"creator_id": creator_id, "now": get_now()}

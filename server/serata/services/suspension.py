@@ -57,7 +57,8 @@ def reinstate_member(moderator_id: int, user_id: int, reason: str) -> None:
     if user.status is not UserStatus.SUSPENDED:
         raise AlreadyHandledError(f"user {user_id} has status={user.status}")
     # Staff are verified through their partner, which they may have left in the meantime.
-    is_verified = user.role is UserRole.CREATOR or db.session.get(PartnerMember, user_id)
+    membership = db.session.get(PartnerMember, user_id)
+    is_verified = user.role is UserRole.CREATOR or membership is not None
     user.status = UserStatus.VERIFIED if is_verified else UserStatus.PENDING
     user.status_reason = None
     _announce_status(user_id, NotificationKind.ACCOUNT_REINSTATED, reason)

@@ -7,6 +7,8 @@ from serata.models.access_request import AccessRequestState
 from serata.models.experience import ExperienceState
 from serata.models.partner import MemberRole
 from serata.models.user import UserRole, UserStatus
+from serata.services.experiences import publish_experience
+from serata.services.suspension import OwnerSuspendedError
 from tests.support.client import get_error, get_user_id
 from tests.support.community_factories import list_moderator_actions, list_notifications
 from tests.support.concurrency import run_in_parallel
@@ -64,6 +66,15 @@ def test_suspending_an_owner_cancels_upcoming_experiences(client):
     change_status(client, partner, "suspend")
 
     assert experience.state is ExperienceState.CANCELLED
+
+
+def test_nothing_is_published_while_the_owner_is_suspended(client):
+    partner = create_partner()
+    draft = create_experience(partner, state=ExperienceState.DRAFT)
+    change_status(client, partner, "suspend")
+
+    with pytest.raises(OwnerSuspendedError):
+        publish_experience(draft)
 
 
 def test_suspending_a_manager_leaves_the_experiences(client):
