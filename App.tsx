@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 
 import { AppProviders } from "@/AppProviders";
+import { NotificationHost } from "@/components/activity/NotificationHost";
 import { RootNavigator } from "@/navigation/RootNavigator";
 import type { Services } from "@/services/Services";
 
@@ -8,6 +9,7 @@ export function App({ services }: { services: Services }): ReactElement {
   return (
     <AppProviders services={services}>
       <RootNavigator />
+      <NotificationHost />
     </AppProviders>
   );
 }

@@ -4,9 +4,12 @@ import { Platform } from "react-native";
 import { NativeDateTimePicker } from "@/components/platform/NativeDateTimePicker";
 import { BrowserDateTimePicker } from "@/dev/services/BrowserDateTimePicker";
 import { downloadFile, readUploadPart } from "@/dev/services/browserFiles";
+import { FakePushGateway } from "@/dev/services/FakePushGateway";
 import { createUploadPart, shareFile } from "@/services/deviceFiles";
 import { noOpCrashReporter } from "@/services/noOpCrashReporter";
 import type { Services } from "@/services/Services";
+import { createSocketLiveUpdates } from "@/services/socketLiveUpdates";
+import { createSocketPushGateway } from "@/services/socketPushGateway";
 
 const isBrowser = Platform.OS === "web";
 
@@ -18,8 +21,12 @@ function getApiUrl(): string {
 }
 
 export function createDevServices(): Services {
+  const apiUrl = getApiUrl();
+  const liveUpdates = createSocketLiveUpdates(apiUrl);
   return {
-    apiUrl: getApiUrl(),
+    apiUrl,
+    liveUpdates,
+    pushGateway: new FakePushGateway(createSocketPushGateway(liveUpdates), console.info),
     crashReporter: noOpCrashReporter,
     DateTimePicker: isBrowser ? BrowserDateTimePicker : NativeDateTimePicker,
     shareFile: isBrowser ? downloadFile : shareFile,

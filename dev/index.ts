@@ -11,5 +11,5 @@ const services = createDevServices();
 
 registerRootComponent(() => createElement(App, { services }));
 
-// The browser scenarios open routes through this reference.
-Object.assign(globalThis, { navigationRef });
+// The browser scenarios and the debugger open routes and script notifications through these.
+Object.assign(globalThis, { navigationRef, pushGateway: services.pushGateway });

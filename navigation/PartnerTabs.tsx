@@ -2,10 +2,11 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useUnreadCount } from "@/hooks/useUnreadCount";
 import { NewExperienceButton } from "@/navigation/NewExperienceButton";
 import { getTabOptions, useTabBarOptions } from "@/navigation/tabOptions";
 import type { PartnerTabParamList } from "@/navigation/types";
-import { ActivityScreen } from "@/screens/account/ActivityScreen";
+import { PartnerActivityScreen } from "@/screens/account/ActivityScreen";
 import { DashboardScreen } from "@/screens/partner/DashboardScreen";
 import { ProofScreen } from "@/screens/partner/ProofScreen";
 import { VenueScreen } from "@/screens/partner/VenueScreen";
@@ -15,6 +16,7 @@ const Tab = createBottomTabNavigator<PartnerTabParamList>();
 export function PartnerTabs(): ReactElement {
   const { t } = useTranslation();
   const tabBarOptions = useTabBarOptions();
+  const unreadCount = useUnreadCount();
   return (
     <Tab.Navigator screenOptions={tabBarOptions}>
       <Tab.Screen
@@ -32,8 +34,8 @@ export function PartnerTabs(): ReactElement {
       </Tab.Screen>
       <Tab.Screen
         name="PartnerActivity"
-        component={ActivityScreen}
-        options={getTabOptions(t("common.tabs.activity"), "notifications")}
+        component={PartnerActivityScreen}
+        options={getTabOptions(t("common.tabs.activity"), "notifications", unreadCount)}
       />
       <Tab.Screen
         name="Venue"

@@ -1,6 +1,8 @@
 import type { ComponentType } from "react";
 
 import type { Me } from "@/api/generated/model";
+import type { LiveUpdates } from "@/services/LiveUpdates";
+import type { PushGateway } from "@/services/PushGateway";
 
 export interface CrashReporter {
   /** Tag later reports with the account, or remove the tag when `user` is null. */
@@ -29,6 +31,8 @@ export interface TextFile {
 export interface Services {
   apiUrl: string;
   crashReporter: CrashReporter;
+  liveUpdates: LiveUpdates;
+  pushGateway: PushGateway;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   shareFile(file: TextFile): Promise<void>;
   /** Return the multipart value that uploads the local JPEG file at `uri`. */

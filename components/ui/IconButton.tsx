@@ -11,6 +11,7 @@ const VARIANT_COLORS = {
   surface: { icon: "text", fill: "surface" },
   tonal: { icon: "text", fill: "surfaceVariant" },
   plain: { icon: "text", fill: "transparent" },
+  brand: { icon: "onBrandSecondary", fill: "transparent" },
   overlay: { icon: "onOverlay", fill: "overlay" },
 } satisfies Record<string, { icon: ColorName; fill: ColorName }>;
 

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from "react";
+import { useEffect, type ReactElement, type ReactNode } from "react";
 import { AccessibilityInfo, Pressable } from "react-native";
 import Animated, { FadeInUp, FadeOut } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -20,6 +20,13 @@ interface ToastProps {
   onDismiss: () => void;
 }
 
+interface ToastFrameProps {
+  /** Announced to screen readers. A new object restarts the timeout. */
+  message: Pick<ToastMessage, "text">;
+  onDismiss: () => void;
+  children: ReactNode;
+}
+
 const TOAST_DURATION_MS = 5000;
 
 const TONE_ICONS: Record<ToastTone, IconName> = {
@@ -29,7 +36,7 @@ const TONE_ICONS: Record<ToastTone, IconName> = {
 };
 
 /** Sits at the top of the screen, clear of the keyboard and of pinned action bars. */
-export function Toast({ message, onDismiss }: ToastProps): ReactElement {
+export function ToastFrame({ message, onDismiss, children }: ToastFrameProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
 
@@ -45,13 +52,22 @@ export function Toast({ message, onDismiss }: ToastProps): ReactElement {
       exiting={FadeOut}
       style={[styles.container, { top: insets.top + spacing.sm }]}
     >
+      {children}
+    </Animated.View>
+  );
+}
+
+export function Toast({ message, onDismiss }: ToastProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <ToastFrame message={message} onDismiss={onDismiss}>
       <Pressable role="alert" onPress={onDismiss} style={styles.toast}>
         <Icon name={TONE_ICONS[message.tone]} color="onInverse" />
         <Text variant="bodyStrong" color="onInverse" style={styles.text}>
           {message.text}
         </Text>
       </Pressable>
-    </Animated.View>
+    </ToastFrame>
   );
 }
 

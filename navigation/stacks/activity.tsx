@@ -1,5 +1,5 @@
 import { Stack } from "@/navigation/Stack";
-import { ActivityScreen } from "@/screens/account/ActivityScreen";
+import { CreatorActivityScreen } from "@/screens/account/ActivityScreen";
 
 export type ActivityStackParamList = {
   Activity: undefined;
@@ -7,6 +7,6 @@ export type ActivityStackParamList = {
 
 export const activityScreens = (
   <Stack.Group>
-    <Stack.Screen name="Activity" component={ActivityScreen} />
+    <Stack.Screen name="Activity" component={CreatorActivityScreen} />
   </Stack.Group>
 );

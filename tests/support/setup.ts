@@ -7,6 +7,7 @@ import { configureReanimatedLogger, ReanimatedLogLevel } from "react-native-rean
 import { httpClient } from "@/api/client";
 import { clearSession } from "@/api/sessionStore";
 import { isDeviceConnected, resetDevice } from "@/tests/support/device";
+import { testServices } from "@/tests/support/testServices";
 
 configure({ asyncUtilTimeout: 10_000 });
 
@@ -29,6 +30,7 @@ httpClient.interceptors.request.use((config) => {
 beforeEach(async () => {
   jest.clearAllMocks();
   resetDevice();
+  testServices.pushGateway.permissionStatus = "denied";
   await clearSession();
   await AsyncStorage.clear();
 });

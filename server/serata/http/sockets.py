@@ -1,17 +1,20 @@
 """The Socket.IO endpoint. A client sends its token on connecting, and then only listens."""
 
+import logging
 from typing import Any
 
 from flask import Flask
 from flask_socketio import SocketIO, join_room
 from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 
-from serata.errors import ForbiddenError, UnauthenticatedError
+from serata.errors import ForbiddenError, ServiceUnavailableError, UnauthenticatedError
 from serata.http.access import ACTIVE_USER
 from serata.runtime import Runtime
 from serata.services.live_updates import get_user_room
 from serata.services.sessions import authenticate_token
 from serata.socket_managers import LocalManager, ValkeyManager
+
+logger = logging.getLogger(__name__)
 
 _ENGINE_OPTIONS: dict[str, Any] = {
     # Long polling would need a proxy that keeps each client on one worker.
@@ -30,6 +33,7 @@ def register_sockets(app: Flask, runtime: Runtime) -> None:
         app, async_mode=runtime.socket_async_mode, client_manager=manager, **_ENGINE_OPTIONS
     )
     socketio.on_event("connect", _join_user_room)
+    socketio.on_error_default(_refuse_after_failure)
 
 
 def _join_user_room(auth: object) -> None:
@@ -43,3 +47,9 @@ def _join_user_room(auth: object) -> None:
     if not ACTIVE_USER.admits(user):
         raise SocketRefusedError(ForbiddenError.code)
     join_room(get_user_room(user.id))
+
+
+def _refuse_after_failure(error: Exception) -> None:
+    # Without a refusal the client would wait for an answer forever, instead of retrying.
+    logger.error("socket connection failed", exc_info=error)
+    raise SocketRefusedError(ServiceUnavailableError.code) from error

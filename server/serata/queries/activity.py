@@ -19,7 +19,7 @@ from serata.schemas.activity import (
     ActivityExperience,
     ActivityItem,
     ActivityPage,
-    UnreadCounts,
+    UnreadCount,
 )
 from serata.schemas.images import build_optional_image
 from serata.schemas.pagination import PageQuery
@@ -85,9 +85,9 @@ def fetch_alert(user_id: int) -> ActivityAlert:
     return ActivityAlert(item=_build_item(row) if row else None)
 
 
-def fetch_unread_counts(user_id: int) -> UnreadCounts:
-    notification_count = execute_statement(_UNREAD_COUNT, {"user_id": user_id}).scalar_one()
-    return UnreadCounts(notification_count=notification_count)
+def fetch_unread_count(user_id: int) -> UnreadCount:
+    count = execute_statement(_UNREAD_COUNT, {"user_id": user_id}).scalar_one()
+    return UnreadCount(count=count)
 
 
 def _build_item(row: AnyRow) -> ActivityItem:

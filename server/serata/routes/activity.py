@@ -6,7 +6,7 @@ from serata.schemas.activity import (
     ActivityPage,
     ActivityReadBody,
     PushTokenBody,
-    UnreadCounts,
+    UnreadCount,
 )
 from serata.schemas.pagination import PageQuery
 from serata.services.notifications import mark_notifications_read
@@ -23,9 +23,9 @@ def list_activity(user: CurrentUser, query: PageQuery) -> ActivityPage:
 
 
 @router.get("/activity/unread", ACTIVE_USER)
-def get_unread_counts(user: CurrentUser) -> UnreadCounts:
-    """Return the numbers on the badges."""
-    return activity.fetch_unread_counts(user.id)
+def get_unread_count(user: CurrentUser) -> UnreadCount:
+    """Return the number on the Activity badge."""
+    return activity.fetch_unread_count(user.id)
 
 
 @router.get("/activity/alert", ACTIVE_USER)

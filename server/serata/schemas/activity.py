@@ -41,10 +41,10 @@ class ActivityAlert(ResponseModel):
     item: ActivityItem | None
 
 
-class UnreadCounts(ResponseModel):
-    """Each count stops at 100."""
+class UnreadCount(ResponseModel):
+    """Stops at 100."""
 
-    notification_count: int
+    count: int
 
 
 class ActivityReadBody(RequestModel):

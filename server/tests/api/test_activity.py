@@ -108,7 +108,7 @@ def test_marking_read_leaves_later_items_and_other_users_unread(client):
     caller.post("/activity/read", {"lastId": last_id})
 
     assert [item["isRead"] for item in list_items(caller)] == [False, True]
-    assert caller.get("/activity/unread").json["notificationCount"] == 1
+    assert caller.get("/activity/unread").json["count"] == 1
     assert list_items(client.sign_in(other_user))[0]["isRead"] is False
 
 
@@ -116,7 +116,7 @@ def test_unread_count_stops_at_100(client):
     user = create_user()
     notify_users([user.id] * 101, Kind.POST_HIDDEN)
 
-    assert client.sign_in(user).get("/activity/unread").json["notificationCount"] == 100
+    assert client.sign_in(user).get("/activity/unread").json["count"] == 100
 
 
 @pytest.mark.parametrize(
