@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useGetInvitationCount } from "@/api/generated/invitations/invitations";
 import { getTabOptions, useTabBarOptions } from "@/navigation/tabOptions";
 import type { CreatorTabParamList } from "@/navigation/types";
 import { CalendarScreen } from "@/screens/creator/CalendarScreen";
@@ -15,6 +16,7 @@ const Tab = createBottomTabNavigator<CreatorTabParamList>();
 export function CreatorTabs(): ReactElement {
   const { t } = useTranslation();
   const tabBarOptions = useTabBarOptions();
+  const invitationCount = useGetInvitationCount().data?.count;
   return (
     <Tab.Navigator screenOptions={tabBarOptions}>
       <Tab.Screen
@@ -25,7 +27,7 @@ export function CreatorTabs(): ReactElement {
       <Tab.Screen
         name="Invitations"
         component={InvitationsScreen}
-        options={getTabOptions(t("common.tabs.invitations"), "mail")}
+        options={getTabOptions(t("common.tabs.invitations"), "mail", invitationCount)}
       />
       <Tab.Screen
         name="Calendar"

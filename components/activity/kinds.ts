@@ -31,6 +31,7 @@ export const KIND_SETTINGS: Record<
   password_changed: { icon: "key", tone: "neutral", target: "Settings" },
   ticket_answered: { icon: "chatbubble-ellipses", tone: "accent", target: "Ticket" },
   invitation_received: { icon: "mail", tone: "accent", target: "experience" },
+  excluded_from_experience: { icon: "remove-circle", tone: "error", target: "HelpCenter" },
   request_confirmed: { icon: "checkmark-circle", tone: "success", target: "Brief" },
   request_promoted: { icon: "arrow-up-circle", tone: "success", target: "Brief" },
   request_declined: { icon: "close-circle", tone: "neutral", target: "experience" },

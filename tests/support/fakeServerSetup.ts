@@ -1,5 +1,6 @@
 import { httpClient } from "@/api/client";
 import { getUnreadCount } from "@/api/generated/activity/activity";
+import { getInvitationCount } from "@/api/generated/invitations/invitations";
 import { server } from "@/tests/support/fakeServer";
 
 httpClient.defaults.adapter = server.adapter;
@@ -7,5 +8,6 @@ httpClient.defaults.adapter = server.adapter;
 beforeEach(() => {
   server.reset();
   // The badges are part of most screens.
+  server.respond(getInvitationCount, { count: 0 });
   server.respond(getUnreadCount, { count: 0 });
 });
