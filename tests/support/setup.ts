@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { timeoutManager } from "@tanstack/react-query";
+import { notifyManager, timeoutManager } from "@tanstack/react-query";
 import { configure } from "@testing-library/react-native";
 import { AxiosError } from "axios";
 import { configureReanimatedLogger, ReanimatedLogLevel } from "react-native-reanimated";
@@ -20,6 +20,14 @@ timeoutManager.setTimeoutProvider({
   setInterval: (callback, delay) => setInterval(callback, delay).unref(),
   clearTimeout: (timer) => clearTimeout(timer),
   clearInterval: (timer) => clearInterval(timer),
+});
+
+// A response arrives whenever the server sends it, so React must not expect an `act` around it.
+notifyManager.setNotifyFunction((notify) => {
+  const isActEnvironment = Reflect.get(globalThis, "IS_REACT_ACT_ENVIRONMENT");
+  Reflect.set(globalThis, "IS_REACT_ACT_ENVIRONMENT", false);
+  notify();
+  Reflect.set(globalThis, "IS_REACT_ACT_ENVIRONMENT", isActEnvironment);
 });
 
 httpClient.interceptors.request.use((config) => {
