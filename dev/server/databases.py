@@ -4,12 +4,13 @@ import os
 
 from flask import Flask
 from flask_migrate import upgrade
-from sqlalchemy import URL, NullPool, create_engine, delete, text
+from sqlalchemy import URL, NullPool, create_engine, delete, select, text
 from sqlalchemy.exc import OperationalError
 
 from serata.database import build_engine_url, db
 from serata.http.rate_limits import limiter
 from serata.models.city import City
+from serata.models.user import User
 
 DEFAULT_DATABASE_URL = "mysql://root@127.0.0.1:3306/serata_dev"
 LAUNCH_COUNTRY_CODE = "RO"
@@ -38,6 +39,11 @@ def drop_database(url: URL) -> None:
 def migrate_database(app: Flask) -> None:
     with app.app_context():
         upgrade()
+
+
+def has_users(app: Flask) -> bool:
+    with app.app_context():
+        return db.session.scalar(select(User.id).limit(1)) is not None
 
 
 def delete_all_records(app: Flask) -> None:

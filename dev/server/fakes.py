@@ -21,16 +21,17 @@ class FakeClock:
 
 
 class FakeMailer:
+    """Keeps each message, or prints it once `prints_messages` is set."""
+
     def __init__(self) -> None:
         self.messages: list[EmailMessage] = []
+        self.prints_messages = False
 
     def send_message(self, message: EmailMessage) -> None:
-        self.messages.append(message)
-
-
-class ConsoleMailer:
-    def send_message(self, message: EmailMessage) -> None:
-        print(f"\nEmail to {message['To']}: {message['Subject']}\n{get_text_body(message)}")
+        if self.prints_messages:
+            print(f"\nEmail to {message['To']}:\n{get_text_body(message)}", flush=True)
+        else:
+            self.messages.append(message)
 
 
 def get_text_body(message: EmailMessage) -> str:

@@ -6,6 +6,7 @@ No scheduler runs. A test runs the jobs that it needs, by name.
 import logging
 import signal
 import sys
+from contextvars import Context
 from datetime import datetime
 from http import HTTPStatus
 from pathlib import Path
@@ -19,6 +20,7 @@ from werkzeug.serving import make_server
 from dev.server import databases
 from dev.server.dev_app import create_dev_app
 from dev.server.fakes import FakeClock, FakeMailer, get_text_body
+from dev.server.seed import seed_database
 from serata.database import db
 from serata.job_runner import load_jobs, run_job
 from serata.models.user import Language, UserRole
@@ -33,6 +35,12 @@ def register_control_routes(app: Flask, clock: FakeClock, mailer: FakeMailer) ->
         databases.delete_all_records(app)
         clock.set_time(None)
         mailer.messages.clear()
+        return NO_CONTENT
+
+    @app.post("/test/seed")
+    def seed_demo_data() -> tuple[str, int]:
+        # In an empty context, each of the seed's requests gets a session of its own.
+        Context().run(seed_database, app, clock, mailer)
         return NO_CONTENT
 
     @app.put("/test/clock")
