@@ -16,11 +16,12 @@ from serata.models.user import Language, UserRole
 from serata.schemas.auth import NewCredentials
 from serata.schemas.cities import NewCity
 from serata.services import cities
+from serata.services.account_deletion import delete_account_by_email
 from serata.services.registration import register_user
 
 
 def register_commands(app: Flask) -> None:
-    for command in (create_moderator, add_city, run_job):
+    for command in (create_moderator, delete_account, add_city, run_job):
         app.cli.add_command(command)
 
 
@@ -37,6 +38,17 @@ def create_moderator(email: str, password: str, language: str) -> None:
             credentials.email, credentials.password, UserRole.MODERATOR, Language(language)
         )
     click.echo(f"Created moderator {credentials.email}.")
+
+
+@click.command("delete-account")
+@click.argument("email")
+@click.confirmation_option(prompt="Deletion cannot be undone. Continue?")
+@with_appcontext
+def delete_account(email: str) -> None:
+    """Delete the account of someone who asked for that by email."""
+    with _commit_or_report():
+        delete_account_by_email(email.strip().lower())
+    click.echo(f"Deleted {email}.")
 
 
 @click.command("add-city")

@@ -860,7 +860,10 @@ def upgrade() -> None:
             ["creator_id"], ["users.id"], name=op.f("fk_verifications_creator_id")
         ),
         sa.ForeignKeyConstraint(
-            ["partner_id"], ["partners.id"], name=op.f("fk_verifications_partner_id")
+            ["partner_id"],
+            ["partners.id"],
+            name=op.f("fk_verifications_partner_id"),
+            ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_verifications")),
         sa.UniqueConstraint("creator_id", name=op.f("uq_verifications_creator_id")),

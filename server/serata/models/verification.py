@@ -35,7 +35,7 @@ class Verification(Base):
     id: Mapped[PrimaryKey]
     creator_id: Mapped[UserReference | None] = mapped_column(unique=True)
     partner_id: Mapped[int | None] = mapped_column(
-        BigInteger, ForeignKey("partners.id"), unique=True
+        BigInteger, ForeignKey("partners.id", ondelete="CASCADE"), unique=True
     )
     kind: Mapped[VerificationKind]
     state: Mapped[VerificationState]

@@ -71,7 +71,7 @@ def confirm_email(user: CurrentUser, json: EmailConfirmationBody) -> Me:
 @rate_limits.limit_exports
 def export_account(user: CurrentUser) -> AccountExport:
     """Return the data that is stored about the caller."""
-    return fetch_account_export(user)
+    return fetch_account_export(user.id)
 
 
 @router.delete("/me", ANY_USER)

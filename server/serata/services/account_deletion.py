@@ -3,7 +3,7 @@
 from sqlalchemy import delete, select
 
 from serata.database import db, execute_statement, lock_record
-from serata.errors import ForbiddenError
+from serata.errors import ForbiddenError, NotFoundError
 from serata.models.creator import CreatorCity, CreatorProfile
 from serata.models.partner import MemberRole, Partner, PartnerMember
 from serata.models.staff_invitation import StaffInvitation
@@ -12,7 +12,12 @@ from serata.runtime import get_now
 from serata.services.access_requests import withdraw_open_requests
 from serata.services.experience_cancellation import cancel_upcoming_experiences
 from serata.services.posts import anonymize_posts
-from serata.services.sessions import CurrentUser, revoke_user_sessions
+from serata.services.sessions import (
+    CurrentUser,
+    authenticate_token,
+    revoke_user_sessions,
+    start_session,
+)
 from serata.services.staff import get_owner, lock_owned_partner, remove_member
 from serata.services.submissions import load_verification, withdraw_verification
 
@@ -32,6 +37,16 @@ def delete_account(caller: CurrentUser) -> None:
     user.deleted_at = get_now()
     user.push_token = None
     revoke_user_sessions(user.id)
+
+
+def delete_account_by_email(email: str) -> None:
+    """Delete an account at its holder's written request. Raises `NotFoundError`."""
+    user_id = db.session.scalar(
+        select(User.id).where(User.email == email, User.status != UserStatus.DELETED)
+    )
+    if user_id is None:
+        raise NotFoundError(f"no open account has email={email!r}")
+    delete_account(authenticate_token(start_session(user_id)))
 
 
 def _close_creator_profile(creator_id: int) -> None:

@@ -6,7 +6,7 @@ from serata.schemas.email import EmailContent, LocalizedText
 
 _SUBJECTS = {
     EmailCodePurpose.EMAIL_CONFIRMATION: LocalizedText(
-        en="Confirm your email", ro="Confirmă-ți adresa de email"
+        en="Confirm your email", ro="Confirmă-ți adresa de e-mail"
     ),
     EmailCodePurpose.PASSWORD_RESET: LocalizedText(
         en="Reset your password", ro="Resetează-ți parola"
