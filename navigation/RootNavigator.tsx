@@ -22,6 +22,7 @@ import { helpScreens } from "@/navigation/stacks/help";
 import { moderationScreens } from "@/navigation/stacks/moderation";
 import { partnerScreens } from "@/navigation/stacks/partner";
 import { profileScreens, venueProfileScreens } from "@/navigation/stacks/profile";
+import { verificationScreens } from "@/navigation/stacks/verification";
 import { visitScreens } from "@/navigation/stacks/visit";
 import { DoorScreen } from "@/screens/partner/DoorScreen";
 
@@ -56,6 +57,7 @@ const SCREENS: Record<NavigatorKind, ReactElement> = {
   moderator: (
     <>
       <Stack.Screen name="ModeratorTabs" component={ModeratorTabs} />
+      {verificationScreens}
       {moderationScreens}
       {communityScreens}
     </>

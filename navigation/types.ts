@@ -14,6 +14,7 @@ import type { HelpStackParamList } from "@/navigation/stacks/help";
 import type { ModerationStackParamList } from "@/navigation/stacks/moderation";
 import type { PartnerStackParamList } from "@/navigation/stacks/partner";
 import type { ProfileStackParamList } from "@/navigation/stacks/profile";
+import type { VerificationStackParamList } from "@/navigation/stacks/verification";
 import type { VisitStackParamList } from "@/navigation/stacks/visit";
 
 export type CreatorTabParamList = {
@@ -59,6 +60,7 @@ export type RootStackParamList = HomeParamList &
   ModerationStackParamList &
   PartnerStackParamList &
   ProfileStackParamList &
+  VerificationStackParamList &
   VisitStackParamList;
 
 export type RootNavigation = NativeStackNavigationProp<RootStackParamList>;

@@ -4,7 +4,7 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { ApiError } from "@/api/ApiError";
-import { ConfirmSheet, TextField } from "@/components/ui";
+import { Chip, ChipRow, ConfirmSheet, TextField, type Option } from "@/components/ui";
 import { useToast } from "@/context/ToastContext";
 import { useServerFieldErrors } from "@/hooks/useServerFieldErrors";
 
@@ -17,6 +17,8 @@ export interface Decision {
   successText: string;
   isDestructive?: boolean;
   defaultReason?: string;
+  /** Common reasons, each of which fills the field in one tap. */
+  suggestions?: Option<string>[];
   send: (body: { reason: string }) => Promise<unknown>;
 }
 
@@ -32,7 +34,7 @@ const MAX_REASON_LENGTH = 500;
  * when another moderator decided first.
  */
 export function ReasonSheet({ decision, onClose }: ReasonSheetProps): ReactElement {
-  const { successText, defaultReason = "", send, ...sheetProps } = decision;
+  const { successText, defaultReason = "", suggestions, send, ...sheetProps } = decision;
   const { t } = useTranslation();
   const { showToast } = useToast();
   const queryClient = useQueryClient();
@@ -61,6 +63,17 @@ export function ReasonSheet({ decision, onClose }: ReasonSheetProps): ReactEleme
       onClose={onClose}
       onConfirm={form.handleSubmit((body) => mutation.mutate(body))}
     >
+      {suggestions && (
+        <ChipRow>
+          {suggestions.map(({ label, value }) => (
+            <Chip
+              key={label}
+              label={label}
+              onPress={() => form.setValue("reason", value, { shouldValidate: true })}
+            />
+          ))}
+        </ChipRow>
+      )}
       <TextField
         isRequired
         multiline

@@ -39,24 +39,27 @@ export async function createPendingPartner(overrides: Partial<OnboardingBody> = 
   return { ...session, user: await submitOnboarding(body, authorizeAs(session)) };
 }
 
-async function findQueuedApplication(moderator: Session, { user }: Session) {
-  const { submittedAt } = user.creator ?? user.partner ?? {};
+/** Return the application or profile change of `member` that awaits a decision. */
+export async function findQueuedVerification(moderator: Session, member: Session) {
+  const { email, status, creator, partner } = await getMe(authorizeAs(member));
+  const kind = status === "verified" ? "profile_change" : "application";
+  const name = creator?.displayName ?? partner?.pendingChange?.name ?? partner?.name;
   let cursor: string | null = null;
   do {
-    const page = await listVerifications({ cursor, limit: 50 }, authorizeAs(moderator));
-    for (const { id } of page.items.filter((item) => item.submittedAt === submittedAt)) {
+    const page = await listVerifications({ kind, cursor, limit: 50 }, authorizeAs(moderator));
+    for (const { id } of page.items.filter((item) => item.name === name).reverse()) {
       const verification = await getVerification(id, authorizeAs(moderator));
-      if (verification.email === user.email) return verification;
+      if (verification.email === email) return verification;
     }
     cursor = page.nextCursor;
   } while (cursor);
-  throw new Error(`user ${user.id} has no queued application`);
+  throw new Error(`user ${member.user.id} has no queued ${kind}`);
 }
 
 /** Approve the application, or reject it with `reason`. Returns the updated session. */
 export async function decideApplication(applicant: Session, reason?: string): Promise<Session> {
   const moderator = await createModerator();
-  const { id, revision } = await findQueuedApplication(moderator, applicant);
+  const { id, revision } = await findQueuedVerification(moderator, applicant);
   await (reason
     ? rejectVerification(id, { revision, reason }, authorizeAs(moderator))
     : approveVerification(id, { revision }, authorizeAs(moderator)));

@@ -1,0 +1,162 @@
+import { randomUUID } from "node:crypto";
+
+import type { Session } from "@/api/generated/model";
+import { submitApplication, updatePartner, updateProfile } from "@/api/generated/profile/profile";
+import {
+  approveVerification,
+  getVerification,
+  listVerifications,
+  rejectVerification,
+} from "@/api/generated/verification/verification";
+import { buildVerificationPage } from "@/dev/fakeApi/fixtures/verifications";
+import type { AppDriver } from "@/e2e/support/AppDriver";
+import { MAIN_STATE, scenario } from "@/e2e/support/scenario";
+import { authorizeAs, createAccount, createModerator, uploadPhoto } from "@/tests/arrange/accounts";
+import {
+  createPendingPartner,
+  createVerifiedCreator,
+  createVerifiedPartner,
+  findQueuedVerification,
+} from "@/tests/arrange/members";
+
+const PROFILE = { displayName: "Ilinca Stan", city: "cluj-napoca", followers: 18_400 };
+const VENUE = {
+  name: "Grădina Dorobanți",
+  type: "venue",
+  addressText: "Calea Dorobanți 172",
+  contactRole: "Marketing manager",
+  website: "gradina.example.com/meniu",
+  companyNumber: "RO 12345678",
+} as const;
+
+function createHandle() {
+  return `ilinca.${randomUUID().slice(0, 4)}`;
+}
+
+async function apply(session: Session, socialHandle = createHandle()) {
+  const paths = ["portraits/portrait-3", "stories/story-1", "stories/story-4"];
+  const photos = await Promise.all(
+    paths.map((path) => uploadPhoto(session, `dev/artwork/${path}.jpg`)),
+  );
+  await submitApplication(
+    {
+      ...PROFILE,
+      socialHandle,
+      photos: photos.map((photo) => photo.id),
+      interests: ["dining", "fashion", "wellness"],
+      acceptsGuidelines: true,
+      isAdult: true,
+    },
+    authorizeAs(session),
+  );
+  return session;
+}
+
+async function createApplicant(socialHandle?: string) {
+  return apply(await createAccount("creator"), socialHandle);
+}
+
+async function createCreatorChange() {
+  const creator = await createVerifiedCreator({ ...PROFILE, socialHandle: createHandle() });
+  const change = { ...PROFILE, socialHandle: createHandle(), followers: 24_900, photos: [] };
+  await updateProfile(change, authorizeAs(creator));
+  return creator;
+}
+
+async function openReview(app: AppDriver, member: Session, moderator?: Session) {
+  const session = moderator ?? (await createModerator());
+  const { id } = await findQueuedVerification(session, member);
+  await app.open(session);
+  await app.navigate("VerificationReview", { verificationId: id });
+  await app.expectText(app.t("verification.review.details"));
+  return id;
+}
+
+scenario("queue", MAIN_STATE, async ({ app }) => {
+  const socialHandle = createHandle();
+  await createApplicant();
+  await createPendingPartner(VENUE);
+  await createVerifiedCreator({ socialHandle });
+  await createApplicant(socialHandle);
+  await app.open(await createModerator());
+  await app.expectText(PROFILE.displayName);
+});
+
+scenario("queue of changes", async ({ app }) => {
+  await createCreatorChange();
+  await app.open(await createModerator());
+  await app.press(/^Changes/);
+  await app.expectText(PROFILE.displayName);
+});
+
+scenario("queue empty", async ({ app }) => {
+  await app.respond(listVerifications, buildVerificationPage());
+  await app.open(await createModerator());
+  await app.expectText("All caught up");
+});
+
+scenario("queue loading", async ({ app }) => {
+  await app.hold(listVerifications);
+  await app.open(await createModerator());
+});
+
+scenario("queue error", async ({ app }) => {
+  await app.fail(listVerifications);
+  await app.open(await createModerator());
+  await app.expectText("Try again");
+});
+
+scenario("creator application", MAIN_STATE, async ({ app }) => {
+  await openReview(app, await createApplicant());
+});
+
+scenario("resubmitted with a duplicate handle", async ({ app }) => {
+  const socialHandle = createHandle();
+  await createVerifiedCreator({ socialHandle });
+  const applicant = await createApplicant();
+  const moderator = await createModerator();
+  const { id, revision } = await findQueuedVerification(moderator, applicant);
+  const reason = "We couldn't find your code in your bio.";
+  await rejectVerification(id, { revision, reason }, authorizeAs(moderator));
+  await openReview(app, await apply(applicant, socialHandle), moderator);
+});
+
+scenario("partner application", async ({ app }) => {
+  await openReview(app, await createPendingPartner({ name: "Atelier Mara", type: "brand" }));
+});
+
+scenario("creator change", async ({ app }) => {
+  await openReview(app, await createCreatorChange());
+});
+
+scenario("venue name change", MAIN_STATE, async ({ app }) => {
+  const partner = await createVerifiedPartner(VENUE);
+  const cover = await uploadPhoto(partner, "dev/artwork/covers/dining-2.jpg");
+  await updatePartner({ ...VENUE, name: "Grădina Veche", cover: cover.id }, authorizeAs(partner));
+  await openReview(app, partner);
+});
+
+scenario("rejection reason", MAIN_STATE, async ({ app }) => {
+  await openReview(app, await createApplicant());
+  await app.press(app.t("verification.decision.reject"));
+  await app.press(app.t("verification.reasons.missingCode.label"));
+});
+
+scenario("edited during the review", async ({ app }) => {
+  const applicant = await createApplicant();
+  await openReview(app, applicant);
+  await apply(applicant);
+  await app.expectText("I've checked the new version");
+});
+
+scenario("decided by another moderator", async ({ app }) => {
+  const id = await openReview(app, await createApplicant());
+  await approveVerification(id, { revision: 1 }, authorizeAs(await createModerator()));
+  await app.expectText(/^Approved$/);
+});
+
+scenario("review loading", async ({ app }) => {
+  await app.hold(getVerification);
+  await app.open(await createModerator());
+  await app.navigate("VerificationReview", { verificationId: "1" });
+});
