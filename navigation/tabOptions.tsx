@@ -54,11 +54,12 @@ export function getTabOptions(
 const styles = StyleSheet.create({
   bar: { position: "absolute", elevation: 0 },
   label: {
+    fontFamily: "System",
     fontSize: 11,
     lineHeight: 14,
     fontWeight: "500",
     marginHorizontal: -5,
     maxWidth: "125%",
   },
-  badge: { fontSize: 11, fontWeight: "700", end: -8 },
+  badge: { fontFamily: "System", fontSize: 11, fontWeight: "700", end: -8 },
 });

@@ -130,8 +130,8 @@ const styles = StyleSheet.create({
   // The negative margin keeps a 44-point touch target out of the surrounding layout.
   link: {
     minHeight: sizes.touchTarget,
-    minWidth: sizes.touchTarget,
-    marginVertical: -spacing.md,
+    margin: -spacing.md,
+    paddingHorizontal: spacing.md,
     justifyContent: "center",
     flexShrink: 1,
   },

@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from "react";
 import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { Icon, type IconName } from "@/components/ui/Icon";
-import { Row } from "@/components/ui/Layout";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { opacities, radii, sizes, spacing } from "@/constants/theme";
@@ -21,6 +20,8 @@ interface ChipProps {
   isSelected?: boolean;
   isDisabled?: boolean;
   icon?: IconName;
+  /** Shares one line equally with its siblings. For short labels, such as weekdays. */
+  isCompact?: boolean;
   role?: "button" | "radio" | "checkbox";
   style?: StyleProp<ViewStyle>;
 }
@@ -31,6 +32,7 @@ export function Chip({
   isSelected = false,
   isDisabled = false,
   icon,
+  isCompact = false,
   role = "button",
   style,
 }: ChipProps): ReactElement {
@@ -41,6 +43,7 @@ export function Chip({
       style={[
         styles.pill,
         { backgroundColor: isSelected ? colors.inverse : colors.surfaceVariant },
+        isCompact && styles.compactPill,
         isDisabled && styles.disabled,
       ]}
     >
@@ -66,7 +69,8 @@ export function Chip({
         playSelectionHaptic();
         onPress();
       }}
-      style={[styles.target, style]}
+      hitSlop={spacing.xs}
+      style={[styles.target, isCompact && styles.compactTarget, style]}
     >
       {pill}
     </Touchable>
@@ -90,11 +94,7 @@ export function ChipRow({ children }: { children: ReactNode }): ReactElement {
 
 /** Chips that wrap onto further lines. */
 export function ChipGroup({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <Row gap="none" isWrapping style={styles.group}>
-      {children}
-    </Row>
-  );
+  return <View style={styles.group}>{children}</View>;
 }
 
 interface ChipSelectProps<TValue> {
@@ -149,6 +149,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.pill,
   },
+  compactTarget: { flexGrow: 1, flexBasis: 32 },
+  compactPill: { paddingHorizontal: 0 },
   label: { flexShrink: 1 },
   disabled: { opacity: opacities.disabled },
   segment: { flexGrow: 1, flexBasis: 76 },
@@ -159,5 +161,10 @@ const styles = StyleSheet.create({
     marginVertical: -spacing.xs,
   },
   rowContent: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
-  group: { columnGap: spacing.sm, marginVertical: -spacing.xs },
+  group: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: spacing.sm,
+    marginVertical: -spacing.xs,
+  },
 });

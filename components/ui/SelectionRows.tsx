@@ -31,7 +31,7 @@ export function SwitchRow({
             value={value}
             disabled={isDisabled}
             onValueChange={onChange}
-            color={colors.primary}
+            color={colors.onOverlay}
             thumbColor={colors.onOverlay}
             trackColor={{ true: colors.primary, false: colors.inputOutline }}
           />

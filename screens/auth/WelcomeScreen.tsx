@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import welcomeIllustration from "@/assets/welcome.jpg";
 import { Button, Column, Row, Text, TextLink } from "@/components/ui";
 import { spacing } from "@/constants/theme";
+import { useIsNarrowScreen } from "@/hooks/useIsNarrowScreen";
 import { createThemedStyles, useTheme } from "@/hooks/useTheme";
 import type { RootScreenProps } from "@/navigation/types";
 
@@ -19,6 +20,7 @@ export function WelcomeScreen({ navigation }: RootScreenProps<"Welcome">): React
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const headlineVariant = useIsNarrowScreen() ? "display" : "hero";
 
   return (
     <View style={styles.screen}>
@@ -41,9 +43,9 @@ export function WelcomeScreen({ navigation }: RootScreenProps<"Welcome">): React
             <Text variant="headline" color="primary">
               {t("common.appName")}
             </Text>
-            <Text variant="hero" role="heading" color="onBrand">
+            <Text variant={headlineVariant} role="heading" color="onBrand">
               {t("auth.welcome.headline")}{" "}
-              <Text variant="hero" color="primary">
+              <Text variant={headlineVariant} color="primary">
                 {t("auth.welcome.headlineAccent")}
               </Text>
             </Text>

@@ -117,6 +117,7 @@ export function PreferencesScreen(): ReactElement {
             <MultiChipField
               control={control}
               name="availability.weekdays"
+              isCompact
               label={t("account.preferences.availability")}
               options={WEEKDAYS.map((value) => ({ value, label: formatWeekdayName(value) }))}
               rules={{ required: t("account.preferences.weekdaysRequired") }}

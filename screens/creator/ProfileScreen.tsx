@@ -13,6 +13,7 @@ import {
   Button,
   Card,
   Column,
+  IconButton,
   ListGroup,
   ListRow,
   Row,
@@ -24,6 +25,7 @@ import {
 import { useCurrentUser } from "@/context/SessionContext";
 import { useCurrentCreator } from "@/hooks/useCurrentCreator";
 import { useFormatters } from "@/hooks/useFormatters";
+import { useIsNarrowScreen } from "@/hooks/useIsNarrowScreen";
 import { joinMetadata } from "@/utils/text";
 
 export function ProfileScreen(): ReactElement {
@@ -33,7 +35,9 @@ export function ProfileScreen(): ReactElement {
   const { formatCompactCount } = useFormatters();
   const { createdAt } = useCurrentUser();
   const creator = useCurrentCreator();
+  const isNarrowScreen = useIsNarrowScreen();
   const { pendingChange } = creator;
+  const openEditor = (): void => navigation.navigate("EditProfile");
   const formatFollowers = (count: number): string =>
     t("common.followers", { count, formattedCount: formatCompactCount(count) });
 
@@ -58,13 +62,22 @@ export function ProfileScreen(): ReactElement {
                 {joinMetadata(creator.city.name, formatFollowers(creator.followers))}
               </Text>
             </Column>
-            <Button
-              label={t("common.actions.edit")}
-              accessibilityLabel={t("account.profile.edit")}
-              variant="inverse"
-              size="medium"
-              onPress={() => navigation.navigate("EditProfile")}
-            />
+            {isNarrowScreen ? (
+              <IconButton
+                icon="pencil"
+                variant="tonal"
+                label={t("account.profile.edit")}
+                onPress={openEditor}
+              />
+            ) : (
+              <Button
+                label={t("common.actions.edit")}
+                accessibilityLabel={t("account.profile.edit")}
+                variant="inverse"
+                size="medium"
+                onPress={openEditor}
+              />
+            )}
           </Row>
         </Card>
         {pendingChange && (

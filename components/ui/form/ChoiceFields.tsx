@@ -41,7 +41,7 @@ export function ChipField<TValues extends FieldValues>(
 
 /** Chips for an array of values, kept in the order of `options`. */
 export function MultiChipField<TValues extends FieldValues>(
-  props: OptionsFieldProps<TValues> & { maxCount?: number },
+  props: OptionsFieldProps<TValues> & { maxCount?: number; isCompact?: boolean },
 ): ReactElement {
   const { options, maxCount = options.length } = props;
   const { field, fieldState } = useChoiceController(props);
@@ -64,6 +64,7 @@ export function MultiChipField<TValues extends FieldValues>(
               key={value}
               role="checkbox"
               label={label}
+              isCompact={props.isCompact}
               isSelected={isSelected}
               isDisabled={!isSelected && selectedValues.length >= maxCount}
               onPress={() => toggleValue(value)}

@@ -96,8 +96,7 @@ export function PickerInput({
     <InputBox isInvalid={isInvalid}>
       <Pressable
         role="button"
-        aria-label={label}
-        accessibilityValue={{ text }}
+        aria-label={`${label}, ${text ?? placeholder}`}
         onPress={onPress}
         style={({ pressed }) => [styles.picker, pressed && styles.pressed]}
       >

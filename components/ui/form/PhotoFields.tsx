@@ -1,5 +1,5 @@
 import { useEffect, useRef, type ReactElement } from "react";
-import type { FieldValues } from "react-hook-form";
+import type { FieldValues, UseControllerReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -13,13 +13,25 @@ import { Row } from "@/components/ui/Layout";
 import { AddPhotoTile, PhotoPermissionNotice, PhotoTile } from "@/components/ui/PhotoTile";
 import { usePhotoUpload } from "@/hooks/usePhotoUpload";
 
+/** Register a photo field that blocks submission during an upload, which would lose the photo. */
+function usePhotoController<TValues extends FieldValues>(
+  props: ChoiceFieldProps<TValues>,
+): UseControllerReturn<TValues> & { upload: ReturnType<typeof usePhotoUpload> } {
+  const { t } = useTranslation();
+  const upload = usePhotoUpload();
+  const rules = {
+    required: props.isRequired && t("common.photos.required"),
+    validate: () => !upload.isUploading || t("common.photos.stillUploading"),
+    ...props.rules,
+  };
+  return { ...useChoiceController({ ...props, rules }), upload };
+}
+
 /** Up to `maxCount` uploaded photos in one row. The value is an `Image[]`. */
 export function PhotosField<TValues extends FieldValues>(
   props: ChoiceFieldProps<TValues> & { maxCount: number },
 ): ReactElement {
-  const { t } = useTranslation();
-  const { field, fieldState } = useChoiceController(props, t("common.photos.required"));
-  const upload = usePhotoUpload();
+  const { field, fieldState, upload } = usePhotoController(props);
   const images: Image[] = field.value;
   // An upload ends after later renders, in which a photo may have been removed.
   const latestImages = useRef(images);
@@ -70,9 +82,7 @@ export function PhotosField<TValues extends FieldValues>(
 export function PhotoField<TValues extends FieldValues>(
   props: ChoiceFieldProps<TValues>,
 ): ReactElement {
-  const { t } = useTranslation();
-  const { field, fieldState } = useChoiceController(props, t("common.photos.required"));
-  const upload = usePhotoUpload();
+  const { field, fieldState, upload } = usePhotoController(props);
   const image: Image | null = field.value;
   return (
     <FieldFrame {...props} errorMessage={fieldState.error?.message}>

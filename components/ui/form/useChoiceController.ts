@@ -9,11 +9,13 @@ export interface ChoiceFieldProps<TValues extends FieldValues> extends FieldProp
 }
 
 /** Register a field whose value is chosen, not typed. */
-export function useChoiceController<TValues extends FieldValues>(
-  { control, name, rules, isRequired = false }: ChoiceFieldProps<TValues>,
-  requiredMessage?: string,
-): UseControllerReturn<TValues> {
+export function useChoiceController<TValues extends FieldValues>({
+  control,
+  name,
+  rules,
+  isRequired = false,
+}: ChoiceFieldProps<TValues>): UseControllerReturn<TValues> {
   const { t } = useTranslation();
-  const required = isRequired && (requiredMessage ?? t("common.form.choiceRequired"));
+  const required = isRequired && t("common.form.choiceRequired");
   return useController({ control, name, rules: { required, ...rules } });
 }
