@@ -23,13 +23,19 @@ import { moderationScreens } from "@/navigation/stacks/moderation";
 import { partnerScreens } from "@/navigation/stacks/partner";
 import { profileScreens, venueProfileScreens } from "@/navigation/stacks/profile";
 import { verificationScreens } from "@/navigation/stacks/verification";
+import { joinTeamScreen, staffScreens } from "@/navigation/stacks/staff";
 import { visitScreens } from "@/navigation/stacks/visit";
 import { DoorScreen } from "@/screens/partner/DoorScreen";
 
 /** The routes that each kind of user can reach. The first one is the home screen. */
 const SCREENS: Record<NavigatorKind, ReactElement> = {
   signedOut: authScreens,
-  unverified: membershipScreens,
+  unverified: (
+    <>
+      {membershipScreens}
+      {joinTeamScreen}
+    </>
+  ),
   creator: (
     <>
       <Stack.Screen name="CreatorTabs" component={CreatorTabs} />
@@ -45,6 +51,7 @@ const SCREENS: Record<NavigatorKind, ReactElement> = {
       <Stack.Screen name="PartnerTabs" component={PartnerTabs} />
       {partnerScreens}
       {venueProfileScreens}
+      {staffScreens}
       {attendanceScreens}
     </>
   ),

@@ -15,6 +15,7 @@ import type { ModerationStackParamList } from "@/navigation/stacks/moderation";
 import type { PartnerStackParamList } from "@/navigation/stacks/partner";
 import type { ProfileStackParamList } from "@/navigation/stacks/profile";
 import type { VerificationStackParamList } from "@/navigation/stacks/verification";
+import type { StaffStackParamList } from "@/navigation/stacks/staff";
 import type { VisitStackParamList } from "@/navigation/stacks/visit";
 
 export type CreatorTabParamList = {
@@ -61,6 +62,7 @@ export type RootStackParamList = HomeParamList &
   PartnerStackParamList &
   ProfileStackParamList &
   VerificationStackParamList &
+  StaffStackParamList &
   VisitStackParamList;
 
 export type RootNavigation = NativeStackNavigationProp<RootStackParamList>;

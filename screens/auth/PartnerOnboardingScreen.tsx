@@ -8,6 +8,7 @@ import { FormIntro } from "@/components/auth/FormIntro";
 import { PartnerFields } from "@/components/membership/PartnerFields";
 import { getPartnerFormValues, toPartnerBody } from "@/components/membership/partnerForm";
 import { StatusReasonNotice } from "@/components/membership/StatusReasonNotice";
+import { JoinTeamRow } from "@/components/staff/JoinTeamRow";
 import { Button, FormBody, StackScreen } from "@/components/ui";
 import { useCurrentUser } from "@/context/SessionContext";
 import { useCloseAfterSave } from "@/hooks/useCloseAfterSave";
@@ -45,6 +46,7 @@ export function PartnerOnboardingScreen(): ReactElement {
       >
         <FormIntro title={t("auth.onboarding.heading")} message={t("auth.onboarding.message")} />
         <StatusReasonNotice />
+        <JoinTeamRow />
         <PartnerFields form={form} isCityEditable />
       </FormBody>
     </StackScreen>
