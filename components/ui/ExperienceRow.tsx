@@ -15,6 +15,8 @@ interface ExperienceRowProps {
   title: string;
   /** One line of secondary text each. */
   metadata?: readonly string[];
+  /** Ends the text column, under the metadata. */
+  footer?: ReactNode;
   /** A `Tag`, a score or a chevron. */
   trailing?: ReactNode;
   /** Continues the card under the row. */
@@ -27,6 +29,7 @@ export function ExperienceRow({
   overline,
   title,
   metadata = [],
+  footer,
   trailing,
   children,
   onPress,
@@ -47,6 +50,7 @@ export function ExperienceRow({
               {line}
             </Text>
           ))}
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Column>
         {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       </Row>
@@ -59,5 +63,6 @@ const styles = StyleSheet.create({
   card: { padding: 10 },
   thumbnail: { width: 68, height: 84, borderRadius: radii.input },
   text: { gap: 2, marginLeft: 14 },
+  footer: { marginTop: 2 },
   trailing: { maxWidth: "34%", marginLeft: spacing.sm, marginRight: spacing.xs },
 });

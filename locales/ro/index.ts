@@ -9,6 +9,7 @@ import common from "./common.json";
 import community from "./community.json";
 import discovery from "./discovery.json";
 import help from "./help.json";
+import matching from "./matching.json";
 import moderation from "./moderation.json";
 import partner from "./partner.json";
 import platform from "./platform.json";
@@ -27,6 +28,7 @@ export const ro = mergeFeatures({
   community,
   discovery,
   help,
+  matching,
   moderation,
   partner,
   platform,
