@@ -4,6 +4,7 @@ import { createServer } from "node:http";
 import type { AddressInfo } from "node:net";
 import { promisify } from "node:util";
 
+import axios from "axios";
 import serveFiles from "serve-handler";
 
 import { startTestServer } from "@/tests/support/testServer";
@@ -18,7 +19,7 @@ async function exportWebApp() {
 
 async function startSeededServer() {
   const stopServer = await startTestServer("e2e");
-  await fetch(`${process.env.TEST_API_URL}/test/seed`, { method: "POST" });
+  await axios.post(`${process.env.TEST_API_URL}/test/seed`);
   return stopServer;
 }
 
