@@ -78,6 +78,7 @@ def upgrade() -> None:
         "outgoing_emails",
         sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("user_id", sa.BigInteger(), nullable=True),
+        sa.Column("attendee_request_id", sa.BigInteger(), nullable=True),
         sa.Column("recipient", sa.String(length=254), nullable=False),
         sa.Column(
             "language",

@@ -49,7 +49,7 @@ def _join_user_room(auth: object) -> None:
     join_room(get_user_room(user.id))
 
 
-def _refuse_after_failure(error: Exception) -> None:
+def _refuse_after_failure(error: BaseException) -> None:
     # Without a refusal the client would wait for an answer forever, instead of retrying.
     logger.error("socket connection failed", exc_info=error)
     raise SocketRefusedError(ServiceUnavailableError.code) from error

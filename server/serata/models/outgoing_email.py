@@ -16,6 +16,8 @@ class OutgoingEmail(Base):
     id: Mapped[PrimaryKey]
     # For erasure. No foreign key, which would take a shared lock outside the lock order.
     user_id: Mapped[int | None] = mapped_column(BigInteger, index=True)
+    # The message is dropped if this request is withdrawn, released or cancelled meanwhile.
+    attendee_request_id: Mapped[int | None] = mapped_column(BigInteger)
     recipient: Mapped[str] = mapped_column(String(254))
     language: Mapped[Language]
     # A serialized `EmailContent`.

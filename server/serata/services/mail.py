@@ -7,6 +7,8 @@ from smtplib import SMTPRecipientsRefused
 from sqlalchemy import select
 
 from serata.database import db
+from serata.models.access_request import ATTENDEE_REQUEST_STATES, AccessRequest
+from serata.models.experience import Experience, ExperienceState
 from serata.models.outgoing_email import OutgoingEmail
 from serata.models.user import Language
 from serata.runtime import get_now, get_runtime
@@ -27,17 +29,20 @@ def queue_email(
     content: EmailContent,
     *,
     user_id: int | None,
+    attendee_request_id: int | None = None,
     expires_at: datetime | None = None,
     is_bulk: bool = False,
 ) -> None:
     """Send `content` to the address `recipient` if the current transaction commits.
 
-    The erasure of `user_id` deletes the message. It is dropped if still unsent at `expires_at`.
+    The erasure of `user_id` deletes the message. It is dropped if still unsent at `expires_at`, or
+    once the creator of `attendee_request_id` is no longer expected.
     """
     now = get_now()
     db.session.add(
         OutgoingEmail(
             user_id=user_id,
+            attendee_request_id=attendee_request_id,
             recipient=recipient,
             language=language,
             content=content.model_dump(exclude_defaults=True),
@@ -63,8 +68,8 @@ def send_queued_emails() -> bool:
     )
     if email is None:
         return False
-    if email.expires_at <= now:
-        logger.warning("email %d expired after attempt_count=%d", email.id, email.attempt_count)
+    if email.expires_at <= now or _is_attendance_cancelled(email):
+        logger.info("email %d is obsolete after attempt_count=%d", email.id, email.attempt_count)
         db.session.delete(email)
         return True
     try:
@@ -79,6 +84,21 @@ def send_queued_emails() -> bool:
             return False
     db.session.delete(email)
     return True
+
+
+def _is_attendance_cancelled(email: OutgoingEmail) -> bool:
+    if email.attendee_request_id is None:
+        return False
+    attendee = (
+        select(AccessRequest.id)
+        .join(Experience)
+        .where(
+            AccessRequest.id == email.attendee_request_id,
+            AccessRequest.state.in_(ATTENDEE_REQUEST_STATES),
+            Experience.state != ExperienceState.CANCELLED,
+        )
+    )
+    return db.session.scalar(attendee) is None
 
 
 def _is_permanent_refusal(error: Exception) -> bool:

@@ -1,5 +1,6 @@
 """Turns an outbox row into a MIME message with a text and an HTML part."""
 
+from email import policy
 from email.message import EmailMessage
 from email.utils import format_datetime, parseaddr
 
@@ -8,6 +9,9 @@ from flask import render_template
 from serata.models.outgoing_email import OutgoingEmail
 from serata.runtime import get_settings
 from serata.schemas.email import EmailContent, LocalizedText
+
+# Folding would turn a long URL in a raw header into encoded words, which mail clients ignore.
+_POLICY = policy.default.clone(refold_source="none")
 
 _SENDER_NOTE = LocalizedText(
     en="Sent by {operator_name}. Questions? Write to {operator_email}.",
@@ -21,7 +25,7 @@ _UNSUBSCRIBE_LABEL = LocalizedText(
 def render_message(email: OutgoingEmail) -> EmailMessage:
     settings = get_settings()
     content = EmailContent.model_validate(email.content)
-    message = EmailMessage()
+    message = EmailMessage(_POLICY)
     message["From"] = settings.mail_sender
     message["To"] = email.recipient
     message["Subject"] = " ".join(content.subject.split())
@@ -31,7 +35,7 @@ def render_message(email: OutgoingEmail) -> EmailMessage:
     message["Message-ID"] = f"<{email.id}.{email.created_at:%Y%m%d%H%M%S%f}@{sender_domain}>"
     message["Auto-Submitted"] = "auto-generated"
     if content.unsubscribe_url:
-        message["List-Unsubscribe"] = f"<{content.unsubscribe_url}>"
+        message.set_raw("List-Unsubscribe", f"<{content.unsubscribe_url}>")
         message["List-Unsubscribe-Post"] = "List-Unsubscribe=One-Click"
 
     context = {

@@ -1,0 +1,195 @@
+"""The subject and the text of each kind of notification that is emailed by itself."""
+
+from serata.models.notification import NotificationKind as Kind
+from serata.schemas.email import LocalizedText
+
+EMAIL_TEXTS = {
+    Kind.APPLICATION_APPROVED: (
+        LocalizedText(en="You're verified", ro="Contul tău e verificat"),
+        LocalizedText(
+            en="Welcome to Serata. Open the app: everything is now open to you.",
+            ro="Bun venit pe Serata! Deschide aplicația: acum ai acces la tot.",
+        ),
+    ),
+    Kind.APPLICATION_REJECTED: (
+        LocalizedText(en="Your application wasn't approved", ro="Înscrierea ta nu a fost aprobată"),
+        LocalizedText(
+            en="You can edit it in the app and send it again. This is the moderator's reason:",
+            ro="O poți modifica în aplicație și trimite din nou. Iată motivul moderatorului:",
+        ),
+    ),
+    Kind.PROFILE_CHANGE_APPROVED: (
+        LocalizedText(en="Your changes are live", ro="Modificările tale sunt publicate"),
+        LocalizedText(
+            en="A moderator approved the update to your profile.",
+            ro="Un moderator a aprobat actualizarea profilului tău.",
+        ),
+    ),
+    Kind.PROFILE_CHANGE_REJECTED: (
+        LocalizedText(
+            en="Your changes weren't approved", ro="Modificările tale nu au fost aprobate"
+        ),
+        LocalizedText(
+            en="Your verified details stay in use. This is the moderator's reason:",
+            ro="Datele verificate rămân valabile. Iată motivul moderatorului:",
+        ),
+    ),
+    Kind.ACCOUNT_SUSPENDED: (
+        LocalizedText(en="Your account is suspended", ro="Contul tău este suspendat"),
+        LocalizedText(
+            en="You can still write to us from the Help Center in the app. This is the reason:",
+            ro="Ne poți scrie în continuare din Centrul de ajutor al aplicației. Iată motivul:",
+        ),
+    ),
+    Kind.ACCOUNT_REINSTATED: (
+        LocalizedText(en="Your account is back", ro="Contul tău e din nou activ"),
+        LocalizedText(
+            en="A moderator lifted the suspension.", ro="Un moderator a ridicat suspendarea."
+        ),
+    ),
+    Kind.PASSWORD_CHANGED: (
+        LocalizedText(en="Your password was changed", ro="Parola ta a fost schimbată"),
+        LocalizedText(
+            en="Your other devices were signed out. If this wasn't you, reset your password from "
+            "the sign-in screen now.",
+            ro="Celelalte dispozitive au fost deconectate. Dacă nu ai schimbat-o tu, resetează-"
+            "ți parola acum, din ecranul de conectare.",
+        ),
+    ),
+    Kind.TICKET_ANSWERED: (
+        LocalizedText(en="We've answered your question", ro="Ți-am răspuns"),
+        LocalizedText(
+            en="Open the Help Center in the app to read our reply to:",
+            ro="Deschide Centrul de ajutor din aplicație ca să citești răspunsul la:",
+        ),
+    ),
+    Kind.REQUEST_CONFIRMED: (
+        LocalizedText(en="You're confirmed: {title}", ro="Locul tău e confirmat: {title}"),
+        LocalizedText(
+            en="{partner} is expecting you. Read the brief in the app before you go.",
+            ro="{partner} te așteaptă. Citește brieful din aplicație înainte să mergi.",
+        ),
+    ),
+    Kind.REQUEST_PROMOTED: (
+        LocalizedText(en="You're off the waitlist: {title}", ro="Ai prins un loc: {title}"),
+        LocalizedText(
+            en="A spot opened up, and {partner} confirmed it for you. Read the brief in the app "
+            "before you go.",
+            ro="S-a eliberat un loc, iar {partner} ți l-a confirmat. Citește brieful din "
+            "aplicație înainte să mergi.",
+        ),
+    ),
+    Kind.REQUEST_RELEASED: (
+        LocalizedText(en="Your spot was cancelled: {title}", ro="Locul tău a fost anulat: {title}"),
+        LocalizedText(
+            en="{partner} can no longer host you. Your score isn't affected.",
+            ro="{partner} nu te mai poate primi. Scorul tău nu e afectat.",
+        ),
+    ),
+    Kind.EXPERIENCE_RESCHEDULED: (
+        LocalizedText(en="New time: {title}", ro="Program nou: {title}"),
+        LocalizedText(
+            en="{partner} changed the time. If it no longer suits you, you can withdraw until "
+            "the start.",
+            ro="{partner} a schimbat programul. Dacă nu ți se mai potrivește, te poți retrage "
+            "până la început.",
+        ),
+    ),
+    Kind.EXPERIENCE_RELOCATED: (
+        LocalizedText(en="New address: {title}", ro="Adresă nouă: {title}"),
+        LocalizedText(
+            en="{partner} changed the address. If it no longer suits you, you can withdraw until "
+            "the start.",
+            ro="{partner} a schimbat adresa. Dacă nu ți se mai potrivește, te poți retrage până "
+            "la început.",
+        ),
+    ),
+    Kind.EXPERIENCE_CANCELLED: (
+        LocalizedText(en="Cancelled: {title}", ro="Experiență anulată: {title}"),
+        LocalizedText(
+            en="We're sorry: this experience won't take place. Your score isn't affected.",
+            ro="Ne pare rău, experiența nu mai are loc. Scorul tău nu e afectat.",
+        ),
+    ),
+    Kind.EXPERIENCE_REMOVED: (
+        LocalizedText(en="A moderator removed {title}", ro="Un moderator a eliminat „{title}”"),
+        LocalizedText(
+            en="Creators can no longer request it. This is the reason:",
+            ro="Creatorii nu o mai pot solicita. Iată motivul:",
+        ),
+    ),
+    Kind.SCHEDULE_CONFLICT: (
+        LocalizedText(
+            en="Two of your visits now overlap", ro="Două dintre vizitele tale se suprapun"
+        ),
+        LocalizedText(
+            en="The new time of this experience clashes with another of your visits. You can "
+            "withdraw from it until the start.",
+            ro="Noul program al acestei experiențe se suprapune cu altă vizită. Te poți retrage "
+            "de la ea până la început.",
+        ),
+    ),
+    Kind.DELIVERABLE_REJECTED: (
+        LocalizedText(en="Proof not accepted: {title}", ro="Dovezi respinse: {title}"),
+        LocalizedText(
+            en="Open the app to see what {partner} found missing, and whether you can send it "
+            "again.",
+            ro="{partner} nu ți-a acceptat dovezile. Vezi în aplicație ce lipsește și dacă le "
+            "poți trimite din nou.",
+        ),
+    ),
+    Kind.WITHDRAWAL_REMINDER: (
+        LocalizedText(en="Still coming to {title}?", ro="Rămâne cum am stabilit? {title}"),
+        LocalizedText(
+            en="If your plans have changed, withdraw in the app by {deadline}. After that, your "
+            "spot is final.",
+            ro="Dacă ți s-au schimbat planurile, retrage-te din aplicație până {deadline}. După "
+            "aceea, locul tău e definitiv.",
+        ),
+    ),
+    Kind.START_REMINDER: (
+        LocalizedText(en="Starting soon: {title}", ro="Începe în curând: {title}"),
+        LocalizedText(
+            en="Open the brief and tap “I'll be there”, so that {partner} knows to expect you. "
+            "Check in when you arrive.",
+            ro="Deschide brieful și apasă „Voi fi acolo”, ca să anunți gazda. Fă check-in când "
+            "ajungi.",
+        ),
+    ),
+    Kind.DELIVERABLE_REMINDER: (
+        LocalizedText(
+            en="Your Stories are due soon: {title}",
+            ro="Se apropie termenul pentru Stories: {title}",
+        ),
+        LocalizedText(
+            en="Send your proof in the app by {deadline}. Incomplete proof is rated 1 for content.",
+            ro="Trimite dovezile din aplicație până {deadline}. Dovezile incomplete primesc nota "
+            "1 la conținut.",
+        ),
+    ),
+    Kind.UNANSWERED_REQUESTS_REMINDER: (
+        LocalizedText(
+            en="Creators are waiting: {title}", ro="Creatorii așteaptă un răspuns: {title}"
+        ),
+        LocalizedText(
+            en="Some requests have had no answer for two days. Confirm or decline them in the app.",
+            ro="Ai cereri fără răspuns de două zile. Confirmă-le sau refuză-le din aplicație.",
+        ),
+    ),
+    Kind.ATTENDANCE_REMINDER: (
+        LocalizedText(en="Who came to {title}?", ro="Cine a venit la „{title}”?"),
+        LocalizedText(
+            en="Mark attendance in the app. It counts towards each creator's score.",
+            ro="Notează prezența în aplicație. Ea contează la scorul fiecărui creator.",
+        ),
+    ),
+    Kind.RATING_REMINDER: (
+        LocalizedText(en="Proof is waiting for you: {title}", ro="Ai dovezi de evaluat: {title}"),
+        LocalizedText(
+            en="Rate the Stories in the app. Proof left for seven days is accepted without a "
+            "rating.",
+            ro="Evaluează Stories în aplicație. După șapte zile, dovezile sunt acceptate fără "
+            "notă.",
+        ),
+    ),
+}
