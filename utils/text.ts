@@ -7,3 +7,8 @@ export function countCharacters(text: string): number {
 export function joinMetadata(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(" · ");
 }
+
+/** Return "Drafts 2" for a filter chip, or only `label` while `count` is 0 or unknown. */
+export function appendCount(label: string, count: number | undefined): string {
+  return count ? `${label} ${count}` : label;
+}

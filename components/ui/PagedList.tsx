@@ -25,6 +25,8 @@ interface ListProps<TItem> {
   skeleton?: ReactNode;
   /** Scrolls with the list and stays mounted in every state. */
   header?: ReactNode;
+  /** What pull to refresh runs, when the screen shows more than `query`. */
+  onRefresh?: () => Promise<unknown>;
   /** Items of different shapes must return different types, so that cells are recycled by shape. */
   getItemType?: (item: TItem, index: number) => string;
 }
@@ -75,8 +77,9 @@ export function QueryList<TItem>({
   skeleton,
   header,
   getItemType,
+  onRefresh = query.refetch,
 }: QueryListProps<TItem>): ReactElement {
-  const scrollProps = useScrollProps(query.refetch);
+  const scrollProps = useScrollProps(onRefresh);
 
   function loadNextPage(): void {
     if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) {

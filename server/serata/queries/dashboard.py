@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import datetime
 from typing import Any
 
-from sqlalchemy import ColumnElement, ScalarSelect, and_, bindparam, exists, func, or_, select
+from sqlalchemy import ColumnElement, ScalarSelect, and_, bindparam, case, exists, func, or_, select
 
 from serata.database import execute_statement
 from serata.models.access_request import AccessRequest, AccessRequestState
@@ -112,16 +112,10 @@ _STATEMENTS_BY_GROUP = {
 }
 
 _GROUP_COUNTS = select(
-    Partner.name.label("partner_name"),
-    *(
-        select(func.count(Experience.id)).where(_IS_OWN, predicate).label(name)
-        for name, predicate in [
-            ("upcoming_count", _IS_UPCOMING),
-            ("to_rate_count", _NEEDS_RATING),
-            ("draft_count", _IS_DRAFT),
-        ]
-    ),
-).where(Partner.id == bindparam("partner_id"))
+    func.count(case((_IS_UPCOMING, 1))).label("upcoming_count"),
+    func.count(case((_NEEDS_RATING, 1))).label("to_rate_count"),
+    func.count(case((_IS_DRAFT, 1))).label("draft_count"),
+).where(_IS_OWN)
 
 _OLDEST_UNANSWERED_REQUESTS = (
     select(
@@ -172,6 +166,7 @@ def read_dashboard_fields(row: AnyRow, now: datetime) -> dict[str, Any]:
         "cover": build_optional_image(row.effective_cover_name),
         "start_at": row.start_at,
         "end_at": row.end_at,
+        "has_ended": row.end_at <= now,
         "time_zone": get_city(row.city_slug).time_zone,
         "capacity": row.capacity,
         "confirmed_count": row.confirmed_count,

@@ -67,5 +67,12 @@ def fetch_managed_experience(partner_id: int, experience_id: int) -> ManagedExpe
         declined_count=row.declined_count,
         can_edit=is_open or row.state is ExperienceState.DRAFT,
         can_cancel=is_open,
-        refresh_in_seconds=math.ceil((row.start_at - now).total_seconds()) if is_open else None,
+        refresh_in_seconds=min(
+            (
+                math.ceil((time - now).total_seconds())
+                for time in (row.start_at, row.end_at)
+                if time > now
+            ),
+            default=None,
+        ),
     )

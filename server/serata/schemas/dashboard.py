@@ -39,7 +39,6 @@ class UnansweredRequests(ResponseModel):
 
 
 class DashboardSummary(ResponseModel):
-    partner_name: str
     upcoming_count: int
     to_rate_count: int
     draft_count: int

@@ -81,6 +81,7 @@ class DashboardExperience(ResponseModel):
     cover: Image | None
     start_at: dt.datetime
     end_at: dt.datetime
+    has_ended: bool
     time_zone: str
     capacity: int
     confirmed_count: int

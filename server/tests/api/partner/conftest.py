@@ -5,7 +5,7 @@ from tests.support.factories import create_partner
 
 @pytest.fixture
 def partner(app):
-    return create_partner(name="Casa Lumen")
+    return create_partner()
 
 
 @pytest.fixture

@@ -56,16 +56,19 @@ def test_view_counts_invitations_and_declined_requests(owner, partner):
     assert (view["invitedCount"], view["declinedCount"]) == (1, 2)
 
 
-def test_view_closes_at_the_start_without_a_job(clock, owner, partner):
+def test_view_follows_the_clock_without_a_job(clock, owner, partner):
     experience = create_experience(partner, start_at=NOW + timedelta(minutes=1))
-    fields = ("state", "canEdit", "canCancel", "refreshInSeconds")
+    fields = ("state", "canEdit", "canCancel", "hasEnded", "refreshInSeconds")
 
     before = fetch_experience(owner, experience)
     clock.set_time(experience.start_at)
+    during = fetch_experience(owner, experience)
+    clock.set_time(experience.end_at)
     after = fetch_experience(owner, experience)
 
-    assert [before[field] for field in fields] == ["published", True, True, 60]
-    assert [after[field] for field in fields] == ["closed", False, False, None]
+    assert [before[field] for field in fields] == ["published", True, True, False, 60]
+    assert [during[field] for field in fields] == ["closed", False, False, False, 7200]
+    assert [after[field] for field in fields] == ["closed", False, False, True, None]
 
 
 def test_view_runs_one_statement_after_authentication(owner, partner):

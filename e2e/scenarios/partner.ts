@@ -1,0 +1,148 @@
+import { getDashboardSummary, listDashboardExperiences } from "@/api/generated/dashboard/dashboard";
+import {
+  getManagedExperience,
+  listExperienceRequests,
+} from "@/api/generated/partner-experiences/partner-experiences";
+import { confirmRequest } from "@/api/generated/requests/requests";
+import { getResults } from "@/api/generated/results/results";
+import {
+  buildManagedExperience,
+  buildPartnerRequest,
+  buildResults,
+} from "@/dev/fakeApi/fixtures/partner";
+import type { AppDriver } from "@/e2e/support/AppDriver";
+import { MAIN_STATE, scenario } from "@/e2e/support/scenario";
+import { logInAs } from "@/e2e/support/seededLogins";
+import { createVerifiedPartner } from "@/tests/arrange/members";
+
+async function openRoute(app: AppDriver, name: string, params?: object) {
+  await app.open(await logInAs("partner"));
+  await app.navigate(name, params);
+}
+
+async function openExperience(app: AppDriver, title: string) {
+  await app.open(await logInAs("partner"));
+  await app.press(title);
+}
+
+async function openRequests(app: AppDriver, title: string) {
+  await openExperience(app, title);
+  await app.press(new RegExp(`^\\W*${app.t("partner.requests.title")}`));
+}
+
+scenario("dashboard", MAIN_STATE, async ({ app }) => {
+  await app.open(await logInAs("partner"));
+});
+
+for (const group of ["To rate", "Drafts", "Past"]) {
+  scenario(`dashboard ${group.toLowerCase()}`, async ({ app }) => {
+    await app.open(await logInAs("partner"));
+    await app.press(new RegExp(`^${group}`));
+  });
+}
+
+scenario("dashboard empty", async ({ app }) => {
+  await app.open(await createVerifiedPartner());
+});
+
+scenario("dashboard loading", async ({ app }) => {
+  await app.hold(listDashboardExperiences);
+  await app.hold(getDashboardSummary);
+  await app.open(await logInAs("partner"));
+});
+
+scenario("dashboard error", async ({ app }) => {
+  await app.fail(listDashboardExperiences);
+  await app.open(await logInAs("partner"));
+});
+
+scenario("experience", MAIN_STATE, async ({ app }) => {
+  await openExperience(app, "Seasonal tasting menu");
+});
+
+scenario("experience under way", async ({ app }) => {
+  await openExperience(app, "Candlelight supper");
+});
+
+scenario("experience cancel question", async ({ app }) => {
+  await openExperience(app, "Seasonal tasting menu");
+  await app.press("Cancel experience");
+});
+
+scenario("experience cancelled", async ({ app }) => {
+  const experience = buildManagedExperience({
+    state: "cancelled",
+    canEdit: false,
+    canCancel: false,
+  });
+  await app.respond(getManagedExperience, experience);
+  await openRoute(app, "ManageExperience", { experienceId: experience.id });
+});
+
+scenario("requests", MAIN_STATE, async ({ app }) => {
+  await openRequests(app, "Seasonal tasting menu");
+});
+
+scenario("requests waitlist", async ({ app }) => {
+  await openRequests(app, "Garden brunch");
+  await app.press(/^Waitlist/);
+});
+
+scenario("requests release question", async ({ app }) => {
+  await openRequests(app, "Garden brunch");
+  await app.press(/^Confirmed/);
+  await app.press("Release spot");
+});
+
+scenario("requests photos", async ({ app }) => {
+  await openRequests(app, "Seasonal tasting menu");
+  await app.press("Photos of");
+});
+
+scenario("requests full on confirm", async ({ app }) => {
+  await app.fail(confirmRequest, { status: 409, code: "experience_full" });
+  await openRequests(app, "Seasonal tasting menu");
+  await app.press("Confirm:");
+  await app.expectText("This experience is full");
+});
+
+scenario("requests declined", async ({ app }) => {
+  const request = buildPartnerRequest({
+    state: "declined",
+    declineCause: "released",
+    displayName: "Alexandra-Ioana Constantinescu-Popescu",
+    allowedActions: ["reopen"],
+  });
+  await app.respond(listExperienceRequests, { items: [request], nextCursor: null });
+  await openRequests(app, "Seasonal tasting menu");
+  await app.press(/^Declined/);
+});
+
+scenario("requests empty", async ({ app }) => {
+  await app.respond(listExperienceRequests, { items: [], nextCursor: null });
+  await openRequests(app, "Garden brunch");
+});
+
+scenario("requests loading", async ({ app }) => {
+  await app.hold(listExperienceRequests);
+  await openRequests(app, "Seasonal tasting menu");
+});
+
+scenario("venue", MAIN_STATE, async ({ app }) => {
+  await openRoute(app, "PartnerTabs", { screen: "Venue" });
+});
+
+scenario("results", MAIN_STATE, async ({ app }) => {
+  await openRoute(app, "Results");
+});
+
+scenario("results custom period empty", async ({ app }) => {
+  await app.respond(getResults, buildResults({ experienceCount: 0 }));
+  await openRoute(app, "Results");
+  await app.press("Custom");
+});
+
+scenario("results loading", async ({ app }) => {
+  await app.hold(getResults);
+  await openRoute(app, "Results");
+});

@@ -1,0 +1,86 @@
+import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { differenceInCalendarDays } from "date-fns";
+
+import { exportResults, getResults } from "@/api/generated/results/results";
+import { buildResults } from "@/dev/fakeApi/fixtures/partner";
+import { buildUser } from "@/dev/fakeApi/fixtures/users";
+import { ResultsScreen } from "@/screens/partner/ResultsScreen";
+import { pickDateTime } from "@/tests/support/device";
+import { server } from "@/tests/support/fakeServer";
+import { renderScreen } from "@/tests/support/renderScreen";
+import { testServices } from "@/tests/support/testServices";
+
+function renderResults(results = buildResults()) {
+  server.respond(getResults, results);
+  return renderScreen(ResultsScreen, { user: buildUser({ role: "partner" }) });
+}
+
+function getLastPeriod() {
+  return server.getRequests(getResults).at(-1)?.query ?? {};
+}
+
+it("shows the rates, and bars scaled to the largest stage", async () => {
+  await renderResults();
+
+  expect(await screen.findByText("80%")).toBeOnTheScreen();
+  expect(screen.getByText("90%")).toBeOnTheScreen();
+  expect(screen.getByTestId("funnel-bar-requested")).toHaveStyle({ width: "50%" });
+});
+
+it("shows no rate while nobody is confirmed", async () => {
+  await renderResults(buildResults({ confirmedCount: 0, attendedCount: 0, deliveredCount: 0 }));
+
+  expect(await screen.findAllByText("–")).toHaveLength(2);
+});
+
+it("loads the 90 days that end today", async () => {
+  await renderResults();
+
+  await userEvent.press(await screen.findByRole("radio", { name: "90 days" }));
+
+  const { from, to } = getLastPeriod();
+  expect(differenceInCalendarDays(String(to), String(from))).toBe(89);
+});
+
+it("explains a refused custom period", async () => {
+  await renderResults();
+  await userEvent.press(await screen.findByRole("radio", { name: "Custom" }));
+  const code = "invalid_period";
+  server.fail(getResults, { code, fieldErrors: [{ field: "to", code, params: {} }] });
+
+  await userEvent.press(screen.getByRole("button", { name: /^To/ }));
+  await pickDateTime(new Date(2020, 0, 1));
+
+  expect(await screen.findByText(/Choose an end on or after the start/)).toBeOnTheScreen();
+  expect(getLastPeriod().to).toBe("2020-01-01");
+});
+
+it("hands the period's CSV to the share sheet", async () => {
+  const file = { name: "serata.csv", mimeType: "text/csv", content: "\uFEFFDate" };
+  server.respond(exportResults, file);
+  await renderResults();
+
+  await userEvent.press(await screen.findByRole("button", { name: "Export as CSV" }));
+
+  await waitFor(() => expect(testServices.shareFile).toHaveBeenCalledWith(file));
+  expect(server.getRequests(exportResults)[0]?.query).toEqual({
+    ...getLastPeriod(),
+    language: "en",
+  });
+});
+
+it("says when the export fails", async () => {
+  server.fail(exportResults, { status: 500 });
+  await renderResults();
+
+  await userEvent.press(await screen.findByRole("button", { name: "Export as CSV" }));
+
+  expect(await screen.findByText("Couldn't export — try again")).toBeOnTheScreen();
+});
+
+it("offers no export for an empty period", async () => {
+  await renderResults(buildResults({ experienceCount: 0 }));
+
+  expect(await screen.findByText("Nothing in this period")).toBeOnTheScreen();
+  expect(screen.queryByText("Export as CSV")).not.toBeOnTheScreen();
+});

@@ -1,0 +1,26 @@
+import { screen, userEvent } from "@testing-library/react-native";
+
+import { buildOwnPartner, buildUser } from "@/dev/fakeApi/fixtures/users";
+import { VenueScreen } from "@/screens/partner/VenueScreen";
+import { renderScreen } from "@/tests/support/renderScreen";
+
+it.each([
+  [/Edit profile/, "EditVenue"],
+  [/Results/, "Results"],
+  [/Settings/, "Settings"],
+  [/Help Center/, "HelpCenter"],
+])("links %s to %s", async (name, route) => {
+  const { onNavigate } = await renderScreen(VenueScreen, { user: buildUser({ role: "partner" }) });
+
+  await userEvent.press(await screen.findByRole("button", { name }));
+
+  expect(onNavigate).toHaveBeenCalledWith(route, undefined);
+});
+
+it("keeps the verified name while a new one awaits approval", async () => {
+  const partner = buildOwnPartner({ pendingChange: { name: "Lumen Garden", rejectReason: null } });
+  await renderScreen(VenueScreen, { user: buildUser({ role: "partner", partner }) });
+
+  expect(await screen.findByText("Casa Lumen")).toBeOnTheScreen();
+  expect(screen.getByText(/Lumen Garden/)).toBeOnTheScreen();
+});
