@@ -43,7 +43,8 @@ export function getTabOptions(
 ): BottomTabNavigationOptions {
   return {
     title,
-    tabBarAccessibilityLabel: badgeCount > 0 ? `${title}, ${badgeCount}` : title,
+    // The name repeats the visible text in its order, which voice control relies on.
+    tabBarAccessibilityLabel: badgeCount > 0 ? `${badgeCount} ${title}` : title,
     tabBarBadge: badgeCount > 0 ? badgeCount : undefined,
     tabBarIcon: ({ focused }) => (
       <Icon name={icon} size={24} color={focused ? "accent" : "textSecondary"} />

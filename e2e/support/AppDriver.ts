@@ -118,6 +118,7 @@ export class AppDriver {
   private async interceptOperation(operation: Operation, handle: (route: Route) => unknown) {
     await this.page.route(`${API_URL}/**`, (route) => {
       const request = route.request();
+      if (request.resourceType() === "image") return route.fallback();
       const { operationId } = matchRoute(
         request.method().toLowerCase(),
         new URL(request.url()).pathname,
