@@ -10,7 +10,7 @@ from serata.models.partner import MemberRole, PartnerMember
 from serata.models.user import User, UserRole, UserStatus
 from serata.services.access_requests import withdraw_open_requests
 from serata.services.experience_cancellation import cancel_upcoming_experiences
-from serata.services.live_updates import Topic, publish_change
+from serata.services.live_updates import Topic, disconnect_user, publish_change
 from serata.services.moderator_log import AlreadyHandledError, record_moderator_action
 from serata.services.notifications import notify_users
 
@@ -46,6 +46,7 @@ def suspend_member(moderator_id: int, user_id: int, reason: str) -> None:
         raise MemberNotSuspendableError(f"user has role={user.role} and status={user.status}")
     user.status, user.status_reason = UserStatus.SUSPENDED, reason
     _announce_status(user_id, NotificationKind.ACCOUNT_SUSPENDED, reason)
+    disconnect_user(user_id)
     record_moderator_action(
         moderator_id, ModeratorActionKind.SUSPEND_USER, affected_user_id=user_id, reason=reason
     )

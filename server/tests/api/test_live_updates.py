@@ -4,22 +4,24 @@ from contextlib import ExitStack, closing
 from threading import Thread
 
 import pytest
-import socketio
 from werkzeug.serving import make_server
 
 from serata.database import db
+from serata.http import sockets
 from serata.models.notification import NotificationKind
 from serata.models.partner import MemberRole
 from serata.models.user import UserStatus
 from serata.services.live_updates import Topic, publish_change, publish_moderation_change
 from serata.services.notifications import notify_partner, notify_users
 from tests.support.factories import (
+    PASSWORD,
+    create_creator,
     create_moderator,
     create_partner,
     create_partner_member,
     create_user,
 )
-from tests.support.sockets import SocketClient
+from tests.support.sockets import SocketClient, SocketRefusedError
 
 
 @pytest.fixture(scope="module")
@@ -65,11 +67,11 @@ def test_change_reaches_only_its_own_user(client, connect_socket):
 
 def test_change_reaches_every_device_of_its_user(client, connect_socket):
     user = create_user()
-    sockets = [connect_socket(client.sign_in(user)) for _ in range(2)]
+    devices = [connect_socket(client.sign_in(user)) for _ in range(2)]
 
     commit_change(user, Topic.ACCOUNT)
 
-    assert [socket.receive_topics() for socket in sockets] == [["account"], ["account"]]
+    assert [socket.receive_topics() for socket in devices] == [["account"], ["account"]]
 
 
 def test_rolled_back_change_is_not_sent(client, connect_socket):
@@ -106,15 +108,18 @@ def test_moderation_change_reaches_a_moderator(client, connect_socket):
 
 @pytest.mark.parametrize("auth", [None, "token", {"token": 7}, {"token": "not.a.token"}])
 def test_connection_without_a_valid_token_is_refused(app, base_url, auth):
-    with pytest.raises(socketio.exceptions.ConnectionError, match="namespaces failed"):
+    with pytest.raises(SocketRefusedError, match="unauthenticated"):
         SocketClient(base_url, auth)
 
 
-@pytest.mark.parametrize("status", [UserStatus.SUSPENDED, UserStatus.DELETED])
-def test_connection_of_an_inactive_user_is_refused(client, connect_socket, status):
+@pytest.mark.parametrize(
+    ("status", "expected_code"),
+    [(UserStatus.SUSPENDED, "forbidden"), (UserStatus.DELETED, "unauthenticated")],
+)
+def test_connection_of_an_inactive_user_is_refused(client, connect_socket, status, expected_code):
     caller = client.sign_in(create_user(status=status))
 
-    with pytest.raises(socketio.exceptions.ConnectionError, match="namespaces failed"):
+    with pytest.raises(SocketRefusedError, match=expected_code):
         connect_socket(caller)
 
 
@@ -125,5 +130,49 @@ def test_sign_out_closes_the_socket_and_its_token_cannot_reconnect(client, conne
     caller.post("/auth/logout")
 
     assert socket.wait_until_disconnected()
-    with pytest.raises(socketio.exceptions.ConnectionError, match="namespaces failed"):
+    with pytest.raises(SocketRefusedError, match="unauthenticated"):
         connect_socket(caller)
+
+
+def test_suspension_is_announced_and_closes_the_socket(client, connect_socket):
+    creator = create_creator()
+    socket = connect_socket(client.sign_in(creator))
+
+    client.sign_in(create_moderator()).post(
+        f"/moderation/members/{creator.user_id}/suspend", {"reason": "Fake followers."}
+    )
+
+    assert "account" in socket.receive_topics()
+    assert socket.wait_until_disconnected()
+
+
+def test_deletion_closes_the_socket_of_another_device(client, connect_socket):
+    creator = create_creator()
+    socket = connect_socket(client.sign_in(creator))
+
+    client.sign_in(creator).delete("/me")
+
+    assert socket.wait_until_disconnected()
+
+
+def test_password_change_closes_the_socket_of_another_device(client, connect_socket):
+    user = create_user()
+    socket = connect_socket(client.sign_in(user))
+
+    client.sign_in(user).put(
+        "/me/password", {"currentPassword": PASSWORD, "newPassword": "another long password"}
+    )
+
+    assert socket.wait_until_disconnected()
+
+
+def test_connection_is_refused_when_authentication_fails_unexpectedly(
+    client, connect_socket, monkeypatch
+):
+    def raise_error(_token):
+        raise TimeoutError
+
+    monkeypatch.setattr(sockets, "authenticate_token", raise_error)
+
+    with pytest.raises(SocketRefusedError, match="service_unavailable"):
+        connect_socket(client.sign_in(create_user()))
