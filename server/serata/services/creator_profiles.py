@@ -107,13 +107,16 @@ def _apply_unverified_fields(profile: CreatorProfile, body: ProfileBody) -> None
     profile.display_name = body.display_name
     profile.photo_names = list(dict.fromkeys(body.photos))
     if profile.home_city_slug != body.city:
+        _replace_home_city(profile, body.city)
+
+
+def _replace_home_city(profile: CreatorProfile, city_slug: str) -> None:
+    if previous_slug := profile.home_city_slug:
         execute_statement(
-            delete(CreatorCity).filter_by(
-                creator_id=profile.user_id, city_slug=profile.home_city_slug
-            )
+            delete(CreatorCity).filter_by(creator_id=profile.user_id, city_slug=previous_slug)
         )
-        _add_cities(profile.user_id, [body.city])
-        profile.home_city_slug = body.city
+    _add_cities(profile.user_id, [city_slug])
+    profile.home_city_slug = city_slug
 
 
 def _apply_social_account(

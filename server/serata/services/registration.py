@@ -3,7 +3,7 @@
 from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
 
-from serata.database import db
+from serata.database import db, lock_record
 from serata.errors import ApiError
 from serata.models.user import Language, User, UserRole, UserStatus
 from serata.services.passwords import hash_password, verify_password
@@ -47,8 +47,12 @@ def save_user(user: User) -> None:
 def verify_credentials(email: str, password: str) -> User:
     """Return the account. A deleted one is reported only to a caller who knows `password`."""
     user = db.session.scalar(select(User).where(User.email == email))
-    is_correct = verify_password(password, user.password_hash if user else None)
-    if user is None or not is_correct:
+    password_hash = user.password_hash if user else None
+    is_correct = verify_password(password, password_hash)
+    if user and is_correct:
+        # A reset during the slow hashing would not revoke the session that the caller starts.
+        user = lock_record(User, user.id)
+    if user is None or not is_correct or user.password_hash != password_hash:
         raise InvalidCredentialsError("email or password is incorrect", field="password")
     if user.status is UserStatus.DELETED:
         raise AccountDeletedError("account has status=deleted", field="email")

@@ -10,7 +10,6 @@ from serata.models.notification import NotificationKind
 from serata.models.partner import MemberRole, Partner, PartnerMember, PartnerStatus
 from serata.models.user import User, UserStatus
 from serata.models.verification import Verification, VerificationKind, VerificationState
-from serata.services.live_updates import Topic, publish_change
 from serata.services.moderator_log import AlreadyHandledError, record_moderator_action
 from serata.services.notifications import notify_partner, notify_users
 
@@ -111,4 +110,3 @@ def _report_outcome(moderator_id: int, verification: Verification, user_id: int)
         notify_partner(verification.partner_id, notification_kind, params=params)
     else:
         notify_users([user_id], notification_kind, params=params)
-    publish_change([user_id], Topic.ACCOUNT)

@@ -3,6 +3,7 @@ from datetime import timedelta
 
 import pytest
 
+from serata.database import db
 from serata.models.access_request import AccessRequestState
 from serata.models.experience import ExperienceState
 from serata.models.partner import MemberRole
@@ -99,3 +100,18 @@ def test_staff_members_deletion_leaves_the_partner_alone(client):
 
     assert experience.state is ExperienceState.PUBLISHED
     assert len(client.sign_in(partner).get("/partner/staff").json["members"]) == 1
+
+
+def test_operator_deletes_an_account_by_its_email(app):
+    user = create_user(email="ana@example.com")
+
+    app.test_cli_runner().invoke(args=["delete-account", "Ana@Example.com"], input="y\n")
+
+    db.session.refresh(user)
+    assert user.status is UserStatus.DELETED
+
+
+def test_operator_is_told_about_an_unknown_email(app):
+    result = app.test_cli_runner().invoke(args=["delete-account", "--yes", "ana@example.com"])
+
+    assert "no open account has email='ana@example.com'" in result.output

@@ -7,6 +7,7 @@ from sqlalchemy import select
 from serata.database import db
 from serata.models.email_code import EmailCode
 from serata.models.user import AuthSession, Language, UserStatus
+from serata.services.passwords import verify_password
 from serata.services.sessions import delete_expired_sessions, start_session
 from tests.support.accounts import get_wrong_code, read_emailed_code
 from tests.support.client import ApiClient, get_error, get_field_errors, run_job
@@ -83,6 +84,20 @@ def test_reset_signs_in_and_revokes_every_earlier_session(app, client, phone):
     assert ApiClient(app, session["token"]).get("/me").json["emailConfirmed"] is True
     assert phone.get("/me").status_code == 401
     assert log_in(client, NEW_PASSWORD).status_code == 200
+
+
+def test_login_is_refused_if_the_password_is_reset_while_it_is_being_checked(
+    client, user, monkeypatch
+):
+    code = request_reset_code(client)
+
+    def verify_during_reset(password, password_hash):
+        reset_password(client, code)
+        return verify_password(password, password_hash)
+
+    monkeypatch.setattr("serata.services.registration.verify_password", verify_during_reset)
+
+    assert get_error(log_in(client, PASSWORD)) == (422, "invalid_credentials")
 
 
 def test_reset_email_is_in_the_users_language(client, user):

@@ -8,11 +8,12 @@ from sqlalchemy import select
 from dev.server.fakes import get_text_body
 from serata.database import db
 from serata.models.notification import NotificationKind
-from serata.models.partner import MemberRole, Partner, PartnerStatus
+from serata.models.partner import MemberRole, Partner
 from serata.models.staff_invitation import StaffInvitation
 from serata.models.user import UserRole, UserStatus
 from serata.services import staff_invitations
 from serata.services.staff import get_owner
+from tests.support.accounts import create_applicant, submit_onboarding
 from tests.support.client import get_error, get_field_errors, run_job
 from tests.support.concurrency import run_in_parallel
 from tests.support.factories import (
@@ -140,7 +141,8 @@ def test_code_of_a_suspended_owner_is_refused(partner, owner, colleague):
 
 
 def test_joining_replaces_an_unverified_onboarding(client, partner, owner):
-    applicant = client.sign_in(create_partner(status=PartnerStatus.REJECTED))
+    applicant = client.sign_in(create_applicant(UserRole.PARTNER))
+    submit_onboarding(applicant)
 
     redeem_code(applicant, receive_code(owner))
 

@@ -31,8 +31,8 @@
     <li>Cererile deschise și vizitele viitoare sunt retrase.</li>
     <li>Postările tale din comunitate rămân fără nume și fără fotografii.</li>
     <li>
-      Dacă deții un local sau un brand, experiențele viitoare sunt anulate, iar echipa pierde
-      accesul. Ca să rămână activ, transferă-l mai întâi unui coleg.
+      Dacă deții o locație sau un brand, experiențele viitoare sunt anulate, iar echipa pierde
+      accesul. Ca să eviți asta, transferă mai întâi proprietatea unui coleg.
     </li>
   </ul>
 </section>
@@ -55,7 +55,7 @@
       care să te numească.
     </li>
     <li>
-      Titlurile și datele experiențelor trecute ale unui local, în istoricul creatorilor care au
+      Titlurile și datele experiențelor trecute ale unei locații, în istoricul creatorilor care au
       participat.
     </li>
   </ul>

@@ -28,7 +28,7 @@ Ce păstrează Serata despre tine, cine are acces și cum îți poți descărca 
       și disponibilitatea. Invitațiile, cererile, orele de sosire, Story-urile, linkurile
       recenziilor, evaluările și contestațiile tale. La sosire înregistrăm ora, niciodată locația.
     </dd>
-    <dt>Dacă reprezinți un local sau un brand</dt>
+    <dt>Dacă reprezinți o locație sau un brand</dt>
     <dd>
       Numele, adresa, coperta, rolul tău, site-ul și codul fiscal, dacă le-ai completat, adresele de
       e-mail ale echipei, experiențele și evaluările pe care le acorzi.
@@ -63,7 +63,7 @@ Ce păstrează Serata despre tine, cine are acces și cum îți poți descărca 
 <section>
   <h2>Cine le vede</h2>
   <dl>
-    <dt>Localurile și brandurile</dt>
+    <dt>Locațiile și brandurile</dt>
     <dd>
       Când ceri acces: numele afișat, fotografiile, numărul de urmăritori, interesele și scorul,
       apoi prezența și dovezile tale. Niciodată adresa de e-mail sau disponibilitatea. Numele tău de
