@@ -1,9 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import type { VerificationSummary } from "@/api/generated/model";
 import { Avatar, Card, Column, Icon, Row, Tag, Text } from "@/components/ui";
+import { spacing } from "@/constants/theme";
 import { useFormatters } from "@/hooks/useFormatters";
 import { joinMetadata } from "@/utils/text";
 
@@ -24,20 +26,24 @@ export function VerificationRow({ verification }: VerificationRowProps): ReactEl
     <Card onPress={() => navigation.navigate("VerificationReview", { verificationId: id })}>
       <Row>
         <Avatar image={image} name={name} size={56} />
-        <Column gap="xs" isFlexible>
+        <Column gap="none" isFlexible>
           <Text variant="overline" color="accent">
-            {joinMetadata(subjectLabel, city.name)}
+            {subjectLabel}
           </Text>
           <Text variant="titleSmall">{name}</Text>
-          <Text variant="metadata">
-            {joinMetadata(
-              account && `@${account.handle}`,
-              account && formatCompactCount(account.followers),
-              formatRelativeTime(submittedAt),
-            )}
-          </Text>
+          {account && (
+            <Text variant="metadata" color="text">
+              {joinMetadata(`@${account.handle}`, formatCompactCount(account.followers))}
+            </Text>
+          )}
+          <Text variant="metadata">{joinMetadata(city.name, formatRelativeTime(submittedAt))}</Text>
           {verification.hasDuplicateHandle && (
-            <Tag tone="error" icon="copy" label={t("verification.duplicateHandle.tag")} />
+            <Tag
+              style={styles.flag}
+              tone="error"
+              icon="copy"
+              label={t("verification.duplicateHandle.tag")}
+            />
           )}
         </Column>
         <Icon name="chevron-forward" size={18} color="textSecondary" />
@@ -45,3 +51,5 @@ export function VerificationRow({ verification }: VerificationRowProps): ReactEl
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ flag: { marginTop: spacing.sm } });

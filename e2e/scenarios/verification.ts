@@ -19,7 +19,7 @@ import {
   findQueuedVerification,
 } from "@/tests/arrange/members";
 
-const PROFILE = { displayName: "Ilinca Stan", city: "cluj-napoca", followers: 18_400 };
+const PROFILE = { displayName: "Andrei Stan", city: "cluj-napoca", followers: 18_400 };
 const VENUE = {
   name: "Grădina Dorobanți",
   type: "venue",
@@ -30,7 +30,7 @@ const VENUE = {
 } as const;
 
 function createHandle() {
-  return `ilinca.${randomUUID().slice(0, 4)}`;
+  return `andrei.${randomUUID().slice(0, 4)}`;
 }
 
 async function apply(session: Session, socialHandle = createHandle()) {

@@ -16,6 +16,7 @@ import {
 } from "@/dev/fakeApi/fixtures/verifications";
 import { VerificationReviewScreen } from "@/screens/moderator/VerificationReviewScreen";
 import { server } from "@/tests/support/fakeServer";
+import { pressButton } from "@/tests/support/interactions";
 import { renderScreen } from "@/tests/support/renderScreen";
 
 async function renderReview(overrides: Partial<VerificationDetail> = {}) {
@@ -26,10 +27,6 @@ async function renderReview(overrides: Partial<VerificationDetail> = {}) {
   });
   await screen.findByText("Details");
   return result;
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole("button", { name }));
 }
 
 describe("evidence", () => {
