@@ -66,7 +66,7 @@ def callers(app, client, clock):
         experience = create_experience(partner, start_at=get_now() + start_offset)
         for state in ("requested", "waitlisted", "confirmed", "declined", "withdrawn"):
             create_request(experience, state=AccessRequestState(state))
-    client.sign_in(create_creator()).post(f"/experiences/{experience.id}/requests")
+    client.sign_in(create_creator()).post(f"/experiences/{create_experience(partner).id}/requests")
     run_jobs()
     door_staff = create_partner_member(partner, MemberRole.DOOR_STAFF)
     clients = {name: ApiClient(app, accounts[name].client.token) for name in ("owner", "manager")}
