@@ -14,16 +14,13 @@ export async function fillField(label: string, text: string) {
 export async function selectOption(label: string, optionLabel: string) {
   const isWheel = Platform.OS === "ios";
   if (isWheel) await pressButton(new RegExp(`^${label}, `));
-  const findOption = () => {
-    const picker = screen.getByTestId(`picker-${label}`);
+  const picker = await screen.findByTestId(`picker-${label}`);
+  const value = await waitFor(() => {
     const items: { label: string; value: string }[] = picker.props.items;
-    const index = items.findIndex((item) => item.label === optionLabel);
-    if (index === -1) throw new Error(`picker ${label} has no option ${optionLabel}`);
-    return { picker, index, value: items[index]?.value };
-  };
-  const { picker, index, value } = await waitFor(findOption);
-  await fireEvent(picker, isWheel ? "change" : "select", {
-    nativeEvent: { newValue: value, newIndex: index, position: index },
+    const option = items.find((item) => item.label === optionLabel);
+    if (!option) throw new Error(`picker ${label} has no option ${optionLabel}`);
+    return option.value;
   });
+  await fireEvent(picker, "valueChange", value);
   if (isWheel) await pressButton("Done");
 }

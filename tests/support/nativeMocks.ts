@@ -14,6 +14,9 @@ jest.mock(
 jest.mock("react-native-gesture-handler/src/handlers/gestures/installUIRuntimeBindings");
 jest.mock("react-native-gesture-handler/lib/module/handlers/gestures/installUIRuntimeBindings");
 
+// Testing Library would put the glyph of a hidden icon into its control's accessible name.
+jest.mock("@expo/vector-icons/Ionicons", () => ({ __esModule: true, default: () => null }));
+
 jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").randomUUID }));
 jest.mock("expo-image-picker", () => ({
   requestMediaLibraryPermissionsAsync: jest.fn(),

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement } from "react";
+import { useEffect, useEffectEvent, useRef, type ReactElement } from "react";
 import type { FieldValues, UseControllerReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -21,10 +21,22 @@ function usePhotoController<TValues extends FieldValues>(
   const upload = usePhotoUpload();
   const rules = {
     required: props.isRequired && t("common.photos.required"),
-    validate: () => !upload.isUploading || t("common.photos.stillUploading"),
+    validate: { uploading: () => !upload.isUploading || t("common.photos.stillUploading") },
     ...props.rules,
   };
-  return { ...useChoiceController({ ...props, rules }), upload };
+  const controller = useChoiceController({ ...props, rules });
+  const { field, fieldState } = controller;
+  const isErrorStale = fieldState.error?.type === "uploading" && !upload.isUploading;
+  // Setting the same value runs the rules again.
+  const revalidate = useEffectEvent(() => field.onChange(field.value));
+
+  useEffect(() => {
+    if (isErrorStale) {
+      revalidate();
+    }
+  }, [isErrorStale]);
+
+  return { ...controller, upload };
 }
 
 /** Up to `maxCount` uploaded photos in one row. The value is an `Image[]`. */
