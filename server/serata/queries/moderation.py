@@ -3,13 +3,13 @@
 from sqlalchemy import bindparam, func, select
 
 from serata.database import execute_statement
-from serata.models.appeal import Appeal, AppealState
 from serata.models.community import CommunityPost
 from serata.models.experience import Experience
 from serata.models.moderator_action import ModeratorAction
 from serata.models.report import ExperienceReport
 from serata.models.ticket import Ticket, TicketState
 from serata.models.user import User, UserStatus
+from serata.queries.appeals import OPEN_APPEALS
 from serata.queries.members import fetch_member_summaries
 from serata.queries.pagination import PagedStatement
 from serata.queries.verification import QUEUED_VERIFICATION_COUNT
@@ -21,7 +21,7 @@ _COUNTS_BY_QUEUE = {
     "experiences": select(func.count(ExperienceReport.experience_id.distinct())).where(
         ExperienceReport.resolved_at.is_(None)
     ),
-    "appeals": select(func.count()).where(Appeal.state == AppealState.OPEN),
+    "appeals": OPEN_APPEALS.with_only_columns(func.count(), maintain_column_froms=True),
     "tickets": select(func.count())
     .join_from(Ticket, User)
     .where(Ticket.state == TicketState.OPEN, User.status != UserStatus.DELETED),

@@ -15,7 +15,6 @@ from serata.services.attendee import Attendee, DeliverableValues
 from serata.services.attendee_events import (
     notify_attendee,
     notify_attendee_partner,
-    publish_attendee_change,
 )
 from serata.services.attendee_store import save_attendance, save_deliverable
 from serata.services.live_updates import publish_moderation_change
@@ -48,7 +47,6 @@ def file_appeal(attendee: Attendee, message: str) -> None:
     execute_statement(insert(Appeal), {"request_id": attendee.request_id, "message": message})
     attendee.appeal_state = AppealState.OPEN
     publish_moderation_change()
-    publish_attendee_change(attendee)
 
 
 def decide_appeal(moderator_id: int, attendee: Attendee, decision: AppealDecisionBody) -> None:
@@ -74,7 +72,6 @@ def decide_appeal(moderator_id: int, attendee: Attendee, decision: AppealDecisio
     params = {"outcome": decision.outcome, "reason": decision.reason}
     notify_attendee(attendee, NotificationKind.APPEAL_DECIDED, params)
     notify_attendee_partner(attendee, NotificationKind.APPEAL_DECIDED, params)
-    publish_attendee_change(attendee)
     record_moderator_action(
         moderator_id,
         _ACTION_KINDS[decision.outcome],

@@ -50,7 +50,6 @@ def send_notice(attendee: Attendee, notice: AttendeeNotice) -> None:
     attendee.notice = notice
     save_request(attendee)
     notify_attendee_partner(attendee, NotificationKind.ATTENDEE_NOTICE_RECEIVED, {"notice": notice})
-    publish_attendee_change(attendee)
 
 
 def reset_arrivals(experience_id: int) -> None:

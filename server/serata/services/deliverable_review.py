@@ -149,5 +149,5 @@ def _notify_settlement(attendee: Attendee) -> None:
         return
     if attendee.deliverable.is_missed:
         notify_attendee(attendee, NotificationKind.DELIVERABLE_MISSED)
-    else:
+    elif attendee.can_review_deliverable:
         notify_attendee_partner(attendee, NotificationKind.DELIVERABLE_SUBMITTED)

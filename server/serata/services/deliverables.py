@@ -11,7 +11,7 @@ from serata.errors import ApiError
 from serata.models.deliverable import MAX_STORY_COUNT, DeliverableState, Story
 from serata.models.notification import NotificationKind
 from serata.services.attendee import Attendee, DeliverableValues
-from serata.services.attendee_events import notify_attendee_partner, publish_attendee_change
+from serata.services.attendee_events import notify_attendee_partner
 from serata.services.attendee_store import save_deliverable
 from serata.services.links import compute_story_key, normalize_review_url, normalize_story_url
 from serata.services.scoring import update_scores
@@ -122,7 +122,6 @@ def submit_deliverable(
     if previous.is_decided:
         update_scores([attendee.creator_id])
     notify_attendee_partner(attendee, NotificationKind.DELIVERABLE_SUBMITTED)
-    publish_attendee_change(attendee)
 
 
 def _parse_story(text: str, field: str) -> _NewStory:
