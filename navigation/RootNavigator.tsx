@@ -14,6 +14,7 @@ import { PartnerTabs } from "@/navigation/PartnerTabs";
 import { Stack } from "@/navigation/Stack";
 import { accountScreens } from "@/navigation/stacks/account";
 import { activityScreens } from "@/navigation/stacks/activity";
+import { appealScreens } from "@/navigation/stacks/appeals";
 import { attendanceScreens } from "@/navigation/stacks/attendance";
 import { authScreens, membershipScreens } from "@/navigation/stacks/auth";
 import { communityScreens } from "@/navigation/stacks/community";
@@ -66,6 +67,7 @@ const SCREENS: Record<NavigatorKind, ReactElement> = {
       <Stack.Screen name="ModeratorTabs" component={ModeratorTabs} />
       {verificationScreens}
       {moderationScreens}
+      {appealScreens}
       {communityScreens}
     </>
   ),

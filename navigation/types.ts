@@ -6,6 +6,7 @@ import type {
 
 import type { AccountStackParamList } from "@/navigation/stacks/account";
 import type { ActivityStackParamList } from "@/navigation/stacks/activity";
+import type { AppealsStackParamList } from "@/navigation/stacks/appeals";
 import type { AttendanceStackParamList } from "@/navigation/stacks/attendance";
 import type { AuthStackParamList } from "@/navigation/stacks/auth";
 import type { CommunityStackParamList } from "@/navigation/stacks/community";
@@ -53,6 +54,7 @@ type HomeParamList = {
 export type RootStackParamList = HomeParamList &
   AccountStackParamList &
   ActivityStackParamList &
+  AppealsStackParamList &
   AttendanceStackParamList &
   AuthStackParamList &
   CommunityStackParamList &

@@ -1,5 +1,12 @@
 import { TZDate } from "@date-fns/tz";
-import { addDays, format, formatDistanceStrict, startOfISOWeek, type Locale } from "date-fns";
+import {
+  addDays,
+  differenceInHours,
+  format,
+  formatDistanceStrict,
+  startOfISOWeek,
+  type Locale,
+} from "date-fns";
 import { enGB } from "date-fns/locale/en-GB";
 import { ro } from "date-fns/locale/ro";
 
@@ -35,6 +42,8 @@ export interface DateFormatters {
   formatDateTimeRange: RangeFormatter;
   /** "in 2 days", "5 minutes ago", or "just now" within a minute of `now`. */
   formatRelativeTime: (instant: Instant, now?: Instant) => string;
+  /** Like `formatRelativeTime`, but "in 31 hours" for up to 48 hours. */
+  formatCountdown: (instant: Instant, now: Instant) => string;
   /** "Mon" or "Monday" for `weekdayIndex` 0. */
   formatWeekdayName: (weekdayIndex: number, width?: "short" | "long") => string;
 }
@@ -97,6 +106,11 @@ export function createDateFormatters(language: Language): DateFormatters {
       Math.abs(new Date(instant).getTime() - new Date(now).getTime()) < MINUTE_MS
         ? justNowText
         : formatDistanceStrict(instant, now, { addSuffix: true, locale }),
+    formatCountdown: (instant, now) => {
+      const hourCount = differenceInHours(instant, now);
+      const unit = hourCount >= 24 && hourCount < 48 ? "hour" : undefined;
+      return formatDistanceStrict(instant, now, { addSuffix: true, locale, unit });
+    },
     formatWeekdayName: (weekdayIndex, width = "short") =>
       format(addDays(startOfISOWeek(0), weekdayIndex), width === "short" ? "EEE" : "EEEE", {
         locale,

@@ -8,6 +8,8 @@ import { PendingChangeNotice } from "@/components/account/PendingChangeNotice";
 import { PreferenceRows } from "@/components/account/PreferenceRows";
 import { SettingsButton } from "@/components/account/SettingsButton";
 import { BioCodeCard } from "@/components/membership/BioCodeCard";
+import { ScoreCard } from "@/components/score/ScoreCard";
+import { ScoreHistory } from "@/components/score/ScoreHistory";
 import {
   Avatar,
   Button,
@@ -90,6 +92,7 @@ export function ProfileScreen(): ReactElement {
           />
         )}
         {pendingChange?.rejectReason === null && <BioCodeCard creator={creator} />}
+        <ScoreCard />
         <PreferenceRows creator={creator} />
         <ListGroup>
           <ListRow
@@ -99,6 +102,7 @@ export function ProfileScreen(): ReactElement {
             onPress={() => navigation.navigate("MyRequests")}
           />
         </ListGroup>
+        <ScoreHistory />
       </ScrollBody>
     </TabScreen>
   );

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useGetQueueCounts } from "@/api/generated/moderation/moderation";
+import { AppealQueue } from "@/components/appeals/AppealQueue";
 import { formatQueueLabel } from "@/components/moderation/queueCounts";
 import { ReportedExperienceQueue } from "@/components/moderation/ReportedExperienceQueue";
 import { ReportedPostQueue } from "@/components/moderation/ReportedPostQueue";
@@ -10,6 +11,7 @@ import { ChipSelect, TabScreen } from "@/components/ui";
 const QUEUES = [
   { name: "posts", Queue: ReportedPostQueue },
   { name: "experiences", Queue: ReportedExperienceQueue },
+  { name: "appeals", Queue: AppealQueue },
 ] as const;
 
 export function ReportsScreen(): ReactElement {

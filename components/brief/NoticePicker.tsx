@@ -1,0 +1,60 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { getGetCalendarQueryKey, useSendNotice } from "@/api/generated/briefs/briefs";
+import { AttendeeNotice, type AttendeeBrief } from "@/api/generated/model";
+import { ChipSelect, ConfirmSheet, Section, Text } from "@/components/ui";
+import { useAwaitedRefetch } from "@/hooks/useAwaitedRefetch";
+
+/** The three fixed notices that a creator can send the partner. */
+export function NoticePicker({ brief }: { brief: AttendeeBrief }): ReactElement {
+  const { t } = useTranslation();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const send = useSendNotice({
+    mutation: { onSuccess: useAwaitedRefetch(getGetCalendarQueryKey()) },
+  });
+  const options = Object.values(AttendeeNotice).map((value) => ({
+    value,
+    label: t(`visit.notices.options.${value}`),
+  }));
+
+  function sendNotice(notice: AttendeeNotice): void {
+    send.mutate(
+      { requestId: brief.id, data: { notice } },
+      { onSuccess: () => setIsConfirming(false) },
+    );
+  }
+
+  function selectNotice(notice: AttendeeNotice): void {
+    if (notice === brief.notice) return;
+    if (notice === "cannot_attend") setIsConfirming(true);
+    else sendNotice(notice);
+  }
+
+  return (
+    <Section title={t("visit.notices.title")}>
+      <ChipSelect
+        layout="wrap"
+        options={options}
+        value={send.isPending ? send.variables.data.notice : brief.notice}
+        isDisabled={send.isPending}
+        onChange={selectNotice}
+      />
+      {brief.notice && (
+        <Text variant="metadata" aria-live="polite">
+          {t(`visit.notices.sent.${brief.notice}`, { partner: brief.partnerName })}
+        </Text>
+      )}
+      <ConfirmSheet
+        isOpen={isConfirming}
+        onClose={() => setIsConfirming(false)}
+        title={t("visit.notices.confirm.title")}
+        message={t("visit.notices.confirm.message", { partner: brief.partnerName })}
+        confirmLabel={t("visit.notices.confirm.action")}
+        isDestructive
+        isBusy={send.isPending}
+        onConfirm={() => sendNotice("cannot_attend")}
+      />
+    </Section>
+  );
+}

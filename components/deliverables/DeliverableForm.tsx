@@ -1,0 +1,113 @@
+import type { ReactElement } from "react";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { markErrorAsDisplayed } from "@/api/errorText";
+import {
+  getGetDeliverableQueryKey,
+  useSaveReviewUrl,
+  useSubmitDeliverable,
+} from "@/api/generated/deliverables/deliverables";
+import type { OwnDeliverable } from "@/api/generated/model";
+import { DeliverableProgress } from "@/components/deliverables/DeliverableProgress";
+import { formatStoryRange } from "@/components/deliverables/formatStoryRange";
+import { RejectionNotice } from "@/components/deliverables/RejectionNotice";
+import { StoryEditor } from "@/components/deliverables/StoryEditor";
+import { Button, FieldError, FormBody, Icon, Notice, Text, TextField } from "@/components/ui";
+import { useAwaitedRefetch } from "@/hooks/useAwaitedRefetch";
+import { useIsOffline } from "@/hooks/useIsOffline";
+import { useServerFieldErrors } from "@/hooks/useServerFieldErrors";
+import { playSuccessHaptic } from "@/utils/haptics";
+
+interface DeliverableFormProps {
+  requestId: string;
+  deliverable: OwnDeliverable;
+}
+
+export function DeliverableForm({ requestId, deliverable }: DeliverableFormProps): ReactElement {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const form = useForm({ defaultValues: { reviewUrl: deliverable.reviewUrl ?? "" } });
+  const showFieldErrors = useServerFieldErrors(form);
+  const awaitRefetch = useAwaitedRefetch(getGetDeliverableQueryKey(requestId));
+  const saveReviewUrl = useSaveReviewUrl({
+    mutation: {
+      onError: showFieldErrors,
+      onSuccess: (_, { data: { reviewUrl } }) => {
+        if (form.getValues("reviewUrl") === reviewUrl) form.reset({ reviewUrl });
+      },
+    },
+  });
+  const submission = useSubmitDeliverable({
+    mutation: {
+      onError: (error) =>
+        error.code === "too_few_stories" ? markErrorAsDisplayed(error) : showFieldErrors(error),
+      onSuccess: () => {
+        playSuccessHaptic();
+        return awaitRefetch();
+      },
+    },
+  });
+  const submit = form.handleSubmit((data) => submission.mutate({ requestId, data }));
+
+  function saveChangedReviewUrl(): void {
+    const data = form.getValues();
+    if (data.reviewUrl !== form.formState.defaultValues?.reviewUrl) {
+      saveReviewUrl.mutate({ requestId, data });
+    }
+  }
+
+  const storyCount = deliverable.stories.length;
+  const hasTooFewStories =
+    submission.error?.code === "too_few_stories" && storyCount < deliverable.storiesRequired;
+  const footer = (
+    <>
+      {hasTooFewStories && (
+        <FieldError
+          isCentered
+          message={t("visit.proof.tooFew", {
+            stories: formatStoryRange(t, deliverable),
+            storyCount,
+          })}
+        />
+      )}
+      {isOffline && (
+        <Text variant="metadata" align="center">
+          {t("visit.proof.offline")}
+        </Text>
+      )}
+      <Button
+        label={t(deliverable.state === "rejected" ? "visit.proof.resubmit" : "visit.proof.submit")}
+        isBusy={submission.isPending}
+        isDisabled={isOffline}
+        onPress={submit}
+      />
+    </>
+  );
+
+  return (
+    <FormBody control={form.control} footer={footer}>
+      <DeliverableProgress deliverable={deliverable} />
+      <RejectionNotice deliverable={deliverable} />
+      <StoryEditor requestId={requestId} deliverable={deliverable} />
+      <TextField
+        control={form.control}
+        name="reviewUrl"
+        rules={{ onBlur: saveChangedReviewUrl }}
+        label={t("visit.proof.reviewLink")}
+        hint={t("visit.proof.reviewHint")}
+        isOptional={!deliverable.reviewRequired}
+        placeholder="https://"
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="done"
+        trailing={
+          deliverable.reviewUrl !== null &&
+          !saveReviewUrl.isError && <Icon name="checkmark-circle" color="success" />
+        }
+      />
+      <Notice tone="neutral" icon="eye" message={t("visit.proof.privacy")} />
+    </FormBody>
+  );
+}

@@ -1,0 +1,129 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator } from "react-native";
+
+import { isTransientError } from "@/api/ApiError";
+import {
+  getGetDeliverableQueryKey,
+  useAddStory,
+  useRemoveStory,
+} from "@/api/generated/deliverables/deliverables";
+import type { Image, OwnDeliverable, StoryView } from "@/api/generated/model";
+import { StoryLinkSheet } from "@/components/deliverables/StoryLinkSheet";
+import { STORY_TILE_STYLE, StoryTiles } from "@/components/deliverables/StoryTiles";
+import {
+  AddPhotoTile,
+  Button,
+  Column,
+  ConfirmSheet,
+  FieldFrame,
+  Notice,
+  PhotoPermissionNotice,
+} from "@/components/ui";
+import { useAwaitedRefetch } from "@/hooks/useAwaitedRefetch";
+import { useIdempotencyKey } from "@/hooks/useIdempotencyKey";
+import { usePhotoUpload } from "@/hooks/usePhotoUpload";
+import { useTheme } from "@/hooks/useTheme";
+
+interface StoryEditorProps {
+  requestId: string;
+  deliverable: OwnDeliverable;
+}
+
+/** The Stories of a deliverable. Each is saved on the server as it is added. */
+export function StoryEditor({ requestId, deliverable }: StoryEditorProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const upload = usePhotoUpload();
+  const { idempotencyKey, renewIdempotencyKey } = useIdempotencyKey();
+  const mutation = { onSuccess: useAwaitedRefetch(getGetDeliverableQueryKey(requestId)) };
+  const addStory = useAddStory({ mutation });
+  const removeStory = useRemoveStory({ mutation });
+  const [isAddingLink, setIsAddingLink] = useState(false);
+  const [storyToRemove, setStoryToRemove] = useState<StoryView>();
+  const { stories, storiesRequired, maxStoryCount } = deliverable;
+  const remainingCount = maxStoryCount - stories.length;
+
+  function saveScreenshot(story: Image["id"]): void {
+    addStory.mutate(
+      { requestId, data: { story, idempotencyKey } },
+      { onSuccess: renewIdempotencyKey },
+    );
+  }
+
+  function renderEmptyTile(_: unknown, index: number): ReactElement {
+    if (index === 0 && addStory.isPending) {
+      return (
+        <ActivityIndicator
+          key={index}
+          aria-label={t("common.photos.uploading")}
+          color={colors.accent}
+          style={STORY_TILE_STYLE}
+        />
+      );
+    }
+    const isRequired = stories.length + index < storiesRequired;
+    return (
+      <AddPhotoTile
+        key={index}
+        // Only the first tile shows the upload, because that is the index that it will fill.
+        upload={index === 0 ? upload : { ...upload, previewUri: null }}
+        label={t(isRequired ? "common.actions.add" : "visit.proof.optional")}
+        onUploaded={(image) => saveScreenshot(image.id)}
+        style={STORY_TILE_STYLE}
+      />
+    );
+  }
+
+  return (
+    <Column>
+      <FieldFrame label={t("visit.proof.stories")} hint={t("visit.proof.storiesHint")}>
+        <StoryTiles stories={stories} onRemove={setStoryToRemove}>
+          {Array.from({ length: remainingCount }, renderEmptyTile)}
+        </StoryTiles>
+      </FieldFrame>
+      {upload.isPermissionDenied && <PhotoPermissionNotice />}
+      {addStory.isError && isTransientError(addStory.error) && (
+        <Notice
+          tone="error"
+          title={t("visit.proof.notSaved")}
+          action={{
+            label: t("common.actions.retry"),
+            onPress: () => saveScreenshot(addStory.variables.data.story),
+          }}
+        />
+      )}
+      {remainingCount > 0 && (
+        <Button
+          label={t("visit.proof.link.title")}
+          icon="link"
+          variant="outline"
+          size="medium"
+          onPress={() => setIsAddingLink(true)}
+        />
+      )}
+      <StoryLinkSheet
+        requestId={requestId}
+        isOpen={isAddingLink}
+        onClose={() => setIsAddingLink(false)}
+      />
+      {storyToRemove && (
+        <ConfirmSheet
+          isOpen
+          onClose={() => setStoryToRemove(undefined)}
+          title={t("visit.proof.removeTitle")}
+          message={t("visit.proof.removeMessage")}
+          confirmLabel={t("common.actions.remove")}
+          isDestructive
+          isBusy={removeStory.isPending}
+          onConfirm={() =>
+            removeStory.mutate(
+              { requestId, storyId: storyToRemove.id },
+              { onSuccess: () => setStoryToRemove(undefined) },
+            )
+          }
+        />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactElement } from "react";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { useAddStory } from "@/api/generated/deliverables/deliverables";
+import { ConfirmSheet, TextField } from "@/components/ui";
+import { useIdempotencyKey } from "@/hooks/useIdempotencyKey";
+import { useServerFieldErrors } from "@/hooks/useServerFieldErrors";
+
+interface StoryLinkSheetProps {
+  requestId: string;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function StoryLinkSheet({ requestId, isOpen, onClose }: StoryLinkSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { idempotencyKey, renewIdempotencyKey } = useIdempotencyKey();
+  const form = useForm({ defaultValues: { story: "" } });
+  const addStory = useAddStory({
+    mutation: {
+      onError: useServerFieldErrors(form),
+      onSuccess: () => {
+        renewIdempotencyKey();
+        form.reset();
+        onClose();
+      },
+    },
+  });
+  const submit = form.handleSubmit(({ story }) =>
+    addStory.mutate({ requestId, data: { story, idempotencyKey } }),
+  );
+
+  return (
+    <ConfirmSheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={t("visit.proof.link.title")}
+      message={t("visit.proof.link.message")}
+      confirmLabel={t("visit.proof.link.save")}
+      isBusy={addStory.isPending}
+      onConfirm={submit}
+    >
+      <TextField
+        control={form.control}
+        name="story"
+        label={t("visit.proof.link.label")}
+        placeholder="instagram.com/stories/…"
+        isRequired
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="done"
+        onSubmitEditing={() => void submit()}
+      />
+    </ConfirmSheet>
+  );
+}
