@@ -34,16 +34,14 @@ export function MemberRow({ member }: { member: MemberSummary }): ReactElement {
     <Card onPress={() => navigation.navigate("Member", { memberId: member.id })}>
       <Row>
         <Avatar image={member.photo} name={name} />
-        <Column gap="none" isFlexible>
-          <Row gap="sm" isWrapping>
-            <Text variant="bodyStrong" numberOfLines={1}>
-              {name}
-            </Text>
-            {member.status !== "verified" && <MemberStatusTag status={member.status} />}
-          </Row>
+        <Column gap="xs" isFlexible>
+          <Text variant="bodyStrong" numberOfLines={1}>
+            {name}
+          </Text>
           <Text variant="metadata" numberOfLines={1}>
             {joinMetadata(t(`moderation.roles.${member.role}`), member.name && member.email)}
           </Text>
+          {member.status !== "verified" && <MemberStatusTag status={member.status} />}
         </Column>
         <Icon name="chevron-forward" size={18} color="textSecondary" />
       </Row>

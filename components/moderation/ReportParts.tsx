@@ -13,13 +13,13 @@ import { joinMetadata } from "@/utils/text";
 export function ReportPanel({ reports }: { reports: ReportSummary }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const time = useFormatters().formatRelativeTime(reports.firstReportedAt);
+  const { formatRelativeTime } = useFormatters();
   return (
     <Column gap="sm" style={styles.panel}>
       <Text variant="metadataStrong">
         {joinMetadata(
           t("moderation.reports.count", { count: reports.count }),
-          reports.count > 1 ? t("moderation.reports.firstReported", { time }) : time,
+          formatRelativeTime(reports.firstReportedAt),
         )}
       </Text>
       <Row gap="xs" isWrapping>

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import {
   useListBlockedMembersInfinite,
@@ -9,12 +10,14 @@ import type { CommunityMember } from "@/api/generated/model";
 import {
   Avatar,
   Button,
+  Card,
+  Column,
   EmptyState,
-  ListGroup,
-  ListRow,
   PagedList,
+  Row,
   SkeletonList,
   StackScreen,
+  Text,
 } from "@/components/ui";
 import { useToast } from "@/context/ToastContext";
 import type { RootScreenProps } from "@/navigation/types";
@@ -27,23 +30,26 @@ function BlockedMemberRow({ member }: { member: CommunityMember }): ReactElement
     mutation: { onSuccess: () => showToast(t("community.blocked.done", { name }), "success") },
   });
   return (
-    <ListGroup>
-      <ListRow
-        leading={<Avatar image={member.photo} name={name} />}
-        title={name}
-        subtitle={member.cityName}
-        trailing={
-          <Button
-            variant="outline"
-            size="medium"
-            label={t("community.blocked.unblock")}
-            accessibilityLabel={t("community.blocked.unblockMember", { name })}
-            isBusy={unblocking.isPending}
-            onPress={() => unblocking.mutate({ memberId: member.id })}
-          />
-        }
-      />
-    </ListGroup>
+    <Card>
+      <Row isWrapping>
+        <Row style={styles.member}>
+          <Avatar image={member.photo} name={name} />
+          <Column gap="none" isFlexible>
+            <Text variant="bodyStrong">{name}</Text>
+            <Text variant="metadata">{member.cityName}</Text>
+          </Column>
+        </Row>
+        <Button
+          variant="outline"
+          size="medium"
+          label={t("community.blocked.unblock")}
+          accessibilityLabel={t("community.blocked.unblockMember", { name })}
+          isBusy={unblocking.isPending}
+          onPress={() => unblocking.mutate({ memberId: member.id })}
+          style={styles.button}
+        />
+      </Row>
+    </Card>
   );
 }
 
@@ -73,3 +79,9 @@ export function BlockedMembersScreen({
     </StackScreen>
   );
 }
+
+// On a narrow screen the button wraps under the name and fills the line.
+const styles = StyleSheet.create({
+  member: { flexGrow: 100, flexBasis: 180 },
+  button: { flexGrow: 1 },
+});

@@ -1,3 +1,4 @@
+import { useIsMutating } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -5,10 +6,9 @@ import { useTranslation } from "react-i18next";
 import { useCreatePost } from "@/api/generated/community/community";
 import type { Image } from "@/api/generated/model";
 import { Button, FormBody, PhotoField, StackScreen, TextField } from "@/components/ui";
-import { useToast } from "@/context/ToastContext";
+import { useCloseAfterSave } from "@/hooks/useCloseAfterSave";
 import { useIdempotencyKey } from "@/hooks/useIdempotencyKey";
 import { useServerFieldErrors } from "@/hooks/useServerFieldErrors";
-import type { RootScreenProps } from "@/navigation/types";
 
 interface PostValues {
   text: string;
@@ -17,38 +17,27 @@ interface PostValues {
 
 const MAX_POST_LENGTH = 1000;
 
-export function PostComposerScreen({ navigation }: RootScreenProps<"PostComposer">): ReactElement {
+export function PostComposerScreen(): ReactElement {
   const { t } = useTranslation();
-  const { showToast } = useToast();
   const { idempotencyKey } = useIdempotencyKey();
   const form = useForm<PostValues>({ defaultValues: { text: "", photo: null } });
   const showFieldErrors = useServerFieldErrors(form, { photoId: "photo" });
-  const creation = useCreatePost();
+  const creation = useCreatePost({ mutation: { onError: showFieldErrors } });
+  // Includes the photo's upload, so that a post is never sent without the photo that was picked.
+  const isBusy = useIsMutating() > 0;
+  useCloseAfterSave(creation.isSuccess, t("community.composer.done"));
 
   const submitForm = form.handleSubmit(({ text, photo }) =>
-    creation.mutate(
-      { data: { idempotencyKey, text, photoId: photo?.id } },
-      {
-        onError: showFieldErrors,
-        onSuccess: () => {
-          showToast(t("community.composer.done"), "success");
-          navigation.goBack();
-        },
-      },
-    ),
+    creation.mutate({ data: { idempotencyKey, text, photoId: photo?.id } }),
   );
 
   return (
     <StackScreen title={t("community.newPost")}>
       <FormBody
         control={form.control}
-        isGuarded={!creation.isPending && !creation.isSuccess}
+        isGuarded={!creation.isSuccess}
         footer={
-          <Button
-            label={t("community.composer.submit")}
-            isBusy={creation.isPending}
-            onPress={submitForm}
-          />
+          <Button label={t("community.composer.submit")} isBusy={isBusy} onPress={submitForm} />
         }
       >
         <TextField

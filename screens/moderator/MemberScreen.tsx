@@ -38,7 +38,7 @@ function StatusActionBar({ member }: { member: MemberDetail }): ReactElement {
     ? {
         title: t("moderation.member.suspendTitle", { name }),
         message: t(`moderation.member.suspendMessages.${getMemberKind(member)}`),
-        confirmLabel: t("moderation.member.suspend"),
+        confirmLabel: t("moderation.member.confirmSuspend"),
         successText: t("moderation.member.suspended"),
         isDestructive: true,
         send: (body) => suspendMember(member.id, body),
@@ -46,7 +46,7 @@ function StatusActionBar({ member }: { member: MemberDetail }): ReactElement {
     : {
         title: t("moderation.member.reinstateTitle", { name }),
         message: t("moderation.member.reinstateMessage"),
-        confirmLabel: t("moderation.member.reinstate"),
+        confirmLabel: t("moderation.member.confirmReinstate"),
         successText: t("moderation.member.reinstated"),
         send: (body) => reinstateMember(member.id, body),
       };
@@ -54,7 +54,7 @@ function StatusActionBar({ member }: { member: MemberDetail }): ReactElement {
   return (
     <ActionBar>
       <Button
-        label={availableDecision.confirmLabel}
+        label={t(`moderation.member.${member.canSuspend ? "suspend" : "reinstate"}`)}
         variant={member.canSuspend ? "outline" : "primary"}
         onPress={() => setDecision(availableDecision)}
       />

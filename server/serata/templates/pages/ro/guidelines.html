@@ -9,7 +9,7 @@ acceptă aceste reguli.
 
 {% block content %}
 <section>
-  <h2>Vino, și vino la timp</h2>
+  <h2>Vino la timp</h2>
   <p>
     Un loc confirmat este păstrat pentru tine. Dacă nu poți ajunge, retrage-te cu cel puțin 24 de
     ore înainte.

@@ -1,0 +1,43 @@
+import { screen, userEvent } from "@testing-library/react-native";
+
+import { listTickets } from "@/api/generated/tickets/tickets";
+import { buildTicket, TICKET_ANSWER } from "@/dev/fakeApi/fixtures/community";
+import { buildUser } from "@/dev/fakeApi/fixtures/users";
+import { HelpCenterScreen } from "@/screens/account/HelpCenterScreen";
+import { server } from "@/tests/support/fakeServer";
+import { fillField, pressButton } from "@/tests/support/interactions";
+import { renderScreen } from "@/tests/support/renderScreen";
+
+const CREATOR_QUESTION = "How do I get invitations?";
+
+beforeEach(() => {
+  server.respond(listTickets, { items: [buildTicket(TICKET_ANSWER)], nextCursor: null });
+});
+
+it("shows only the questions of the user's role", async () => {
+  await renderScreen(HelpCenterScreen, { user: buildUser({ role: "partner" }) });
+  expect(screen.getByText("Who sees my experience?")).toBeOnTheScreen();
+  expect(screen.queryByText(CREATOR_QUESTION)).toBeNull();
+});
+
+it("finds a question by a word of its answer and expands it", async () => {
+  await renderScreen(HelpCenterScreen);
+  await fillField("Search for an answer", "SCREENSHOTS");
+  await pressButton(/What do I owe after a visit/);
+  expect(screen.getByText(/within 48 hours after the end/)).toBeOnTheScreen();
+  expect(screen.queryByText(CREATOR_QUESTION)).toBeNull();
+});
+
+it("clears a search that matches nothing", async () => {
+  await renderScreen(HelpCenterScreen);
+  await fillField("Search for an answer", "parking");
+  await pressButton("Clear filters");
+  expect(screen.getByText(CREATOR_QUESTION)).toBeOnTheScreen();
+});
+
+it("lists the user's tickets with their answers", async () => {
+  const { onNavigate } = await renderScreen(HelpCenterScreen);
+  await userEvent.press(screen.getByRole("radio", { name: "My tickets" }));
+  await pressButton(/Add the city in Profile/);
+  expect(onNavigate).toHaveBeenCalledWith("Ticket", { ticketId: "30" });
+});
