@@ -9,11 +9,14 @@ import { ExperienceStateTag } from "@/components/partner/ExperienceStateTag";
 import { Card, Column, RemoteImage, Row, Text } from "@/components/ui";
 import { radii } from "@/constants/theme";
 import { useFormatters } from "@/hooks/useFormatters";
+import { useIsNarrowScreen } from "@/hooks/useIsNarrowScreen";
 
 export function DashboardCard({ experience }: { experience: DashboardExperience }): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const navigation = useNavigation();
+  const isNarrowScreen = useIsNarrowScreen();
+  const stateTag = <ExperienceStateTag experience={experience} />;
   const isDraft = experience.state === "draft";
 
   function openExperience(): void {
@@ -26,15 +29,16 @@ export function DashboardCard({ experience }: { experience: DashboardExperience 
       <Row>
         <RemoteImage image={experience.cover} size="thumbnail" style={styles.thumbnail} />
         <Column gap="xs" isFlexible>
-          <Row gap="xs" justify="space-between" isWrapping>
-            <Text variant="overline" color="accent">
+          <Row gap="xs" justify="space-between">
+            <Text variant="overline" color="accent" style={styles.date}>
               {formatDateTime(experience.startAt, experience.timeZone)}
             </Text>
-            <ExperienceStateTag experience={experience} />
+            {!isNarrowScreen && stateTag}
           </Row>
           <Text variant="titleSmall" numberOfLines={2}>
             {experience.title || t("partner.untitled")}
           </Text>
+          {isNarrowScreen && stateTag}
         </Column>
       </Row>
       {!isDraft && experience.state !== "cancelled" && <ExperienceCounts experience={experience} />}
@@ -43,5 +47,6 @@ export function DashboardCard({ experience }: { experience: DashboardExperience 
 }
 
 const styles = StyleSheet.create({
+  date: { flexShrink: 1 },
   thumbnail: { width: 56, height: 56, borderRadius: radii.input },
 });

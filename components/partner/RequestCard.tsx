@@ -15,6 +15,7 @@ import {
   Touchable,
 } from "@/components/ui";
 import { useFormatters } from "@/hooks/useFormatters";
+import { useIsNarrowScreen } from "@/hooks/useIsNarrowScreen";
 import { joinMetadata } from "@/utils/text";
 
 interface RequestCardProps {
@@ -76,6 +77,8 @@ export function RequestCard({
   const { t } = useTranslation();
   const { formatCompactCount } = useFormatters();
   const { displayName: name, photos, followerCount, allowedActions } = request;
+  // "Not yet rated" is too wide to share a narrow line with the name.
+  const isScoreBelow = useIsNarrowScreen() && !request.rating;
   const avatar = <Avatar image={photos[0]} name={name} size={56} />;
 
   return (
@@ -103,8 +106,9 @@ export function RequestCard({
             {joinMetadata(...request.interests.map((type) => t(`common.experienceTypes.${type}`)))}
           </Text>
         </Column>
-        <RequesterScore request={request} />
+        {!isScoreBelow && <RequesterScore request={request} />}
       </Row>
+      {isScoreBelow && <RequesterScore request={request} />}
       {request.rating && <ScoreBars scores={request.rating} />}
       <RequestTags request={request} />
       {allowedActions.length > 0 && (

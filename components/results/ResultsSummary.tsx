@@ -11,9 +11,9 @@ function formatRate(count: number, totalCount: number): string {
 
 export function ResultsSummary({ results }: { results: Results }): ReactElement {
   const { t } = useTranslation();
-  const { experienceCount, confirmedCount, attendedCount, deliveredCount } = results;
+  const { experienceCount, noShowCount, attendedCount, deliveredCount } = results;
   const rates = [
-    [t("results.attendanceRate"), formatRate(attendedCount, confirmedCount)],
+    [t("results.attendanceRate"), formatRate(attendedCount, attendedCount + noShowCount)],
     [t("results.deliveryRate"), formatRate(deliveredCount, attendedCount)],
   ];
   return (

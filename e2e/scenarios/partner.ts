@@ -54,6 +54,7 @@ scenario("dashboard loading", async ({ app }) => {
 scenario("dashboard error", async ({ app }) => {
   await app.fail(listDashboardExperiences);
   await app.open(await logInAs("partner"));
+  await app.expectText("Try again");
 });
 
 scenario("experience", MAIN_STATE, async ({ app }) => {

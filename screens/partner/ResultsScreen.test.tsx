@@ -27,8 +27,8 @@ it("shows the rates, and bars scaled to the largest stage", async () => {
   expect(screen.getByTestId("funnel-bar-requested")).toHaveStyle({ width: "50%" });
 });
 
-it("shows no rate while nobody is confirmed", async () => {
-  await renderResults(buildResults({ confirmedCount: 0, attendedCount: 0, deliveredCount: 0 }));
+it("shows no rate while no attendance is marked", async () => {
+  await renderResults(buildResults({ noShowCount: 0, attendedCount: 0, deliveredCount: 0 }));
 
   expect(await screen.findAllByText("–")).toHaveLength(2);
 });

@@ -41,10 +41,13 @@ _EXPERIENCE_RESULTS = select(
 )
 _ORDERED_RESULTS = _EXPERIENCE_RESULTS.order_by(Experience.start_at, Experience.id)
 
-_ROWS = _EXPERIENCE_RESULTS.subquery()
+_ROWS = _EXPERIENCE_RESULTS.add_columns(
+    build_request_count(AccessRequest.state == AccessRequestState.NO_SHOW).label("no_show_count")
+).subquery()
+_SUMMED_COLUMN_NAMES = (*Funnel.model_fields, "no_show_count")
 _TOTALS = select(
     func.count().label("experience_count"),
-    *(func.coalesce(func.sum(_ROWS.c[name]), 0).label(name) for name in Funnel.model_fields),
+    *(func.coalesce(func.sum(_ROWS.c[name]), 0).label(name) for name in _SUMMED_COLUMN_NAMES),
 )
 
 

@@ -33,6 +33,7 @@ class ExperienceResult(Funnel):
 
 class Results(Funnel):
     experience_count: int
+    no_show_count: int
 
 
 class ResultsFile(ResponseModel):

@@ -52,6 +52,7 @@ def test_results_total_the_partners_own_funnels(owner, partner):
         "confirmedCount": 6,
         "attendedCount": 4,
         "deliveredCount": 2,
+        "noShowCount": 2,
     }
 
 
