@@ -32,9 +32,9 @@ export const ActivityRow = memo(function ActivityRow({
       accessibilityLabel={joinMetadata(
         !item.isRead && t("activity.unread"),
         title,
+        time,
         body,
         isSuperseded && t("activity.cancelled"),
-        time,
       )}
       onPress={() => navigation.dispatch(createNavigateAction(getDestination(item, role)))}
     >

@@ -1,6 +1,5 @@
 import { useEffect, useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import type { ActivityItem } from "@/api/generated/model";
 import { ActivityThumbnail } from "@/components/activity/ActivityThumbnail";
@@ -10,6 +9,7 @@ import { Card, Column, IconButton, Row, Text, Touchable } from "@/components/ui"
 import { ToastFrame } from "@/components/ui/Toast";
 import { spacing } from "@/constants/theme";
 import { useCurrentUser } from "@/context/SessionContext";
+import { createThemedStyles } from "@/hooks/useTheme";
 import { navigationRef } from "@/navigation/navigationRef";
 import { playSelectionHaptic } from "@/utils/haptics";
 
@@ -20,6 +20,7 @@ interface NotificationAlertProps {
 
 export function NotificationAlert({ item, onDismiss }: NotificationAlertProps): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { role } = useCurrentUser();
   const { title, body } = useActivityText(item);
   const message = useMemo(() => ({ text: `${title}. ${body}` }), [title, body]);
@@ -37,7 +38,7 @@ export function NotificationAlert({ item, onDismiss }: NotificationAlertProps): 
 
   return (
     <ToastFrame message={message} onDismiss={onDismiss}>
-      <Card variant="brand" isPadded={false} testID="notification-alert">
+      <Card variant="brand" isPadded={false} style={styles.card} testID="notification-alert">
         <Row gap="xs" style={styles.content}>
           <Touchable onPress={openDestination} style={styles.button}>
             <ActivityThumbnail item={item} surface="brand" />
@@ -62,7 +63,9 @@ export function NotificationAlert({ item, onDismiss }: NotificationAlertProps): 
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
+  // Sets the alert apart from an emerald card behind it.
+  card: { borderWidth: 1.5, borderColor: colors.primary },
   content: { padding: spacing.md, paddingEnd: spacing.xs },
   button: { flex: 1, flexDirection: "row", alignItems: "center", gap: spacing.lg },
-});
+}));

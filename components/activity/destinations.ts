@@ -46,6 +46,12 @@ export function getDestination(item: ActivityItem, role: UserRole): Destination 
       return getTab(role, "Profile", "Venue");
     case "community":
       return getTab(role, "Community", "Dashboard");
+    case "rating":
+      if (role === "partner" && experience) {
+        return { name: "Attendance", params: { experienceId: experience.id } };
+      }
+      return requestId ? { name: "VisitRating", params: { requestId } } : fallback;
+    case "Staff":
     case "Settings":
     case "HelpCenter":
     case "Guidelines":

@@ -8,6 +8,8 @@ export type Target =
   | "experience"
   | "profile"
   | "community"
+  | "rating"
+  | "Staff"
   | "Settings"
   | "HelpCenter"
   | "Guidelines"
@@ -45,11 +47,11 @@ export const KIND_SETTINGS: Record<
   withdrawal_reminder: { icon: "alarm", tone: "accent", target: "experience" },
   start_reminder: { icon: "alarm", tone: "accent", target: "Brief" },
   deliverable_reminder: { icon: "images", tone: "accent", target: "Deliverables" },
-  deliverable_accepted: { icon: "star", tone: "success", target: "Deliverables" },
+  deliverable_accepted: { icon: "star", tone: "success", target: "rating" },
   deliverable_rejected: { icon: "alert-circle", tone: "error", target: "Deliverables" },
-  deliverable_missed: { icon: "alert-circle", tone: "error", target: "Deliverables" },
-  marked_no_show: { icon: "person-remove", tone: "error", target: "profile" },
-  appeal_decided: { icon: "scale", tone: "neutral", target: "profile" },
+  deliverable_missed: { icon: "alert-circle", tone: "error", target: "rating" },
+  marked_no_show: { icon: "person-remove", tone: "error", target: "rating" },
+  appeal_decided: { icon: "scale", tone: "neutral", target: "rating" },
   post_hidden: { icon: "eye-off", tone: "error", target: "Guidelines" },
   post_restored: { icon: "eye", tone: "success", target: "community" },
   post_removed: { icon: "trash", tone: "error", target: "Guidelines" },
@@ -61,6 +63,6 @@ export const KIND_SETTINGS: Record<
   attendance_reminder: { icon: "alarm", tone: "accent", target: "Attendance" },
   rating_reminder: { icon: "alarm", tone: "accent", target: "Attendance" },
   experience_removed: { icon: "trash", tone: "error", target: "experience" },
-  staff_joined: { icon: "people", tone: "success", target: "profile" },
-  ownership_received: { icon: "key", tone: "success", target: "profile" },
+  staff_joined: { icon: "people", tone: "success", target: "Staff" },
+  ownership_received: { icon: "key", tone: "success", target: "Staff" },
 };

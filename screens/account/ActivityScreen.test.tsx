@@ -54,6 +54,7 @@ it.each([
   ["invitation_received", "Casa Lumen invites you", "ExperienceDetail", { experienceId: "7" }],
   ["request_confirmed", "You're confirmed", "Brief", { requestId: "3" }],
   ["deliverable_reminder", "Your Stories are due soon", "Deliverables", { requestId: "3" }],
+  ["marked_no_show", "Marked as a no-show", "VisitRating", { requestId: "3" }],
   ["ticket_answered", "Support replied", "Ticket", { ticketId: "5" }],
   ["post_restored", "Your post is back", "CreatorTabs", { screen: "Community" }],
 ] as const)("opens the screen of a creator's %s", async (kind, title, routeName, params) => {
@@ -68,9 +69,10 @@ it.each([
 it.each([
   ["request_received", "New request", "Requests"],
   ["attendee_notice_received", "Ana Pop is running late", "GuestList"],
+  ["appeal_decided", "Appeal decided", "Attendance"],
   ["attendance_reminder", "Who came?", "Attendance"],
 ] as const)("opens the screen of a partner's %s", async (kind, title, routeName) => {
-  respondWithItems({ kind, params: { notice: "running_late" } });
+  respondWithItems({ kind, params: { notice: "running_late", reason: "On time." } });
   const { onNavigate } = await renderScreen(PartnerActivityScreen, { user: PARTNER });
 
   await userEvent.press(await screen.findByText(title));

@@ -5,12 +5,15 @@ from collections.abc import Sequence
 from datetime import timedelta
 
 from flask import Flask
+from sqlalchemy import update
 
 from dev.server.fakes import FakeClock, FakeMailer
 from dev.server.seed import community, members
 from dev.server.seed.context import HISTORY_DAYS, Script, SeedContext
 from dev.server.seed.experience_plans import EXPERIENCE_PLANS
 from dev.server.seed.experiences import play_experience
+from serata.database import db
+from serata.models.notification import Notification
 
 
 def seed_database(app: Flask, clock: FakeClock, mailer: FakeMailer) -> None:
@@ -26,7 +29,17 @@ def seed_database(app: Flask, clock: FakeClock, mailer: FakeMailer) -> None:
     _run_scripts(scripts, context, clock)
     clock.set_time(None)
     context.run_jobs()
+    _settle_notifications(app, context)
     mailer.messages.clear()
+
+
+def _settle_notifications(app: Flask, context: SeedContext) -> None:
+    """Leave only the last day's notifications unread, and none waiting for an email."""
+    is_old = Notification.created_at < context.now - timedelta(days=1)
+    with app.app_context():
+        db.session.execute(update(Notification).values(email_due_at=None))
+        db.session.execute(update(Notification).where(is_old).values(read_at=context.now))
+        db.session.commit()
 
 
 def _run_scripts(scripts: Sequence[Script], context: SeedContext, clock: FakeClock) -> None:

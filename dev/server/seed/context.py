@@ -77,9 +77,9 @@ class SeedContext:
         return self.accounts[key]
 
     def run_jobs(self, *names: str) -> None:
-        """Run the jobs in `names`, or all of them."""
+        """Run the jobs in `names`, or all but the `queue_` ones, which only write emails."""
         jobs = load_jobs()
-        for name in names or sorted(jobs):
+        for name in names or sorted(name for name in jobs if not name.startswith("queue_")):
             run_job(self.app, jobs[name])
 
 

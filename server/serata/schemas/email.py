@@ -27,8 +27,9 @@ class EmailCard(BaseModel):
 class EmailContent(BaseModel):
     """An email in the recipient's language. The layout shows the parts in this order."""
 
-    # Also the heading.
     subject: str
+    # Defaults to the subject.
+    heading: str | None = None
     paragraphs: list[str]
     code: str | None = None
     # Text that a person wrote, such as a moderator's reason.

@@ -1,4 +1,4 @@
-"""The subject and the text of each kind of notification that is emailed by itself."""
+"""The heading and the text of each kind of notification that is emailed by itself."""
 
 from serata.models.notification import NotificationKind as Kind
 from serata.schemas.email import LocalizedText
@@ -64,14 +64,14 @@ EMAIL_TEXTS = {
         ),
     ),
     Kind.REQUEST_CONFIRMED: (
-        LocalizedText(en="You're confirmed: {title}", ro="Locul tău e confirmat: {title}"),
+        LocalizedText(en="You're confirmed", ro="Locul tău e confirmat"),
         LocalizedText(
             en="{partner} is expecting you. Read the brief in the app before you go.",
             ro="{partner} te așteaptă. Citește brieful din aplicație înainte să mergi.",
         ),
     ),
     Kind.REQUEST_PROMOTED: (
-        LocalizedText(en="You're off the waitlist: {title}", ro="Ai prins un loc: {title}"),
+        LocalizedText(en="You're off the waitlist", ro="Ai prins un loc"),
         LocalizedText(
             en="A spot opened up, and {partner} confirmed it for you. Read the brief in the app "
             "before you go.",
@@ -80,14 +80,14 @@ EMAIL_TEXTS = {
         ),
     ),
     Kind.REQUEST_RELEASED: (
-        LocalizedText(en="Your spot was cancelled: {title}", ro="Locul tău a fost anulat: {title}"),
+        LocalizedText(en="Your spot was cancelled", ro="Locul tău a fost anulat"),
         LocalizedText(
             en="{partner} can no longer host you. Your score isn't affected.",
             ro="{partner} nu te mai poate primi. Scorul tău nu e afectat.",
         ),
     ),
     Kind.EXPERIENCE_RESCHEDULED: (
-        LocalizedText(en="New time: {title}", ro="Program nou: {title}"),
+        LocalizedText(en="The time has changed", ro="Programul s-a schimbat"),
         LocalizedText(
             en="{partner} changed the time. If it no longer suits you, you can withdraw until "
             "the start.",
@@ -96,7 +96,7 @@ EMAIL_TEXTS = {
         ),
     ),
     Kind.EXPERIENCE_RELOCATED: (
-        LocalizedText(en="New address: {title}", ro="Adresă nouă: {title}"),
+        LocalizedText(en="The address has changed", ro="Adresa s-a schimbat"),
         LocalizedText(
             en="{partner} changed the address. If it no longer suits you, you can withdraw until "
             "the start.",
@@ -105,14 +105,16 @@ EMAIL_TEXTS = {
         ),
     ),
     Kind.EXPERIENCE_CANCELLED: (
-        LocalizedText(en="Cancelled: {title}", ro="Experiență anulată: {title}"),
+        LocalizedText(en="Experience cancelled", ro="Experiență anulată"),
         LocalizedText(
             en="We're sorry: this experience won't take place. Your score isn't affected.",
             ro="Ne pare rău, experiența nu mai are loc. Scorul tău nu e afectat.",
         ),
     ),
     Kind.EXPERIENCE_REMOVED: (
-        LocalizedText(en="A moderator removed {title}", ro="Un moderator a eliminat „{title}”"),
+        LocalizedText(
+            en="A moderator removed your experience", ro="Un moderator ți-a eliminat experiența"
+        ),
         LocalizedText(
             en="Creators can no longer request it. This is the reason:",
             ro="Creatorii nu o mai pot solicita. Iată motivul:",
@@ -130,7 +132,7 @@ EMAIL_TEXTS = {
         ),
     ),
     Kind.DELIVERABLE_REJECTED: (
-        LocalizedText(en="Proof not accepted: {title}", ro="Dovezi respinse: {title}"),
+        LocalizedText(en="Proof not accepted", ro="Dovezi respinse"),
         LocalizedText(
             en="Open the app to see what {partner} found missing, and whether you can send it "
             "again.",
@@ -139,7 +141,7 @@ EMAIL_TEXTS = {
         ),
     ),
     Kind.WITHDRAWAL_REMINDER: (
-        LocalizedText(en="Still coming to {title}?", ro="Rămâne cum am stabilit? {title}"),
+        LocalizedText(en="Still coming?", ro="Rămâne cum am stabilit?"),
         LocalizedText(
             en="If your plans have changed, withdraw in the app by {deadline}. After that, your "
             "spot is final.",
@@ -148,18 +150,18 @@ EMAIL_TEXTS = {
         ),
     ),
     Kind.START_REMINDER: (
-        LocalizedText(en="Starting soon: {title}", ro="Începe în curând: {title}"),
+        LocalizedText(en="Starting soon", ro="Începe în curând"),
         LocalizedText(
             en="Open the brief and tap “I'll be there”, so that {partner} knows to expect you. "
             "Check in when you arrive.",
-            ro="Deschide brieful și apasă „Voi fi acolo”, ca să anunți gazda. Fă check-in când "
+            ro="Deschide brieful și apasă „Vin sigur”, ca să anunți gazda. Fă check-in când "
             "ajungi.",
         ),
     ),
     Kind.DELIVERABLE_REMINDER: (
         LocalizedText(
-            en="Your Stories are due soon: {title}",
-            ro="Se apropie termenul pentru Stories: {title}",
+            en="Your Stories are due soon",
+            ro="Se apropie termenul pentru Stories",
         ),
         LocalizedText(
             en="Send your proof in the app by {deadline}. Incomplete proof is rated 1 for content.",
@@ -168,23 +170,21 @@ EMAIL_TEXTS = {
         ),
     ),
     Kind.UNANSWERED_REQUESTS_REMINDER: (
-        LocalizedText(
-            en="Creators are waiting: {title}", ro="Creatorii așteaptă un răspuns: {title}"
-        ),
+        LocalizedText(en="Creators are waiting", ro="Creatorii așteaptă un răspuns"),
         LocalizedText(
             en="Some requests have had no answer for two days. Confirm or decline them in the app.",
             ro="Ai cereri fără răspuns de două zile. Confirmă-le sau refuză-le din aplicație.",
         ),
     ),
     Kind.ATTENDANCE_REMINDER: (
-        LocalizedText(en="Who came to {title}?", ro="Cine a venit la „{title}”?"),
+        LocalizedText(en="Who came?", ro="Cine a venit?"),
         LocalizedText(
             en="Mark attendance in the app. It counts towards each creator's score.",
             ro="Notează prezența în aplicație. Ea contează la scorul fiecărui creator.",
         ),
     ),
     Kind.RATING_REMINDER: (
-        LocalizedText(en="Proof is waiting for you: {title}", ro="Ai dovezi de evaluat: {title}"),
+        LocalizedText(en="Proof is waiting for you", ro="Ai dovezi de evaluat"),
         LocalizedText(
             en="Rate the Stories in the app. Proof left for seven days is accepted without a "
             "rating.",

@@ -84,17 +84,17 @@ def _build_content(pending: PendingEmail) -> EmailContent:
     language, params = pending.language, pending.params or {}
     deadline = _get_deadline(pending)
     values = {
-        "title": pending.title,
         "partner": pending.partner_name,
         "deadline": deadline and format_local_time(deadline, pending.city_slug, language),
     }
-    subject, paragraph = EMAIL_TEXTS[pending.kind]
+    heading, paragraph = EMAIL_TEXTS[pending.kind]
     content = EmailContent(
-        subject=subject.format(language, **values),
+        subject=heading.format(language),
         paragraphs=[paragraph.format(language, **values)],
         quote=params.get("reason") or params.get("subject"),
     )
     if pending.experience_id:
+        content.heading, content.subject = content.subject, f"{content.subject} · {pending.title}"
         # The street address is for confirmed creators.
         is_confirmed = pending.request_state is AccessRequestState.CONFIRMED
         address = [pending.address_text] if is_confirmed and pending.kind in _ADDRESS_KINDS else []

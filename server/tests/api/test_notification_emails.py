@@ -122,7 +122,7 @@ def test_toggle_stops_a_confirmation_but_not_a_cancellation(attendee):
 
     (message,) = deliver_emails()
 
-    assert message["Subject"].startswith("Cancelled")
+    assert message["Subject"] == "Experience cancelled · Jazz; {late} & <loud>"
 
 
 def test_deleted_user_is_not_emailed(app):

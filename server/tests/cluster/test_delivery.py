@@ -66,7 +66,7 @@ def test_confirmation_reaches_a_socket_on_the_other_worker_and_the_mailbox(
     confirm_request(access_request)
 
     assert socket.receive_topics() == ["activity", "experiences"]
-    assert wait_for_subjects(cluster, access_request) == ["You're confirmed: Late jazz"]
+    assert wait_for_subjects(cluster, access_request) == ["You're confirmed · Late jazz"]
 
 
 def test_invitation_from_the_scheduler_reaches_the_socket(client, connect_socket):
@@ -97,7 +97,7 @@ def test_write_succeeds_without_smtp_and_the_mail_arrives_once_after_recovery(
         cluster.smtp.start()
 
     assert status == 200
-    assert wait_for_subjects(cluster, access_request) == ["You're confirmed: Late jazz"]
+    assert wait_for_subjects(cluster, access_request) == ["You're confirmed · Late jazz"]
 
 
 def test_write_succeeds_while_valkey_does_not_answer_and_the_event_follows(
@@ -127,7 +127,7 @@ def test_write_and_mail_succeed_without_valkey_and_sockets_restart_after_recover
     finally:
         cluster.valkey.start()
 
-    assert (status, subjects) == (200, ["You're confirmed: Late jazz"])
+    assert (status, subjects) == (200, ["You're confirmed · Late jazz"])
     # The app reconnects and refetches, which covers the events that it missed.
     assert socket.wait_until_disconnected()
     later_socket = connect_socket(client.sign_in(get_creator(later_request)))

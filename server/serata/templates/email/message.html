@@ -24,7 +24,7 @@
       <table role="presentation" width="100%" cellpadding="0" cellspacing="0" style="max-width:540px;table-layout:fixed;overflow-wrap:break-word;{{ sans }}">
         <tr><td style="padding:22px 28px;background:#1a3c34;border-radius:18px 18px 0 0;border-bottom:3px solid #e8b930;color:#f5f0e6;font-size:26px;line-height:32px;{{ serif }}">Serata</td></tr>
         <tr><td class="surface" style="padding:28px;background:#ffffff;border-radius:0 0 18px 18px">
-          <h1 class="text" style="margin:0;color:#1a1a1a;font-size:25px;line-height:32px;{{ serif }}">{{ content.subject }}</h1>
+          <h1 class="text" style="margin:0;color:#1a1a1a;font-size:25px;line-height:32px;{{ serif }}">{{ content.heading or content.subject }}</h1>
           {%- for paragraph in content.paragraphs %}
           <p class="text" style="margin:14px 0 0;color:#1a1a1a;font-size:16px;line-height:24px">{{ paragraph }}</p>
           {%- endfor %}
