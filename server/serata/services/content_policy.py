@@ -60,9 +60,7 @@ class _FoldedText:
         return " ".join(phrase.split()).lstrip(".,;! ")
 
 
-def enforce_content_policy(
-    fields: Mapping[str, str | None], *, country_code: str, allow_contact_details: bool = False
-) -> None:
+def enforce_content_policy(fields: Mapping[str, str | None], *, country_code: str) -> None:
     """Check each text in `fields`, which is keyed by request field path.
 
     Raises `PaymentOfferError` or `ContactDetailsError` for the first offending field, with the
@@ -72,7 +70,7 @@ def enforce_content_policy(
         if not text:
             continue
         refuse_payment_offer(text, field=field)
-        if not allow_contact_details and (phrase := find_contact_details(text, country_code)):
+        if phrase := find_contact_details(text, country_code):
             raise ContactDetailsError(
                 f"{field} contains contact details", field=field, params={"phrase": phrase}
             )

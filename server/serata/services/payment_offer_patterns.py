@@ -43,13 +43,14 @@ _EXPOSURE = "(?:{}|{})".format(
     _join_words(
         "videos?, videoclip(?:uri)?, clip(?:s|uri)?, mentiun(?:e|i), mentions?, tag(?:s|uri)?,"
         " promovar(?:e|ea|ii), promotion, continut(?:ul)?, content, vizualizari, views, urmaritori,"
-        " followers, expunere, exposure, reclama, colaborare, collab(?:oration)?"
+        " followers, expunere, exposure, reclama, colaborare, collab(?:oration)?,"
+        " deliverables?, your time, timpul tau"
     ),
 )
 _DETERMINER = _join_words(
     r"fiecare, fiecarei, un, o, unui, unei, orice, cele, doua, trei, patru, de, set, each, every,"
     r" an?, the, your, any, one, two, three, four, extra, short, good, positive, instagram, insta,"
-    r" ig, google, 5-star, five-star, \d{1,6}(?:[-–]\d)?k?"
+    r" ig, cel mai bun, cea mai buna, best, google, 5-star, five-star, \d{1,6}(?:[-–]\d)?k?"
 )
 _PER = _join_words("pe, per, pentru, pt, ptr, la, in schimbul, for, in (?:exchange|return) for")
 _PUBLISH = _join_words(
@@ -64,13 +65,14 @@ _FOR_EXPOSURE = (
 _CREATORS = _join_words("(?:the |our |all )?(?:creators?|influencers?), creatorii?, influencerii?")
 _WE_PAY = _join_words(
     "platim, achitam, remuneram, (?:vom|putem) (?:plati|achita|remunera), platesc eu,"
-    " (?:we|i)(?:'ll| will| can| also| do)? (?:pay|compensate), we(?:'re| are) paying,"
+    " rasplatim, recompensam,"
+    " (?:we|i)(?:'ll| will| can| also| do)? (?:pay|compensate|reward), we(?:'re| are) paying,"
     " (?:happy|willing|ready) to pay"
 )
 _GIVE = _join_words(
     "oferim, ofer, (?:se )?ofera, dam, acordam, viram, transferam, trimitem, primesti, primiti,"
     " primeste, primesc, (?:vei|veti|va|vor) (?:primi|castiga), vom (?:oferi|da|vira|transfera),"
-    " castigi, castiga, castigati, incasezi, gets?, receives?, earns?,"
+    " castigi, castiga, castigati, incasezi, faci, gets?, receives?, earns?, make,"
     " (?:offer|offering|give|send|transfer|wire|revolut)(?: you)?"
 )
 _FEE = _join_words(
@@ -85,6 +87,10 @@ _ENGAGEMENT = _join_words(
     " collab(?:s|orations?)?, campaigns?, partnerships?, promo(?:tions?)?, posts?, stories,"
     " reels?, reviews?, gigs?, opportunit(?:y|ies), sponsorships?"
 )
+# After a word for money, these make it a refund, a way to pay or the cost of something.
+_PAYMENT_DETAIL = _join_words(r"inapoi, back, cu cardul, la, de la, at, \w{1,20}(?:ii|ului)")
+_REWARDED = _join_words("(?:platit|recompensat|rasplatit)[aei]?, paid, compensated, rewarded")
+_PERCENTAGE = r"(?<!\d)\d{1,2} ?%"
 
 PAYMENT_OFFER = _compile_alternatives(
     rf"(?:{_AMOUNT}|{_MONEY}|\bpay\b|\bpaid\b|\bse plateste\b){_FOR_EXPOSURE}",
@@ -92,11 +98,18 @@ PAYMENT_OFFER = _compile_alternatives(
     rf"{_WE_PAY}(?:(?: cu| noi)? (?:{_SUM}|{_CREATORS}|(?:in )?{_MONEY})|{_FOR_EXPOSURE})",
     rf"{_WE_PAY} (?:bine|well|generously|you(?! back))\b",
     rf"\b(?:te|va) (?:si )?{_WE_PAY}(?! (?:noi )?\w{{1,20}}(?:ul|le|a)\b)",
-    rf"{_GIVE} (?:{_SUM}|(?:{_MODIFIERS})?{_MONEY}(?! (?:inapoi|back|cu cardul|la|de la|at)\b))",
+    rf"{_GIVE} (?:{_SUM}|(?:{_MODIFIERS})?{_MONEY}(?! {_PAYMENT_DETAIL}))",
     r"\b(?:vei fi|veti fi|esti|sunteti|o sa fii|sa fii) (?:si |bine )?platit[aei]?\b",
     r"\b(?:get|gets|getting|you(?:'ll| will) (?:also )?be|you(?:'re| are)) (?:paid|compensated)\b",
     rf"{_CREATORS} (?:sunt|vor fi|are|will be) (?:platiti|paid|compensated)\b",
     _FEE,
+    rf"{_REWARDED} (?:cu|with) {_SUM}",
+    rf"\b(?:plata|platit|paid|pay|payment|rate): {_SUM}",
+    rf"(?:{_ENGAGEMENT}|\b(?:this(?: one)?|it)) pays {_SUM}",
+    rf"{_WE_PAY} (?:each|every|fiecare) {_PUBLICATION}",
+    rf"{_AMOUNT}(?: ?/ ?| {_PER} (?:fiecare |each )?)(?:creator|influencer)\b",
+    rf"\b(?:cina|dinner) \+ {_AMOUNT}",
+    rf"\bcomision (?:de )?{_PERCENTAGE} din\b|\bearns? {_PERCENTAGE} commission\b",
     rf"{_ENGAGEMENT} (?:(?:este|e|sunt|va fi|vor fi|is|are|will be) )?"
     r"(?:platit[ae]?|paid|contra cost|cu plata|pe bani)\b",
     rf"\bpaid (?:instagram |brand |creator )?{_ENGAGEMENT}",
@@ -120,6 +133,10 @@ _GUEST_PAYS = _join_words(
     "achiti, achitati, platesti, platiti, se achita, garantie, depozit, avans, intrarea?, bacsis,"
     " you pay, bring, deposit, entry, cloakroom, garderoba, tip"
 )
+_SUM_NOUN = _join_words(
+    "suma, bonus, plata, onorariu, remuneratie, recompensa, premiu, tarif, fee, comision, buget,"
+    " jur, mult, putin"
+)
 _LABEL = _join_words(
     "label(?:s|led|ed)?, tag, tool, toggle, sticker, disclosure, eticheta, etichetei, mark, use,"
     " enable, turn on, optiunea, functia, mentiunea, marcajul, marcheaza, marcati, bifeaza,"
@@ -136,6 +153,10 @@ HONEST_WORDING = _compile_alternatives(
     rf"(?:{_IN_KIND}|{_VALUE}|{_GUEST_PAYS}):? (?:{_LINKING_WORD} ){{0,3}}{_AMOUNT}",
     rf"{_AMOUNT} (?:{_LINKING_WORD} ){{0,3}}(?:{_IN_KIND}|(?:off|worth|deposit|to spend)\b)",
     rf"{_AMOUNT} de cheltuit\b",
+    # "Rochie de 900 lei" states what a thing is worth, whichever noun names it.
+    rf"\b(?!{_SUM_NOUN})\w{{2,20}} de (?:pana la )?{_AMOUNT}(?! ?/| pe | per | cash)",
+    rf"\b(?:donam|doneaza|donates?) {_SUM}|{_AMOUNT}[^.!?]{{0,30}}? (?:to|for) charity\b",
+    r"\b(?:nota de plata|worth the money|value for money)\b",
     rf"{_LABEL}[^.!?]{{0,30}}?{_DISCLOSURE}",
     rf"{_DISCLOSURE}\W{{1,3}}{_LABEL}",
     rf"[\"„“«]{_DISCLOSURE}[\"”“»]",
