@@ -13,6 +13,8 @@ jest.mock(
 );
 jest.mock("react-native-gesture-handler/src/handlers/gestures/installUIRuntimeBindings");
 jest.mock("react-native-gesture-handler/lib/module/handlers/gestures/installUIRuntimeBindings");
+// The test renderer has no native views, so it has no node handles.
+jest.mock("@gorhom/bottom-sheet/src/utilities/findNodeHandle", () => ({ findNodeHandle: () => 1 }));
 
 // Testing Library would put the glyph of a hidden icon into its control's accessible name.
 jest.mock("@expo/vector-icons/Ionicons", () => ({ __esModule: true, default: () => null }));
