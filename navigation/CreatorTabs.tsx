@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useGetCalendar } from "@/api/generated/briefs/briefs";
 import { useGetInvitationCount } from "@/api/generated/invitations/invitations";
 import { getTabOptions, useTabBarOptions } from "@/navigation/tabOptions";
 import type { CreatorTabParamList } from "@/navigation/types";
@@ -17,6 +18,8 @@ export function CreatorTabs(): ReactElement {
   const { t } = useTranslation();
   const tabBarOptions = useTabBarOptions();
   const invitationCount = useGetInvitationCount().data?.count;
+  // Keeps the calendar and its briefs cached for offline use, even if its tab is never opened.
+  useGetCalendar(undefined, { query: { notifyOnChangeProps: [] } });
   return (
     <Tab.Navigator screenOptions={tabBarOptions}>
       <Tab.Screen

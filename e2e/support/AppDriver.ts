@@ -3,6 +3,7 @@ import { createInstance, type TFunction } from "i18next";
 
 import type { ErrorResponse, Session } from "@/api/generated/model";
 import { matchRoute } from "@/dev/fakeApi/operations";
+import { collectConsoleErrors } from "@/e2e/support/checks";
 import { en } from "@/locales/en";
 import { ro } from "@/locales/ro";
 
@@ -18,6 +19,7 @@ const IMAGE_FADE_MS = 250;
 export class AppDriver {
   /** Translate a key into the language of the current variant. */
   readonly t: TFunction;
+  readonly consoleErrors: string[];
   private readonly pendingRequests = new Set<Request>();
 
   constructor(
@@ -32,6 +34,7 @@ export class AppDriver {
       interpolation: { escapeValue: false },
     });
     this.t = i18n.t;
+    this.consoleErrors = collectConsoleErrors(page);
     page.on("request", (request) => this.pendingRequests.add(request));
     page.on("requestfinished", (request) => this.pendingRequests.delete(request));
     page.on("requestfailed", (request) => this.pendingRequests.delete(request));

@@ -4,11 +4,7 @@ import { expect, test as baseTest } from "@playwright/test";
 
 import { httpClient } from "@/api/client";
 import { AppDriver } from "@/e2e/support/AppDriver";
-import {
-  collectConsoleErrors,
-  findAccessibilityViolations,
-  findHorizontalOverflow,
-} from "@/e2e/support/checks";
+import { findAccessibilityViolations, findHorizontalOverflow } from "@/e2e/support/checks";
 
 // Scenarios arrange their state through the generated client.
 httpClient.defaults.baseURL = process.env.TEST_API_URL;
@@ -19,10 +15,9 @@ export const MAIN_STATE = { tag: "@main" };
 /** Declare one screen state. When its body returns, the screen is captured and checked. */
 export const scenario = baseTest.extend<{ app: AppDriver }>({
   app: async ({ page, locale }, runScenario, testInfo) => {
-    const consoleErrors = collectConsoleErrors(page);
     const app = new AppDriver(page, locale);
     await runScenario(app);
-    expect.soft(consoleErrors, "console errors").toEqual([]);
+    expect.soft(app.consoleErrors, "console errors").toEqual([]);
     if (testInfo.errors.length > 0) return;
 
     await app.waitUntilSettled();

@@ -16,10 +16,9 @@ export function createWorkspace(paths: string[] = []) {
 
 /** Run a package's executable outside Jest's environment. Throws with its output if it fails. */
 export function runTool(command: string[], { cwd = ".", env = {} } = {}) {
-  const { NODE_ENV: _, ...inheritedEnv } = process.env;
   execFileSync("npx", command, {
     cwd,
-    env: { ...inheritedEnv, EXPO_OFFLINE: "1", ...env } as NodeJS.ProcessEnv,
+    env: { ...process.env, NODE_ENV: "production", EXPO_OFFLINE: "1", ...env },
     stdio: "pipe",
   });
 }
