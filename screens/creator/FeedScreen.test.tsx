@@ -1,0 +1,127 @@
+import { screen, userEvent, waitFor } from "@testing-library/react-native";
+
+import { getFeed, getFeedSummary, listFeedDetails } from "@/api/generated/discovery/discovery";
+import type { FeedCard } from "@/api/generated/model";
+import { buildExperienceDetail, buildFeedCard, buildFeedSummary } from "@/dev/fakeApi/fixtures/discovery";
+import { FeedScreen } from "@/screens/creator/FeedScreen";
+import { pickDateTime, setAirplaneMode, waitUntilCached } from "@/tests/support/device";
+import { storeFakeSession } from "@/tests/support/fakeSession";
+import { buildUser } from "@/dev/fakeApi/fixtures/users";
+import { server } from "@/tests/support/fakeServer";
+import { pressButton, selectOption } from "@/tests/support/interactions";
+import { renderApp } from "@/tests/support/renderApp";
+import { renderScreen } from "@/tests/support/renderScreen";
+
+const SPA_CARD = buildFeedCard({ id: "2", title: "Herbal ritual", type: "spa" });
+
+function respondWithCards(...cards: FeedCard[]) {
+  server.respond(getFeed, ({ query }) => ({
+    items: cards.filter(({ type }) => !query.type || type === query.type),
+    nextCursor: null,
+  }));
+  server.respond(getFeedSummary, buildFeedSummary({ experienceCount: cards.length }));
+  server.respond(listFeedDetails, {
+    items: cards.map(({ id, title }) => buildExperienceDetail({ id, title })),
+  });
+}
+
+async function pressChip(name: string) {
+  await userEvent.press(await screen.findByRole("checkbox", { name }));
+}
+
+it("shows each card's venue, type, city, time and spots", async () => {
+  respondWithCards(
+    buildFeedCard({ isInvited: true }),
+    { ...SPA_CARD, spotsLeft: 0, isWaitlistOnly: true, requestState: "waitlisted" },
+  );
+  await renderScreen(FeedScreen);
+
+  expect(await screen.findByText("Casa Lumen · Dining · București · 19:30")).toBeOnTheScreen();
+  for (const text of ["You're invited", "2 spots left", "Full · waitlist open", "On the waitlist"]) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
+  expect(await screen.findByText("2 cities · 2 open")).toBeOnTheScreen();
+});
+
+it("opens the detail of a card", async () => {
+  respondWithCards(buildFeedCard(), SPA_CARD);
+  const { onNavigate } = await renderScreen(FeedScreen);
+
+  await pressButton(/Herbal ritual/);
+
+  expect(onNavigate).toHaveBeenCalledWith("ExperienceDetail", { experienceId: "2" });
+});
+
+it("links the empty feed to the creator's preferences", async () => {
+  respondWithCards();
+  const { onNavigate } = await renderScreen(FeedScreen);
+
+  await screen.findByText("No invitations match your interests yet — widen your availability.");
+  await pressButton("Edit availability");
+
+  expect(onNavigate).toHaveBeenCalledWith("Preferences", undefined);
+});
+
+it("filters by a type chip", async () => {
+  respondWithCards(buildFeedCard(), SPA_CARD);
+  await renderScreen(FeedScreen);
+  await screen.findByText("Winter tasting menu");
+
+  await pressChip("Spa");
+
+  expect(await screen.findByText("Casa Lumen · Spa · București · 19:30")).toBeOnTheScreen();
+  expect(screen.queryByText("Winter tasting menu")).not.toBeOnTheScreen();
+});
+
+it("clears a filter that matches nothing", async () => {
+  respondWithCards(buildFeedCard());
+  await renderScreen(FeedScreen);
+  await pressChip("Spa");
+
+  await pressButton("Clear filters");
+
+  expect(await screen.findByText("Winter tasting menu")).toBeOnTheScreen();
+});
+
+it("sends the city and the date chosen in the sheet", async () => {
+  respondWithCards(buildFeedCard());
+  await renderScreen(FeedScreen);
+  await pressButton("Filters");
+
+  await selectOption("City", "Cluj-Napoca");
+  await pressButton(/^From, /);
+  await pickDateTime(new Date(2099, 0, 15));
+
+  await waitFor(() =>
+    expect(server.getRequests(getFeed).at(-1)?.query).toEqual({
+      city: "cluj-napoca",
+      from: "2099-01-15",
+    }),
+  );
+});
+
+it("retries after a failed load", async () => {
+  respondWithCards();
+  server.fail(getFeed);
+  await renderScreen(FeedScreen);
+  await screen.findByText("Couldn't load this");
+
+  respondWithCards(buildFeedCard());
+  await pressButton("Try again");
+
+  expect(await screen.findByText("Winter tasting menu")).toBeOnTheScreen();
+});
+
+it("opens a card's detail after an offline cold start, from one request per page", async () => {
+  respondWithCards(buildFeedCard(), SPA_CARD);
+  await storeFakeSession(buildUser());
+  await renderApp();
+  await waitUntilCached("Seven courses built around");
+  await setAirplaneMode(true);
+  await renderApp();
+
+  await pressButton(/Herbal ritual/);
+
+  expect(await screen.findByText(/^Seven courses built around/)).toBeOnTheScreen();
+  expect(server.getRequests(listFeedDetails).map(({ query }) => query)).toEqual([{ ids: "1,2" }]);
+});
