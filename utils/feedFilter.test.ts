@@ -1,4 +1,9 @@
-import { countActiveFilters, EMPTY_FEED_FILTER, getWeekendRange, toFeedParams } from "@/utils/feedFilter";
+import {
+  countActiveFilters,
+  EMPTY_FEED_FILTER,
+  getWeekendRange,
+  toFeedParams,
+} from "@/utils/feedFilter";
 
 it.each([
   ["2027-01-11", "2027-01-15"],

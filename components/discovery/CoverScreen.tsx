@@ -2,16 +2,24 @@ import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { StyleSheet, View } from "react-native";
+import Animated, {
+  interpolate,
+  useAnimatedScrollHandler,
+  useAnimatedStyle,
+  useSharedValue,
+} from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { Image } from "@/api/generated/model";
-import { Column, IconButton, OfflineBanner, RemoteImage, Row } from "@/components/ui";
+import { Column, IconButton, OfflineBanner, RemoteImage, Row, Text } from "@/components/ui";
 import { useScrollProps } from "@/components/ui/useScrollProps";
-import { spacing } from "@/constants/theme";
+import { sizes, spacing } from "@/constants/theme";
 import { createThemedStyles } from "@/hooks/useTheme";
 
 interface CoverScreenProps {
+  /** Shown in the bar that replaces the cover once it has scrolled away. */
+  title: string;
   cover: Image | null;
   /** Floats over the cover, opposite the back button. */
   action: ReactNode;
@@ -20,8 +28,12 @@ interface CoverScreenProps {
   children: ReactNode;
 }
 
+const COVER_HEIGHT = 348;
+const BAR_FADE_DISTANCE = 48;
+
 /** The frame of a pushed screen whose cover runs edge to edge under the status bar. */
 export function CoverScreen({
+  title,
   cover,
   action,
   footer,
@@ -34,18 +46,44 @@ export function CoverScreen({
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const { refreshControl } = useScrollProps(onRefresh);
+  const scrollOffset = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler(({ contentOffset }) => {
+    scrollOffset.set(contentOffset.y);
+  });
+  const barHeight = insets.top + sizes.touchTarget + 2 * spacing.sm;
+  const fadeEnd = COVER_HEIGHT - barHeight;
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(
+      scrollOffset.get(),
+      [fadeEnd - BAR_FADE_DISTANCE, fadeEnd],
+      [0, 1],
+      "clamp",
+    ),
+  }));
+
   return (
     <View style={styles.screen}>
       {isFocused && <StatusBar style="light" />}
-      <ScrollView refreshControl={refreshControl}>
-        <RemoteImage image={cover} style={styles.cover} />
+      <Animated.ScrollView refreshControl={refreshControl} onScroll={handleScroll}>
+        <RemoteImage image={cover} hasThumbnailPlaceholder style={styles.cover} />
         <Column style={styles.body}>
           <OfflineBanner />
           {children}
         </Column>
-      </ScrollView>
-      <View style={[styles.statusBarScrim, { height: insets.top }]} />
-      <Row justify="space-between" style={[styles.controls, { top: insets.top + spacing.sm }]}>
+      </Animated.ScrollView>
+      <View style={[styles.overlay, styles.statusBarScrim, { height: insets.top }]} />
+      <Row
+        justify="space-between"
+        style={[styles.overlay, styles.bar, { height: barHeight, paddingTop: insets.top }]}
+      >
+        <Animated.View
+          aria-hidden
+          style={[StyleSheet.absoluteFill, styles.titleBar, { paddingTop: insets.top }, fadeStyle]}
+        >
+          <Text variant="titleSmall" color="onBrand" align="center" numberOfLines={1}>
+            {title}
+          </Text>
+        </Animated.View>
         <IconButton
           icon="chevron-back"
           variant="overlay"
@@ -61,13 +99,15 @@ export function CoverScreen({
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  cover: { width: "100%", aspectRatio: 1.12, maxHeight: 420 },
+  cover: { height: COVER_HEIGHT },
   body: { paddingHorizontal: spacing.gutter, paddingTop: spacing.lg, paddingBottom: spacing.xl },
-  statusBarScrim: { position: "absolute", left: 0, right: 0, backgroundColor: colors.scrim },
-  controls: {
-    position: "absolute",
-    left: spacing.lg,
-    right: spacing.lg,
-    pointerEvents: "box-none",
+  overlay: { position: "absolute", top: 0, left: 0, right: 0 },
+  statusBarScrim: { backgroundColor: colors.scrim },
+  bar: { paddingHorizontal: spacing.lg, pointerEvents: "box-none" },
+  titleBar: {
+    justifyContent: "center",
+    paddingHorizontal: spacing.lg + sizes.touchTarget + spacing.sm,
+    backgroundColor: colors.brand,
+    pointerEvents: "none",
   },
 }));

@@ -1,9 +1,11 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import type { OwnRequest } from "@/api/generated/model";
 import { useWithdrawRequest } from "@/api/generated/requests/requests";
 import { Button, ConfirmSheet } from "@/components/ui";
+import { spacing } from "@/constants/theme";
 import { useToast } from "@/context/ToastContext";
 import { useIsOffline } from "@/hooks/useIsOffline";
 
@@ -26,8 +28,9 @@ export function WithdrawButton({ request }: { request: OwnRequest }): ReactEleme
     <>
       <Button
         label={t(`discovery.withdraw.${state}.action`)}
-        variant="outline"
+        variant="text"
         size="medium"
+        style={styles.button}
         isDisabled={isOffline}
         onPress={() => setIsSheetOpen(true)}
       />
@@ -45,3 +48,5 @@ export function WithdrawButton({ request }: { request: OwnRequest }): ReactEleme
     </>
   );
 }
+
+const styles = StyleSheet.create({ button: { marginVertical: -spacing.sm } });

@@ -5,7 +5,7 @@ import { excludeCreator, inviteCreator } from "@/api/generated/matching/matching
 import type { MatchingCreator } from "@/api/generated/model";
 import { RequestStatusTag } from "@/components/discovery/RequestStatusTag";
 import type { Decision } from "@/components/moderation/ReasonSheet";
-import { Avatar, Button, ButtonRow, Card, Column, Row, Tag, Text } from "@/components/ui";
+import { Avatar, Button, Card, Column, Row, Tag, Text } from "@/components/ui";
 import { useFormatters } from "@/hooks/useFormatters";
 import { joinMetadata } from "@/utils/text";
 
@@ -64,7 +64,7 @@ export function MatchingCreatorCard({
   return (
     <Card>
       <Row>
-        <Avatar image={creator.photo} name={displayName} size={52} />
+        <Avatar image={creator.photo} name={displayName} size={44} />
         <Column gap="xs" isFlexible>
           <Text variant="header">{displayName}</Text>
           <Text variant="metadata">
@@ -78,11 +78,11 @@ export function MatchingCreatorCard({
           </Text>
           <StateTag creator={creator} />
         </Column>
+        <Column gap="sm">
+          {creator.canInvite && renderAction("invite")}
+          {!creator.isExcluded && renderAction("exclude")}
+        </Column>
       </Row>
-      <ButtonRow>
-        {creator.canInvite && renderAction("invite")}
-        {!creator.isExcluded && renderAction("exclude")}
-      </ButtonRow>
     </Card>
   );
 }

@@ -12,6 +12,8 @@ interface RemoteImageProps {
   image: ApiImage | null | undefined;
   /** Use `thumbnail` for a frame up to about 120 points wide. */
   size?: "full" | "thumbnail";
+  /** Shows the thumbnail, which a list has already cached, until the full image loads. */
+  hasThumbnailPlaceholder?: boolean;
   contentFit?: ImageContentFit;
   /** Omit for a decorative picture. */
   accessibilityLabel?: string;
@@ -26,6 +28,7 @@ const FADE_IN_MS = 200;
 export function RemoteImage({
   image,
   size = "full",
+  hasThumbnailPlaceholder = false,
   contentFit = "cover",
   accessibilityLabel = "",
   style,
@@ -39,6 +42,10 @@ export function RemoteImage({
       {image ? (
         <Image
           source={{ uri: resolveImageUrl(size === "full" ? image.url : image.thumbnailUrl) }}
+          placeholder={
+            hasThumbnailPlaceholder ? { uri: resolveImageUrl(image.thumbnailUrl) } : undefined
+          }
+          placeholderContentFit={contentFit}
           recyclingKey={String(image.id)}
           contentFit={contentFit}
           transition={FADE_IN_MS}

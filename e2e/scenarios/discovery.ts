@@ -34,7 +34,7 @@ scenario("feed scrolled", MAIN_STATE, async ({ app }) => {
 
 scenario("feed filter", MAIN_STATE, async ({ app }) => {
   await openAsCreator(app);
-  await app.press(app.t("common.experienceTypes.dining"));
+  await app.press(app.t("discovery.feed.thisWeekend"));
   await app.press(app.t("discovery.filter.title"));
   await app.expectText(app.t("discovery.filter.from"));
 });

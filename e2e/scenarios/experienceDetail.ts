@@ -36,7 +36,11 @@ async function openDetail(app: AppDriver, overrides: Partial<ExperienceDetail> =
   const experienceId = items.find(({ title }) => title === "Seasonal tasting menu")?.id ?? "";
   const detail = await getExperienceDetail(experienceId, authorizeAs(creator));
   await app.respond(listFeedDetails, { items: [] });
-  await app.respond(getExperienceDetail, { ...detail, canRequest: !overrides.request, ...overrides });
+  await app.respond(getExperienceDetail, {
+    ...detail,
+    canRequest: !overrides.request,
+    ...overrides,
+  });
   await app.open(creator);
   await app.navigate("ExperienceDetail", { experienceId });
   await app.expectText(detail.description);

@@ -3,7 +3,11 @@ import { cleanup, screen } from "@testing-library/react-native";
 import { getExperienceDetail } from "@/api/generated/discovery/discovery";
 import type { ExperienceDetail, OwnRequest } from "@/api/generated/model";
 import { requestAccess, withdrawRequest } from "@/api/generated/requests/requests";
-import { buildExperienceDetail, buildOwnRequest, buildRequestReceipt } from "@/dev/fakeApi/fixtures/discovery";
+import {
+  buildExperienceDetail,
+  buildOwnRequest,
+  buildRequestReceipt,
+} from "@/dev/fakeApi/fixtures/discovery";
 import { ExperienceDetailScreen } from "@/screens/creator/ExperienceDetailScreen";
 import { setAirplaneMode } from "@/tests/support/device";
 import { server } from "@/tests/support/fakeServer";
@@ -112,13 +116,13 @@ it("withdraws only after the sheet's confirmation", async () => {
 
 it("celebrates a confirmation once, and then links to the brief", async () => {
   await renderDetail({ request: CONFIRMED });
-  await screen.findByText("You're on the list");
+  await screen.findByText("You're in");
   await cleanup();
 
   const { onNavigate } = await renderDetail({ request: CONFIRMED });
   await pressButton("Open brief");
 
-  expect(screen.queryByText("You're on the list")).not.toBeOnTheScreen();
+  expect(screen.queryByText("You're in")).not.toBeOnTheScreen();
   expect(onNavigate).toHaveBeenCalledWith("Brief", { requestId: "7" });
 });
 

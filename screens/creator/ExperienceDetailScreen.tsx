@@ -49,6 +49,7 @@ export function ExperienceDetailScreen({
   const { request } = detail;
   return (
     <CoverScreen
+      title={detail.title}
       cover={detail.cover}
       action={
         <IconButton

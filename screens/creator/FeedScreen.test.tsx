@@ -2,7 +2,11 @@ import { screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import { getFeed, getFeedSummary, listFeedDetails } from "@/api/generated/discovery/discovery";
 import type { FeedCard } from "@/api/generated/model";
-import { buildExperienceDetail, buildFeedCard, buildFeedSummary } from "@/dev/fakeApi/fixtures/discovery";
+import {
+  buildExperienceDetail,
+  buildFeedCard,
+  buildFeedSummary,
+} from "@/dev/fakeApi/fixtures/discovery";
 import { FeedScreen } from "@/screens/creator/FeedScreen";
 import { pickDateTime, setAirplaneMode, waitUntilCached } from "@/tests/support/device";
 import { storeFakeSession } from "@/tests/support/fakeSession";
@@ -30,14 +34,21 @@ async function pressChip(name: string) {
 }
 
 it("shows each card's venue, type, city, time and spots", async () => {
-  respondWithCards(
-    buildFeedCard({ isInvited: true }),
-    { ...SPA_CARD, spotsLeft: 0, isWaitlistOnly: true, requestState: "waitlisted" },
-  );
+  respondWithCards(buildFeedCard({ isInvited: true }), {
+    ...SPA_CARD,
+    spotsLeft: 0,
+    isWaitlistOnly: true,
+    requestState: "waitlisted",
+  });
   await renderScreen(FeedScreen);
 
   expect(await screen.findByText("Casa Lumen · Dining · București · 19:30")).toBeOnTheScreen();
-  for (const text of ["You're invited", "2 spots left", "Full · waitlist open", "On the waitlist"]) {
+  for (const text of [
+    "You're invited",
+    "2 spots left",
+    "Full · waitlist open",
+    "On the waitlist",
+  ]) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
   expect(await screen.findByText("2 cities · 2 open")).toBeOnTheScreen();

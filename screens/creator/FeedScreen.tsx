@@ -57,6 +57,7 @@ export function FeedScreen(): ReactElement {
         : summary.experienceCount > 0 &&
             t("discovery.feed.open", { count: summary.experienceCount }),
     );
+  const filterCount = countActiveFilters(filter);
   const clearFilter = (): void => reset(EMPTY_FEED_FILTER);
 
   return (
@@ -68,8 +69,12 @@ export function FeedScreen(): ReactElement {
           <ActivityButton />
           <IconButton
             icon="options"
-            label={t("discovery.filter.title")}
-            badgeCount={countActiveFilters(filter)}
+            label={
+              filterCount > 0
+                ? t("discovery.filter.active", { count: filterCount })
+                : t("discovery.filter.title")
+            }
+            badgeCount={filterCount}
             onPress={() => setIsSheetOpen(true)}
           />
         </>

@@ -1,7 +1,12 @@
 import { screen } from "@testing-library/react-native";
 
 import { listFeedDetails } from "@/api/generated/discovery/discovery";
-import { acceptInvitation, dismissInvitation, getInvitationCount, listInvitations } from "@/api/generated/invitations/invitations";
+import {
+  acceptInvitation,
+  dismissInvitation,
+  getInvitationCount,
+  listInvitations,
+} from "@/api/generated/invitations/invitations";
 import { buildInvitationCard, buildRequestReceipt } from "@/dev/fakeApi/fixtures/discovery";
 import { InvitationsScreen } from "@/screens/creator/InvitationsScreen";
 import { setAirplaneMode } from "@/tests/support/device";

@@ -1,6 +1,12 @@
 import { screen } from "@testing-library/react-native";
 
-import { excludeCreator, getMatchingExperience, inviteCreator, listMatchingCreators, runMatching } from "@/api/generated/matching/matching";
+import {
+  excludeCreator,
+  getMatchingExperience,
+  inviteCreator,
+  listMatchingCreators,
+  runMatching,
+} from "@/api/generated/matching/matching";
 import { buildMatchingCreator, buildMatchingExperience } from "@/dev/fakeApi/fixtures/discovery";
 import { buildUser } from "@/dev/fakeApi/fixtures/users";
 import { MatchingOverrideScreen } from "@/screens/moderator/MatchingOverrideScreen";

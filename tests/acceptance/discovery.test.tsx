@@ -26,7 +26,14 @@ it("acceptance check 3: a published dinner invites a matching creator and is in 
 
 it("acceptance check 4: filtering by one city shows only that city's cards", async () => {
   const creator = await createVerifiedCreator();
-  await updatePreferences({ extraCities: ["iasi"], interests: ["dining"], availability: { weekdays: [0, 1, 2, 3, 4, 5, 6], timeFrom: "00:00", timeTo: "23:59" } }, authorizeAs(creator));
+  await updatePreferences(
+    {
+      extraCities: ["iasi"],
+      interests: ["dining"],
+      availability: { weekdays: [0, 1, 2, 3, 4, 5, 6], timeFrom: "00:00", timeTo: "23:59" },
+    },
+    authorizeAs(creator),
+  );
   await publishExperience(await createVerifiedPartner(), { title: "Dinner in the capital" });
   await publishExperience(await createVerifiedPartner({ city: "iasi" }), {
     title: "Dinner in Moldavia",
@@ -64,7 +71,7 @@ async function openConfirmedDetail(hoursBeforeStart: number) {
   await setServerTime(subHours(startAt, hoursBeforeStart));
   await openAppAs(creator);
   await pressButton(/Winter tasting menu/);
-  await screen.findByText("You're on the list");
+  await screen.findByText("You're in");
   await pressButton("Done");
   await screen.findByText("Your spot is confirmed");
 }

@@ -562,9 +562,17 @@ def upgrade() -> None:
         op.f("ix_creator_profiles_display_name"), "creator_profiles", ["display_name"], unique=False
     )
     op.create_index(
-        op.f("ix_creator_profiles_ranking_score"),
+        "ix_creator_profiles_matching",
         "creator_profiles",
-        ["ranking_score"],
+        [
+            "ranking_score",
+            "user_id",
+            "interests",
+            "weekday_mask",
+            "available_from_minute",
+            "available_to_minute",
+            "home_city_slug",
+        ],
         unique=False,
     )
     op.create_index(

@@ -22,7 +22,20 @@ class SocialPlatform(StrEnum):
 
 class CreatorProfile(Base):
     __tablename__ = "creator_profiles"
-    __table_args__ = (Index(None, "social_platform", "social_handle"), Index(None, "ranking_score"))
+    __table_args__ = (
+        Index(None, "social_platform", "social_handle"),
+        # In the order of invitations, with every column that matching reads.
+        Index(
+            "ix_creator_profiles_matching",
+            "ranking_score",
+            "user_id",
+            "interests",
+            "weekday_mask",
+            "available_from_minute",
+            "available_to_minute",
+            "home_city_slug",
+        ),
+    )
 
     user_id: Mapped[UserReference] = mapped_column(primary_key=True)
     display_name: Mapped[str] = mapped_column(String(40), index=True)

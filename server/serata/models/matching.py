@@ -51,7 +51,7 @@ class MatchingTask(Base):
     is_daily: Mapped[bool]
     batch_count: Mapped[int] = mapped_column(server_default="0")
     invitation_count: Mapped[int]
-    # The last creator of the previous batch, in descending (ranking_score, id) order.
+    # The last creator that the previous batch read, in descending (ranking_score, id) order.
     cursor_score: Mapped[Decimal] = mapped_column(Numeric(2, 1), server_default="9.9")
     cursor_creator_id: Mapped[int] = mapped_column(BigInteger, server_default="0")
 

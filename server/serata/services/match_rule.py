@@ -105,6 +105,8 @@ _MATCHING_CREATOR_COUNT = (
             bindparam("local_minute"),
         ),
     )
+    # The profile's predicates discard most creators before any lookup.
+    .prefix_with("STRAIGHT_JOIN")
 )
 
 

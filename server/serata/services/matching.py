@@ -1,92 +1,26 @@
 """Sending invitations: one batch of one experience per transaction."""
 
-from decimal import Decimal
-from typing import Any
-
 from sqlalchemy import (
-    Select,
-    SQLColumnExpression,
-    and_,
     bindparam,
     delete,
-    exists,
     insert,
-    or_,
     select,
-    true,
 )
 
 from serata.database import db, execute_statement, lock_record
-from serata.models.access_request import AccessRequest
-from serata.models.creator import CreatorProfile
 from serata.models.experience import Experience
 from serata.models.invitation import Invitation, InvitationState
-from serata.models.matching import MatchingCandidate, MatchingTask
+from serata.models.matching import MatchingTask
 from serata.models.notification import NotificationKind
-from serata.models.user import User, UserStatus
 from serata.runtime import get_now
 from serata.services.invitation_quotas import (
-    IS_BELOW_CAP,
-    SENT_COUNT,
     Recipient,
     consume_quotas,
     lock_matching,
 )
-from serata.services.match_rule import IS_EXCLUDED, IS_MATCH
+from serata.services.matching_recipients import find_recipients
 from serata.services.notifications import notify_users
 
-BATCH_SIZE = 100
-
-
-def _build_batch_statement(
-    source: Select[*tuple[Any, ...]],
-    ranking_score: SQLColumnExpression[Decimal],
-    creator_id: SQLColumnExpression[int],
-) -> Select[*tuple[Any, ...]]:
-    """Select the next recipients from `source`, which has an index on the two sort columns."""
-    return (
-        source.add_columns(creator_id, CreatorProfile.home_city_slug, SENT_COUNT, ranking_score)
-        .join(User, User.id == CreatorProfile.user_id)
-        .where(
-            Experience.id == bindparam("experience_id"),
-            or_(
-                ranking_score < bindparam("cursor_score"),
-                and_(
-                    ranking_score == bindparam("cursor_score"),
-                    creator_id < bindparam("cursor_creator_id"),
-                ),
-            ),
-            IS_MATCH,
-            IS_BELOW_CAP,
-            User.status == UserStatus.VERIFIED,
-            ~IS_EXCLUDED,
-            ~exists().where(
-                Invitation.experience_id == Experience.id, Invitation.creator_id == creator_id
-            ),
-            ~exists().where(
-                AccessRequest.experience_id == Experience.id, AccessRequest.creator_id == creator_id
-            ),
-        )
-        .order_by(ranking_score.desc(), creator_id.desc())
-        .limit(bindparam("batch_size"))
-        # Reading in index order stops at the limit; another join order would sort every match.
-        .prefix_with("STRAIGHT_JOIN")
-    )
-
-
-_PROFILE_BATCH = _build_batch_statement(
-    select().select_from(Experience).join(CreatorProfile, true()),
-    CreatorProfile.ranking_score,
-    CreatorProfile.user_id,
-)
-_CANDIDATE_BATCH = _build_batch_statement(
-    select()
-    .select_from(Experience)
-    .join(MatchingCandidate, MatchingCandidate.city_slug == bindparam("city_slug"))
-    .join(CreatorProfile, CreatorProfile.user_id == MatchingCandidate.creator_id),
-    MatchingCandidate.ranking_score,
-    MatchingCandidate.creator_id,
-)
 _DUE_EXPERIENCE_ID = (
     select(Experience.id)
     .where(Experience.matching_due_at <= bindparam("now"))
@@ -112,9 +46,16 @@ def send_due_invitations() -> bool:
     if task is None:
         return False
     experience = lock_record(Experience, task.experience_id)
-    has_free_spots = experience.is_open(get_now()) and experience.remaining_capacity > 0
-    if not has_free_spots or _send_batch(experience, task) < BATCH_SIZE:
+    cursor = None
+    if experience.is_open(get_now()) and experience.remaining_capacity > 0:
+        recipients, cursor = find_recipients(experience, task)
+        _send_invitations(experience, recipients)
+        task.batch_count += 1
+        task.invitation_count += len(recipients)
+    if cursor is None:
         db.session.delete(task)
+    else:
+        task.cursor_score, task.cursor_creator_id = cursor
     return True
 
 
@@ -131,34 +72,13 @@ def _take_due_experience() -> MatchingTask | None:
     return task
 
 
-def _send_batch(experience: Experience, task: MatchingTask) -> int:
-    """Invite the next creators of `task` and return their number."""
-    now = get_now()
-    parameters = {
-        "experience_id": experience.id,
-        "city_slug": experience.city_slug,
-        "cursor_score": task.cursor_score,
-        "cursor_creator_id": task.cursor_creator_id,
-        "batch_size": BATCH_SIZE,
-        "now": now,
-    }
-    statement = _CANDIDATE_BATCH if task.is_daily else _PROFILE_BATCH
-    rows = execute_statement(statement, parameters).all()
-    if not rows:
-        return 0
-    recipients = [
-        Recipient(creator_id, city_slug, count) for creator_id, city_slug, count, _ in rows
-    ]
+def _send_invitations(experience: Experience, recipients: list[Recipient]) -> None:
+    if not recipients:
+        return
     creator_ids = [recipient.creator_id for recipient in recipients]
-    values = {"experience_id": experience.id, "state": InvitationState.SENT, "sent_at": now}
+    values = {"experience_id": experience.id, "state": InvitationState.SENT, "sent_at": get_now()}
     db.session.connection().execute(
         insert(Invitation), [{"creator_id": creator_id, **values} for creator_id in creator_ids]
     )
     consume_quotas(recipients)
     notify_users(creator_ids, NotificationKind.INVITATION_RECEIVED, experience_id=experience.id)
-
-    task.batch_count += 1
-    task.invitation_count += len(recipients)
-    task.cursor_score = rows[-1].ranking_score
-    task.cursor_creator_id = creator_ids[-1]
-    return len(recipients)

@@ -2,13 +2,14 @@
 
 from datetime import UTC, datetime, timedelta
 from decimal import Decimal
+from functools import partial
 
 import pytest
 
 from serata.models.access_request import AccessRequestState
 from serata.models.experience import ExperienceState
 from serata.models.user import UserStatus
-from serata.services import daily_matching, matching
+from serata.services import daily_matching, matching_recipients
 from serata.services.daily_matching import start_daily_matching
 from serata.services.matching import send_due_invitations
 from tests.support.access_requests import create_full_experience
@@ -31,10 +32,17 @@ from tests.support.matching import (
 # Midnight in București.
 NEXT_MIDNIGHT = datetime(2027, 1, 11, 22, 0, tzinfo=UTC)
 
+BOTH_RUNS = pytest.mark.parametrize(
+    ("matching_due_at", "run_matching"),
+    [(NOW, partial(run_job, send_due_invitations)), (None, run_daily_matching)],
+    ids=["publish", "daily"],
+)
+
 
 @pytest.fixture
 def small_batches(monkeypatch):
-    monkeypatch.setattr(matching, "BATCH_SIZE", 2)
+    monkeypatch.setattr(matching_recipients, "BATCH_SIZE", 2)
+    monkeypatch.setattr(matching_recipients, "SCAN_LIMIT", 3)
     monkeypatch.setattr(daily_matching, "CREATOR_ID_RANGE_SIZE", 2)
 
 
@@ -50,13 +58,15 @@ def test_publish_invites_and_notifies_once(app):
 
 
 @pytest.mark.usefixtures("small_batches")
-@pytest.mark.parametrize("matching_due_at", [NOW, None], ids=["publish", "daily"])
-def test_creators_are_invited_by_descending_score_with_unrated_as_4(app, matching_due_at):
+@BOTH_RUNS
+def test_creators_are_invited_by_descending_score_with_unrated_as_4(
+    app, matching_due_at, run_matching
+):
     scores = ["3.9", "4.8", None, "4.1", "2.0"]
     ids = [create_creator(score=score and Decimal(score)).user_id for score in scores]
     create_experience(matching_due_at=matching_due_at)
 
-    run_daily_matching()
+    run_matching()
 
     assert list_invited_creator_ids() == [ids[index] for index in (1, 3, 2, 0, 4)]
 
@@ -71,7 +81,22 @@ def test_equal_scores_span_batches(app):
     assert set(list_invited_creator_ids()) == ids
 
 
-@pytest.mark.parametrize("status", set(UserStatus) - {UserStatus.VERIFIED})
+@pytest.mark.usefixtures("small_batches")
+@BOTH_RUNS
+def test_scan_continues_past_batches_without_an_eligible_creator(
+    app, matching_due_at, run_matching
+):
+    creators = [create_creator(interests={"spa"}) for _ in range(10)]
+    for index in (0, 1):
+        creators[index].interests = {"dining"}
+    create_experience(matching_due_at=matching_due_at)
+
+    run_matching()
+
+    assert list_invited_creator_ids() == [creators[1].user_id, creators[0].user_id]
+
+
+@pytest.mark.parametrize("status", sorted(set(UserStatus) - {UserStatus.VERIFIED}))
 def test_unverified_creator_is_not_invited(app, status):
     create_creator(status=status)
     create_due_experience()
