@@ -15,8 +15,8 @@ import i18n, { getDeviceLanguage, LANGUAGES } from "@/locales/i18n";
 export const APPEARANCE_PREFERENCES = ["system", "light", "dark"] as const;
 export const LANGUAGE_PREFERENCES = ["system", ...LANGUAGES] as const;
 
-export type AppearancePreference = (typeof APPEARANCE_PREFERENCES)[number];
-export type LanguagePreference = (typeof LANGUAGE_PREFERENCES)[number];
+type AppearancePreference = (typeof APPEARANCE_PREFERENCES)[number];
+type LanguagePreference = (typeof LANGUAGE_PREFERENCES)[number];
 
 interface DisplayPreferences {
   appearance: AppearancePreference;

@@ -1,3 +1,4 @@
+import { StatusBar } from "expo-status-bar";
 import { useEffect, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Modal, ScrollView, View } from "react-native";
@@ -95,6 +96,7 @@ export function Celebration({
       navigationBarTranslucent
       onRequestClose={onClose}
     >
+      <StatusBar style="light" />
       <ScrollView style={styles.screen} contentContainerStyle={[styles.content, insetStyle]}>
         <Column justify="center" style={styles.body}>
           <Burst icon={icon} />

@@ -1,3 +1,4 @@
+import { StatusBar } from "expo-status-bar";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Modal } from "react-native";
@@ -112,6 +113,7 @@ function OpenImageViewer({
       navigationBarTranslucent
       onRequestClose={onClose}
     >
+      <StatusBar style="light" />
       <GestureHandlerRootView style={styles.fill}>
         {image && (
           <ZoomableImage

@@ -2,6 +2,7 @@ import { FlashList } from "@shopify/flash-list";
 import { useMemo, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
+import Animated, { FadeIn } from "react-native-reanimated";
 
 import { Column } from "@/components/ui/Layout";
 import { Notice } from "@/components/ui/Notice";
@@ -36,6 +37,8 @@ interface QueryListProps<TItem> extends ListProps<TItem> {
   items: readonly TItem[];
   getKey: (item: TItem) => string | number;
 }
+
+const ROW_ENTRANCE = FadeIn.duration(200);
 
 function Separator(): ReactElement {
   return <View style={styles.separator} />;
@@ -92,7 +95,9 @@ export function QueryList<TItem>({
       {...scrollProps}
       data={items}
       keyExtractor={(item) => String(getKey(item))}
-      renderItem={({ item, index }) => renderItem(item, index)}
+      renderItem={({ item, index }) => (
+        <Animated.View entering={ROW_ENTRANCE}>{renderItem(item, index)}</Animated.View>
+      )}
       getItemType={getItemType}
       // The default would keep the old first row in place and hide a new one above it.
       maintainVisibleContentPosition={{ disabled: true }}

@@ -3,7 +3,7 @@ export { Button, ButtonRow, TextLink } from "./Button";
 export { BrandCard, Card } from "./Card";
 export { Celebration } from "./Celebration";
 export { Chip, ChipGroup, ChipRow, ChipSelect, type Option } from "./Chip";
-export { Emblem, EmptyState, ErrorState, NoMatchState } from "./EmptyState";
+export { Emblem, EmptyState, NoMatchState } from "./EmptyState";
 export { ExperienceRow } from "./ExperienceRow";
 export {
   CheckboxField,
@@ -16,12 +16,10 @@ export { CityField } from "./form/CityField";
 export { DateField, TimeField } from "./form/DateTimeFields";
 export { FieldError, FieldFrame } from "./form/Field";
 export { FormBody } from "./form/FormBody";
-export { Input } from "./form/Input";
 export { PhotoField, PhotosField } from "./form/PhotoFields";
 export { SelectField } from "./form/SelectField";
 export { StepperField } from "./form/StepperField";
 export { PasswordField, TextField } from "./form/TextField";
-export { UnsavedChangesGuard } from "./form/UnsavedChangesGuard";
 export { Icon, type IconName } from "./Icon";
 export { IconButton } from "./IconButton";
 export { ImageViewer } from "./ImageViewer";

@@ -52,7 +52,7 @@ scenario("forgot password", async ({ app }) => {
   await app.press("Send code");
 });
 
-scenario("reset password", MAIN_STATE, async ({ app }) => {
+scenario("reset password", async ({ app }) => {
   await app.open();
   await app.navigate("ResetPassword", { email: "ana@example.com" });
   await app.expectText(app.t("auth.code.heading"));
@@ -63,7 +63,7 @@ scenario("application", MAIN_STATE, async ({ app }) => {
   await app.expectText(app.t("auth.application.heading"));
 });
 
-scenario("application with a photo and errors", MAIN_STATE, async ({ app }) => {
+scenario("application with a photo and errors", async ({ app }) => {
   await app.open(await createAccount("creator"));
   await app.pickPhoto(app.t("common.photos.add"));
   await app.expectText("1/3");
@@ -86,7 +86,7 @@ scenario("pending partner", async ({ app }) => {
   await app.expectText("We're taking a look");
 });
 
-scenario("rejected creator", MAIN_STATE, async ({ app }) => {
+scenario("rejected creator", async ({ app }) => {
   const session = await createPendingCreator();
   await decideApplication(session, "We couldn't find the code in your bio.");
   await app.open(session);

@@ -7,7 +7,7 @@ import { Icon } from "@/components/ui/Icon";
 import { Column, Row } from "@/components/ui/Layout";
 import { Text } from "@/components/ui/Text";
 
-export interface FieldLabelProps {
+interface FieldLabelProps {
   label: string;
   hint?: string;
   isOptional?: boolean;

@@ -13,8 +13,8 @@ import { spacing } from "@/constants/theme";
 interface FormStatusProps<TValues extends FieldValues> {
   control: Control<TValues>;
   /**
-   * False lets the screen close without the discard question. A screen that leaves after saving
-   * passes `!mutation.isPending && !mutation.isSuccess`.
+   * False lets the screen close without the discard question. A screen that leaves through
+   * `useCloseAfterSave` passes `!mutation.isSuccess`.
    */
   isGuarded?: boolean;
 }
