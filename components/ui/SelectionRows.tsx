@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { Switch } from "react-native-paper";
 
 import type { Option } from "@/components/ui/Chip";
@@ -25,17 +24,17 @@ export function SwitchRow({
     <ListRow
       {...rowProps}
       trailing={
-        <View>
-          <Switch
-            aria-label={rowProps.title}
-            value={value}
-            disabled={isDisabled}
-            onValueChange={onChange}
-            color={colors.onOverlay}
-            thumbColor={colors.onOverlay}
-            trackColor={{ true: colors.primary, false: colors.inputOutline }}
-          />
-        </View>
+        <Switch
+          accessible
+          aria-label={rowProps.title}
+          accessibilityState={{ checked: value }}
+          value={value}
+          disabled={isDisabled}
+          onValueChange={onChange}
+          color={colors.onOverlay}
+          thumbColor={colors.onOverlay}
+          trackColor={{ true: colors.primary, false: colors.inputOutline }}
+        />
       }
     />
   );
