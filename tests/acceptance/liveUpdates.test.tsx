@@ -1,4 +1,4 @@
-import { act, screen, userEvent, waitFor, within } from "@testing-library/react-native";
+import { screen, userEvent, waitFor, within } from "@testing-library/react-native";
 
 import { logOut } from "@/api/generated/auth/auth";
 import type { Session } from "@/api/generated/model";
@@ -34,7 +34,7 @@ it("shows the creator a partner's confirmation without a refresh", async () => {
   await userEvent.press(await screen.findByText("Winter tasting menu"));
   await screen.findByRole("button", { name: "Withdraw request" });
 
-  await act(() => confirmRequest(request.id, authorizeAs(partner)));
+  await confirmRequest(request.id, authorizeAs(partner));
 
   const alert = await screen.findByTestId("notification-alert");
   expect(within(alert).getByText("You're confirmed")).toBeOnTheScreen();
@@ -45,7 +45,7 @@ it("opens the experience from the alert of a new invitation", async () => {
   const { creator } = await createExperienceWithCreator();
   await openConnectedApp(creator);
 
-  await act(() => runJob("send_due_invitations"));
+  await runJob("send_due_invitations");
   await userEvent.press(await screen.findByText(/invites you$/));
 
   expect(await screen.findByText(/^Seven courses at the chef's table/)).toBeOnTheScreen();
@@ -56,7 +56,7 @@ it("badges a partner's Activity tab for a new request, until they open it", asyn
   await openConnectedApp(partner);
   await screen.findByLabelText("1 Activity");
 
-  await act(() => requestAccess(experienceId, authorizeAs(creator)));
+  await requestAccess(experienceId, authorizeAs(creator));
   await userEvent.press(await screen.findByLabelText("2 Activity"));
 
   expect(await screen.findByRole("button", { name: /^Unread · New request/ })).toBeOnTheScreen();
@@ -73,7 +73,7 @@ it("receives events again after a gap in the connection", async () => {
   await waitFor(() => expect(onChange).toHaveBeenCalledWith(["account"]));
   unsubscribe();
 
-  await act(() => runJob("send_due_invitations"));
+  await runJob("send_due_invitations");
 
   expect(await screen.findByLabelText("1 Invitations")).toBeOnTheScreen();
 });
@@ -83,7 +83,7 @@ it("signs out when the session is revoked while the app is open", async () => {
   await openConnectedApp(creator);
   await screen.findByRole("button", { name: "Activity, 1 unread notification" });
 
-  await act(() => logOut(authorizeAs(creator)));
+  await logOut(authorizeAs(creator));
 
   await waitFor(() => expect(getSession()).toBeNull());
 });

@@ -7,7 +7,11 @@ from serata.services.mail import send_queued_emails
 from serata.services.moderation_summary import queue_summaries
 from serata.services.notification_emails import queue_notification_emails
 from serata.services.notifications import delete_old_notifications
-from serata.services.reminders import delete_old_reminders, send_reminders
+from serata.services.reminders import (
+    delete_old_reminders,
+    send_creator_reminders,
+    send_partner_reminders,
+)
 
 
 def queue_moderation_summaries() -> bool:
@@ -21,7 +25,8 @@ JOBS = [
     Job(queue_invitation_digests, interval=timedelta(minutes=1)),
     Job(queue_request_digests, interval=timedelta(minutes=1)),
     Job(queue_moderation_summaries, interval=timedelta(minutes=5)),
-    Job(send_reminders, interval=timedelta(minutes=1)),
+    Job(send_creator_reminders, interval=timedelta(minutes=1)),
+    Job(send_partner_reminders, interval=timedelta(minutes=15)),
     Job(delete_old_notifications, interval=timedelta(hours=1)),
     Job(delete_old_reminders, interval=timedelta(hours=1)),
 ]

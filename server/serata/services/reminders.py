@@ -6,6 +6,7 @@ from typing import Any
 
 from sqlalchemy import (
     ColumnElement,
+    Row,
     Select,
     SQLColumnExpression,
     delete,
@@ -43,9 +44,11 @@ ATTENDANCE_DELAY = timedelta(hours=12)
 # For a request, and for a submitted deliverable.
 ANSWER_DELAY = timedelta(hours=48)
 PARTNER_REMINDER_INTERVAL = timedelta(days=1)
-BATCH_SIZE = 25
+BATCH_SIZE = 50
 
+AnyRow = Row[*tuple[Any, ...]]
 AnySelect = Select[*tuple[Any, ...]]
+Reminders = dict[Kind, Callable[[datetime], AnySelect]]
 Time = SQLColumnExpression[Any]
 
 _IS_CONFIRMED = AccessRequest.state == AccessRequestState.CONFIRMED
@@ -54,32 +57,38 @@ _IS_OPEN = Experience.state.in_(OPEN_EXPERIENCE_STATES)
 _REQUESTS: AnySelect = select().join_from(Experience, AccessRequest)
 
 
-def send_reminders() -> bool:
-    """Notify one batch of each kind, and return whether more may remain."""
-    now = get_now()
-    has_more = False
-    for kind, select_due in _SELECT_DUE_BY_KIND.items():
-        rows = execute_statement(select_due(now).limit(BATCH_SIZE)).all()
-        has_more = has_more or len(rows) == BATCH_SIZE
-        for row in sorted(rows, key=lambda due: due.subject_id):
-            if not _claim_reminder(kind, row.subject_id, row.reference_at):
-                continue
-            if "partner_id" in row._fields:
-                notify_partner(row.partner_id, kind, experience_id=row.subject_id)
-            else:
-                notify_users(
-                    [row.creator_id],
-                    kind,
-                    experience_id=row.experience_id,
-                    request_id=row.subject_id,
-                )
-    return has_more
+def send_creator_reminders() -> bool:
+    return _send_reminders(_CREATOR_REMINDERS, _notify_creator)
+
+
+def send_partner_reminders() -> bool:
+    return _send_reminders(_PARTNER_REMINDERS, _notify_partner)
 
 
 def delete_old_reminders() -> bool:
     statement = delete(SentReminder).where(SentReminder.sent_at <= get_now() - RETENTION_PERIOD)
     result = execute_statement(statement.with_dialect_options(mysql_limit=CLEANUP_BATCH_SIZE))
     return result.rowcount == CLEANUP_BATCH_SIZE
+
+
+def _send_reminders(reminders: Reminders, notify: Callable[[Kind, AnyRow], None]) -> bool:
+    """Notify one batch of each kind, and return whether more may remain."""
+    has_more = False
+    for kind, select_due in reminders.items():
+        rows = execute_statement(select_due(get_now()).limit(BATCH_SIZE)).all()
+        has_more = has_more or len(rows) == BATCH_SIZE
+        for row in sorted(rows, key=lambda due: due.subject_id):
+            if _claim_reminder(kind, row.subject_id, row.reference_at):
+                notify(kind, row)
+    return has_more
+
+
+def _notify_creator(kind: Kind, row: AnyRow) -> None:
+    notify_users([row.creator_id], kind, experience_id=row.experience_id, request_id=row.subject_id)
+
+
+def _notify_partner(kind: Kind, row: AnyRow) -> None:
+    notify_partner(row.partner_id, kind, experience_id=row.subject_id)
 
 
 def _claim_reminder(kind: Kind, subject_id: int, reference_at: datetime) -> bool:
@@ -199,10 +208,12 @@ def _select_rating_reminders(now: datetime) -> AnySelect:
     )
 
 
-_SELECT_DUE_BY_KIND: dict[Kind, Callable[[datetime], AnySelect]] = {
+_CREATOR_REMINDERS: Reminders = {
     Kind.WITHDRAWAL_REMINDER: _select_withdrawal_reminders,
     Kind.START_REMINDER: _select_start_reminders,
     Kind.DELIVERABLE_REMINDER: _select_deliverable_reminders,
+}
+_PARTNER_REMINDERS: Reminders = {
     Kind.UNANSWERED_REQUESTS_REMINDER: _select_unanswered_request_reminders,
     Kind.ATTENDANCE_REMINDER: _select_attendance_reminders,
     Kind.RATING_REMINDER: _select_rating_reminders,

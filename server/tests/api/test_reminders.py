@@ -11,7 +11,11 @@ from serata.models.deliverable import Deliverable, DeliverableState
 from serata.models.experience import ExperienceState
 from serata.models.notification import Notification, SentReminder
 from serata.models.notification import NotificationKind as Kind
-from serata.services.reminders import delete_old_reminders, send_reminders
+from serata.services.reminders import (
+    delete_old_reminders,
+    send_creator_reminders,
+    send_partner_reminders,
+)
 from tests.support.client import get_user_id, run_job
 from tests.support.concurrency import run_in_parallel
 from tests.support.factories import (
@@ -45,17 +49,22 @@ def attendee(experience):
 
 @pytest.fixture
 def count_reminders(clock):
-    """Run the job at each of `times`, and return the running totals of `kind`."""
+    """Run the jobs at each of `times`, and return the running totals of `kind`."""
 
     def run_and_count(kind, *times):
         totals = []
         for time in times:
             clock.set_time(time)
-            run_job(send_reminders)
+            run_reminder_jobs()
             totals.append(len(list_recipient_ids(kind)))
         return totals
 
     return run_and_count
+
+
+def run_reminder_jobs():
+    run_job(send_creator_reminders)
+    run_job(send_partner_reminders)
 
 
 def list_recipient_ids(kind):
@@ -106,7 +115,7 @@ def test_cancelled_experience_sends_no_reminder(experience, attendee, clock):
 
     for time in (START_AT - 30 * HOUR, START_AT - 2 * HOUR, END_AT + 36 * HOUR):
         clock.set_time(time)
-        run_job(send_reminders)
+        run_reminder_jobs()
 
     assert db.session.scalars(select(Notification.kind)).all() == []
 
@@ -189,7 +198,7 @@ def test_partner_is_reminded_once_of_an_unrated_deliverable(attendee, count_remi
 
 def test_parallel_schedulers_send_one_reminder(app, attendee, clock):
     clock.set_time(START_AT - HOUR)
-    job = job_runner.load_jobs()[send_reminders.__name__]
+    job = job_runner.load_jobs()[send_creator_reminders.__name__]
 
     run_in_parallel([lambda: job_runner.run_job(app, job)] * 4)
 
