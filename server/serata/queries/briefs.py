@@ -33,7 +33,6 @@ _IS_REQUEST = AccessRequest.id == bindparam("request_id")
 _BRIEFS = (
     select_attendees(
         Experience.title,
-        Experience.type,
         Experience.local_start_date,
         Experience.included,
         Experience.rules,
@@ -91,11 +90,9 @@ def fetch_deliverable(creator_id: int, request_id: int) -> OwnDeliverable:
         stories=fetch_stories([request_id])[request_id],
         review_url=attendee.deliverable.review_url,
         title=row.title,
-        time_zone=get_city(attendee.city_slug).time_zone,
         stories_required=attendee.stories_required,
         max_story_count=MAX_STORY_COUNT,
         review_required=attendee.review_required,
-        is_open=attendee.is_deliverable_open,
         can_edit=attendee.can_edit_deliverable,
         edit_deadline=attendee.edit_deadline,
         is_rated=attendee.is_rated,
@@ -110,7 +107,6 @@ def _build_brief(row: AnyRow, now: datetime) -> AttendeeBrief:
         id=attendee.request_id,
         experience_id=attendee.experience_id,
         title=row.title,
-        type=row.type,
         cover=build_optional_image(row.cover_name),
         partner_name=row.partner_name,
         address_text=row.address_text,

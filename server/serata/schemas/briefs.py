@@ -5,7 +5,6 @@ from typing import Annotated
 from pydantic import Field
 
 from serata.models.access_request import Attendance, AttendeeNotice
-from serata.models.experience import ExperienceType
 from serata.schemas.base import RequestModel, ResponseModel
 from serata.schemas.deliverables import DeliverableStatus
 from serata.schemas.fields import RecordId
@@ -35,7 +34,6 @@ class AttendeeBrief(ResponseModel):
     id: RecordId
     experience_id: RecordId
     title: str
-    type: ExperienceType
     cover: Image | None
     partner_name: str
     address_text: str

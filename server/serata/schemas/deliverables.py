@@ -66,11 +66,9 @@ class DeliverableContent(ResponseModel):
 
 class OwnDeliverable(DeliverableStatus, DeliverableContent):
     title: str
-    time_zone: str
     stories_required: int
     max_story_count: int
     review_required: bool
-    is_open: bool
     can_edit: bool
     edit_deadline: datetime
     is_rated: bool

@@ -1,0 +1,218 @@
+import { getCalendar, recordCheckIn } from "@/api/generated/briefs/briefs";
+import {
+  getDeliverable,
+  submitDeliverable,
+} from "@/api/generated/deliverables/deliverables";
+import type { AttendeeBrief, OwnDeliverable, RatingDetail } from "@/api/generated/model";
+import { getRating, listRatings } from "@/api/generated/scores/scores";
+import type { AppDriver } from "@/e2e/support/AppDriver";
+import { MAIN_STATE, scenario } from "@/e2e/support/scenario";
+import { logInAs } from "@/e2e/support/seededLogins";
+import { authorizeAs } from "@/tests/arrange/accounts";
+
+const UPCOMING_TITLE = "Herbal ritual morning";
+const STARTED_TITLE = "Candlelight supper";
+const DUE_TITLE = "Chef's counter";
+const RATED_TITLE = "Champagne on the roof";
+const REJECTION = {
+  state: "rejected",
+  contentRating: 2,
+  rejectReason: "missing_hashtag",
+  rejectNote: "The second Story has no #casalumen.",
+} as const;
+
+async function openCalendar(app: AppDriver, login: "creator" | "newCreator" = "creator") {
+  await app.open(await logInAs(login));
+  await app.navigate("CreatorTabs", { screen: "Calendar" });
+}
+
+async function openBrief(app: AppDriver, title: string, overrides: Partial<AttendeeBrief> = {}) {
+  const session = await logInAs("creator");
+  const calendar = await getCalendar(undefined, authorizeAs(session));
+  const items = calendar.items
+    .filter((brief) => brief.title === title)
+    .map((brief) => ({ ...brief, ...overrides }));
+  await app.respond(getCalendar, { ...calendar, items });
+  await app.open(session);
+  await app.navigate("Brief", { requestId: items[0]?.id });
+}
+
+async function findPastRequest(title: string) {
+  const session = await logInAs("creator");
+  const { items } = await listRatings(undefined, authorizeAs(session));
+  return { session, requestId: items.find((item) => item.title === title)?.id ?? "" };
+}
+
+async function openProof(app: AppDriver, title: string, overrides: Partial<OwnDeliverable> = {}) {
+  const { session, requestId } = await findPastRequest(title);
+  const deliverable = await getDeliverable(requestId, authorizeAs(session));
+  await app.respond(getDeliverable, { ...deliverable, ...overrides });
+  await app.open(session);
+  await app.navigate("Deliverables", { requestId });
+}
+
+async function openRating(app: AppDriver, title: string, overrides: Partial<RatingDetail> = {}) {
+  const { session, requestId } = await findPastRequest(title);
+  const rating = await getRating(requestId, authorizeAs(session));
+  await app.respond(getRating, { ...rating, ...overrides });
+  await app.open(session);
+  await app.navigate("VisitRating", { requestId });
+}
+
+scenario("calendar", MAIN_STATE, async ({ app }) => {
+  await openCalendar(app);
+  await app.expectText(app.t("visit.calendar.steps.check_in"));
+});
+
+scenario("calendar empty", async ({ app }) => {
+  await openCalendar(app, "newCreator");
+  await app.expectText("No visits on this day.");
+});
+
+scenario("calendar previous month", async ({ app }) => {
+  await openCalendar(app);
+  await app.press("Previous month");
+});
+
+scenario("calendar loading", async ({ app }) => {
+  await app.hold(getCalendar);
+  await openCalendar(app);
+});
+
+scenario("brief before check-in", async ({ app }) => {
+  await openBrief(app, UPCOMING_TITLE);
+  await app.expectText(/Check-in opens/);
+});
+
+scenario("brief cannot attend", async ({ app }) => {
+  await openBrief(app, UPCOMING_TITLE);
+  await app.press("I can't come");
+  await app.expectText("Can't make it?");
+});
+
+scenario("brief", MAIN_STATE, async ({ app }) => {
+  await openBrief(app, STARTED_TITLE);
+  await app.expectText(app.t("visit.checkIn.action"));
+});
+
+scenario("brief offline", async ({ app }) => {
+  await openBrief(app, STARTED_TITLE);
+  await app.goOffline();
+  await app.expectText(/Reconnect to check in/);
+});
+
+for (const checkInResult of ["on_time", "late"] as const) {
+  scenario(`brief check-in ${checkInResult}`, async ({ app }) => {
+    await app.respond(recordCheckIn, {
+      id: "1",
+      notice: null,
+      checkInAt: new Date().toISOString(),
+      checkInResult,
+      attendance: null,
+      deliverableState: "due",
+    });
+    await openBrief(app, STARTED_TITLE);
+    await app.press("I've arrived");
+    await app.expectText(/You checked in at/);
+  });
+}
+
+scenario("brief after check-in", async ({ app }) => {
+  await openBrief(app, DUE_TITLE);
+  await app.expectText("Share your proof");
+});
+
+scenario("brief check-in closed", async ({ app }) => {
+  await openBrief(app, DUE_TITLE, { checkInAt: null, checkInResult: null, attendance: null });
+  await app.expectText("Check-in has closed");
+});
+
+scenario("proof too few Stories", MAIN_STATE, async ({ app }) => {
+  await app.fail(submitDeliverable, { code: "too_few_stories" });
+  await openProof(app, DUE_TITLE);
+  await app.press(app.t("visit.proof.submit"));
+  await app.expectText(/3–4/);
+});
+
+scenario("proof empty", async ({ app }) => {
+  await openProof(app, DUE_TITLE, { stories: [], reviewUrl: null });
+  await app.expectText("3 Stories to go");
+});
+
+scenario("proof link sheet", async ({ app }) => {
+  await openProof(app, DUE_TITLE);
+  await app.press("Paste a Story link");
+  await app.expectText("Save link");
+});
+
+scenario("proof rejected", async ({ app }) => {
+  const stories = [{ id: "1", image: null, url: "https://www.instagram.com/stories/a/1" }];
+  await openProof(app, DUE_TITLE, { ...REJECTION, stories });
+  await app.expectText("A hashtag is missing");
+});
+
+scenario("proof submitted", async ({ app }) => {
+  await openProof(app, RATED_TITLE, { state: "submitted", contentRating: null, isRated: false });
+  await app.expectText("It's with the host");
+});
+
+scenario("proof accepted", async ({ app }) => {
+  await openProof(app, "Sunday family lunch");
+  await app.expectText("Nicely done");
+});
+
+scenario("proof missed", async ({ app }) => {
+  const missed = { state: "rejected", isMissed: true, contentRating: 1, canEdit: false } as const;
+  await openProof(app, DUE_TITLE, { ...missed, isRated: true });
+  await app.expectText("The deadline has passed");
+});
+
+scenario("score", MAIN_STATE, async ({ app }) => {
+  await app.open(await logInAs("creator"));
+  await app.navigate("CreatorTabs", { screen: "Profile" });
+  await app.expectText(app.t("common.score.punctuality"));
+});
+
+scenario("score history", async ({ app }) => {
+  await app.open(await logInAs("creator"));
+  await app.navigate("CreatorTabs", { screen: "Profile" });
+  await app.page.getByText("Harvest table").last().scrollIntoViewIfNeeded();
+});
+
+scenario("score not yet rated", async ({ app }) => {
+  await app.open(await logInAs("newCreator"));
+  await app.navigate("CreatorTabs", { screen: "Profile" });
+  await app.expectText("Not yet rated");
+});
+
+scenario("score guide", MAIN_STATE, async ({ app }) => {
+  await app.open(await logInAs("creator"));
+  await app.navigate("ScoreGuide");
+});
+
+scenario("rating", MAIN_STATE, async ({ app }) => {
+  await openRating(app, RATED_TITLE);
+  await app.expectText(app.t("appeals.form.title"));
+});
+
+scenario("rating unrated", async ({ app }) => {
+  await openRating(app, DUE_TITLE);
+  await app.expectText("Not yet rated");
+});
+
+scenario("rating appeal form", async ({ app }) => {
+  await openRating(app, RATED_TITLE);
+  await app.press("Appeal this rating");
+  await app.fillField("What happened?", "I was at the door on time, but the lift was out of order.");
+});
+
+scenario("rating removed on appeal", async ({ app }) => {
+  await openRating(app, RATED_TITLE, {
+    canAppeal: false,
+    effect: null,
+    appealState: "removed",
+    appealMessage: "I was at the door on time, but the lift was out of order.",
+    decisionReason: "The host confirmed that guests were kept waiting downstairs.",
+  });
+  await app.expectText("Rating removed from the score");
+});

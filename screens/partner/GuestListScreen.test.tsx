@@ -1,0 +1,75 @@
+import { screen } from "@testing-library/react-native";
+
+import { listAttendees, markPresent, undoPresence } from "@/api/generated/attendance/attendance";
+import type { ListedAttendee, MemberRole } from "@/api/generated/model";
+import { releaseRequest } from "@/api/generated/requests/requests";
+import { buildUser } from "@/dev/fakeApi/fixtures/users";
+import { buildAttendeeList, buildAttendeeReceipt, buildListedAttendee } from "@/dev/fakeApi/fixtures/visits";
+import { GuestListScreen } from "@/screens/partner/GuestListScreen";
+import { server } from "@/tests/support/fakeServer";
+import { fillField, pressButton } from "@/tests/support/interactions";
+import { renderScreen } from "@/tests/support/renderScreen";
+
+async function renderGuestList(items: ListedAttendee[], memberRole: MemberRole = "owner") {
+  server.respond(listAttendees, buildAttendeeList(items));
+  const user = buildUser({ role: "partner", memberRole });
+  await renderScreen(GuestListScreen, { user, params: { experienceId: "10" } });
+  await screen.findByText("Winter tasting menu");
+}
+
+it("shows who has checked in and who sent a notice", async () => {
+  await renderGuestList([
+    buildListedAttendee(),
+    buildListedAttendee({ id: "2", checkInAt: null, notice: "running_late" }),
+  ]);
+
+  expect(screen.getByText("1 of 2 arrived")).toBeOnTheScreen();
+  expect(screen.getByText("Checked in at 19:35")).toBeOnTheScreen();
+  expect(screen.getByText("Running late")).toBeOnTheScreen();
+});
+
+it("marks an attendee present in one tap, and undoes it", async () => {
+  function saveAttendance(attendance: ListedAttendee["attendance"]) {
+    server.respond(listAttendees, buildAttendeeList([buildListedAttendee({ attendance })]));
+    return buildAttendeeReceipt({ attendance });
+  }
+  server.respond(markPresent, () => saveAttendance("on_time"));
+  server.respond(undoPresence, () => saveAttendance(null));
+  await renderGuestList([buildListedAttendee()]);
+
+  await pressButton("Mark Ioana M. present");
+  expect(await screen.findByText("On time")).toBeOnTheScreen();
+  await pressButton("Undo for Ioana M.");
+
+  expect(await screen.findByRole("button", { name: "Mark Ioana M. present" })).toBeOnTheScreen();
+});
+
+it("searches names without diacritics", async () => {
+  const names = ["Ștefan", "Ana", "Daria", "Mara", "Radu", "Victor"];
+  await renderGuestList(names.map((name) => buildListedAttendee({ id: name, displayName: name })));
+
+  await fillField("Search by name", "stefan");
+
+  expect(screen.getByText("Ștefan")).toBeOnTheScreen();
+  expect(screen.queryByText("Daria")).toBeNull();
+});
+
+it("asks before releasing a spot, and reports a refusal", async () => {
+  server.fail(releaseRequest, { code: "not_found", status: 404 });
+  await renderGuestList([buildListedAttendee({ canRelease: true })]);
+
+  await pressButton("Release the spot");
+  await pressButton("Release");
+
+  expect(await screen.findByText("This is no longer available.")).toBeOnTheScreen();
+  expect(server.getRequests(releaseRequest)).toMatchObject([{ pathParams: { request_id: "1" } }]);
+});
+
+it.each([
+  ["manager", 1],
+  ["door_staff", 0],
+] as const)("gives the role %s %d links to the ratings", async (memberRole, expectedCount) => {
+  await renderGuestList([buildListedAttendee()], memberRole);
+
+  expect(screen.queryAllByRole("button", { name: "Attendance & rating" })).toHaveLength(expectedCount);
+});
