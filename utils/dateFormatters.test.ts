@@ -48,3 +48,14 @@ it("names weekday 0 Monday and weekday 6 Sunday", () => {
     "Sunday",
   ]);
 });
+
+it.each([
+  ["en", 31, "in 31 hours"],
+  ["en", 48, "in 2 days"],
+  ["ro", 19, "în 19 ore"],
+  ["ro", 31, "în 31 de ore"],
+] as const)("formats a countdown in %s of %d hours", (language, hourCount, expectedText) => {
+  expect(createDateFormatters(language).formatCountdown(hourCount * 3_600_000, 0)).toBe(
+    expectedText,
+  );
+});

@@ -50,9 +50,18 @@ export interface DateFormatters {
 
 const MINUTE_MS = 60_000;
 
+/** date-fns omits the "de" that Romanian puts after 20 and above: "în 20 de ore". */
+const ROMANIAN_LOCALE: Locale = {
+  ...ro,
+  formatDistance: (token, count, options) => {
+    const text = ro.formatDistance(token, count, options);
+    return count >= 20 ? text.replace(`${count} `, `${count} de `) : text;
+  },
+};
+
 const LANGUAGE_SETTINGS: Record<Language, { locale: Locale; justNowText: string }> = {
   en: { locale: enGB, justNowText: "just now" },
-  ro: { locale: ro, justNowText: "chiar acum" },
+  ro: { locale: ROMANIAN_LOCALE, justNowText: "chiar acum" },
 };
 
 function toZonedDate(instant: Instant, timeZone?: string): Date {

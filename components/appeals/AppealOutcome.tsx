@@ -22,7 +22,7 @@ export function AppealOutcome({ state, reason }: AppealOutcomeProps): ReactEleme
   const { t } = useTranslation();
   return (
     <Notice
-      icon="scale"
+      icon="flag"
       tone={STATE_TONES[state]}
       title={t(`appeals.states.${state}`)}
       message={reason ?? t("appeals.waiting")}

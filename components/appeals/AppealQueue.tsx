@@ -22,7 +22,7 @@ export function AppealQueue(): ReactElement {
       skeleton={<SkeletonList shape="person" />}
       empty={
         <EmptyState
-          icon="scale"
+          icon="flag"
           title={t("appeals.queue.emptyTitle")}
           message={t("appeals.queue.emptyMessage")}
         />

@@ -7,6 +7,7 @@ import { AttendanceTag } from "@/components/attendance/AttendanceTag";
 import { DeliverableTag } from "@/components/deliverables/DeliverableTag";
 import { ExperienceRow, Tag } from "@/components/ui";
 import { useFormatters } from "@/hooks/useFormatters";
+import { useIsNarrowScreen } from "@/hooks/useIsNarrowScreen";
 
 function BriefTag({ brief }: { brief: AttendeeBrief }): ReactElement {
   const { t } = useTranslation();
@@ -27,6 +28,8 @@ interface BriefRowProps {
 export function BriefRow({ brief, isDateShown }: BriefRowProps): ReactElement {
   const { formatDateTime, formatTimeRange } = useFormatters();
   const navigation = useNavigation();
+  const isNarrowScreen = useIsNarrowScreen();
+  const tag = <BriefTag brief={brief} />;
   const { startAt, endAt, timeZone } = brief;
   return (
     <ExperienceRow
@@ -36,7 +39,8 @@ export function BriefRow({ brief, isDateShown }: BriefRowProps): ReactElement {
       }
       title={brief.title}
       metadata={[brief.partnerName]}
-      trailing={<BriefTag brief={brief} />}
+      trailing={!isNarrowScreen && tag}
+      footer={isNarrowScreen && tag}
       onPress={() => navigation.navigate("Brief", { requestId: brief.id })}
     />
   );

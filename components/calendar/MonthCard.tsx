@@ -41,8 +41,8 @@ function Day({ date, state, marking, onPress }: DayProps): ReactElement | null {
         >
           {date.day}
         </Text>
+        {isMarked && !isSelected && <View style={styles.dot} />}
       </View>
-      {isMarked && <View style={styles.dot} />}
     </Touchable>
   );
 }
@@ -59,7 +59,7 @@ function WeekdayHeader(): ReactElement {
           variant="metadata"
           align="center"
           maxFontSizeMultiplier={1.2}
-          style={styles.flexible}
+          style={styles.weekday}
         >
           {formatWeekdayName(index)}
         </Text>
@@ -138,8 +138,13 @@ export function MonthCard({
 const useStyles = createThemedStyles((colors) => ({
   card: { padding: spacing.xs, paddingBottom: spacing.sm },
   title: { flex: 1, textTransform: "capitalize" },
-  flexible: { flex: 1, marginBottom: spacing.sm },
-  day: { height: sizes.touchTarget, alignSelf: "stretch", alignItems: "center", gap: 2 },
+  weekday: { flex: 1, marginBottom: spacing.xs },
+  day: {
+    height: sizes.touchTarget,
+    alignSelf: "stretch",
+    alignItems: "center",
+    justifyContent: "center",
+  },
   disc: {
     width: DISC_SIZE,
     height: DISC_SIZE,
@@ -149,5 +154,12 @@ const useStyles = createThemedStyles((colors) => ({
   },
   today: { borderWidth: 1.5, borderColor: colors.accent },
   selected: { borderWidth: 0, backgroundColor: colors.primary },
-  dot: { width: 5, height: 5, borderRadius: radii.pill, backgroundColor: colors.accent },
+  dot: {
+    position: "absolute",
+    bottom: 2,
+    width: 5,
+    height: 5,
+    borderRadius: radii.pill,
+    backgroundColor: colors.accent,
+  },
 }));

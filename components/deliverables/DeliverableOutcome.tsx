@@ -36,7 +36,7 @@ export function DeliverableOutcome({ deliverable }: { deliverable: OwnDeliverabl
       />
       <RejectionNotice deliverable={deliverable} />
       {(stories.length > 0 || reviewUrl !== null) && (
-        <Section title={t("visit.proof.yours")}>
+        <Section title={t("visit.proof.items")}>
           <StoryTiles stories={stories} reviewUrl={reviewUrl} />
         </Section>
       )}

@@ -4,6 +4,8 @@ import { Linking, StyleSheet, View } from "react-native";
 
 import type { StoryView } from "@/api/generated/model";
 import {
+  Button,
+  Column,
   Icon,
   IconButton,
   ImageViewer,
@@ -16,7 +18,7 @@ import {
 import { radii, spacing } from "@/constants/theme";
 import { createThemedStyles } from "@/hooks/useTheme";
 
-const MIN_COLUMN_COUNT = 4;
+const COLUMN_COUNT = 4;
 
 /** The size of every tile in a `StoryTiles` row. */
 export const { tile: STORY_TILE_STYLE } = StyleSheet.create({
@@ -70,7 +72,8 @@ export function StoryTiles({
   const styles = useStyles();
   const [viewerIndex, setViewerIndex] = useState<number | null>(null);
   const images = stories.flatMap((story) => story.image ?? []);
-  const tileCount = stories.length + (reviewUrl ? 1 : 0) + Children.toArray(children).length;
+  const hasReviewTile = Boolean(reviewUrl) && stories.length < COLUMN_COUNT;
+  const tileCount = stories.length + Number(hasReviewTile) + Children.toArray(children).length;
 
   function renderStory(story: StoryView, index: number): ReactNode {
     const { id, image, url } = story;
@@ -111,10 +114,10 @@ export function StoryTiles({
   }
 
   return (
-    <View>
+    <Column gap="sm">
       <Row gap="sm">
         {stories.map(renderStory)}
-        {reviewUrl && (
+        {reviewUrl && hasReviewTile && (
           <LinkTile
             url={reviewUrl}
             icon="open"
@@ -123,16 +126,25 @@ export function StoryTiles({
           />
         )}
         {children}
-        {Array.from({ length: MIN_COLUMN_COUNT - tileCount }, (_, index) => (
+        {Array.from({ length: COLUMN_COUNT - tileCount }, (_, index) => (
           <View key={index} style={STORY_TILE_STYLE} />
         ))}
       </Row>
+      {reviewUrl && !hasReviewTile && (
+        <Button
+          label={t("visit.proof.reviewButton")}
+          icon="open"
+          variant="outline"
+          size="medium"
+          onPress={() => void Linking.openURL(reviewUrl)}
+        />
+      )}
       <ImageViewer
         images={images}
         initialIndex={viewerIndex}
         onClose={() => setViewerIndex(null)}
       />
-    </View>
+    </Column>
   );
 }
 

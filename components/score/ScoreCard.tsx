@@ -12,7 +12,7 @@ export function ScoreCard(): ReactElement {
   const score = useGetScore();
   const skeleton = (
     <Skeleton>
-      <SkeletonBlock height={136} radius={radii.card} />
+      <SkeletonBlock height={144} radius={radii.card} />
     </Skeleton>
   );
   return (

@@ -17,7 +17,10 @@ it("describes each rating and opens it", async () => {
 });
 
 it("hides the score of a rating that a moderator removed", async () => {
-  server.respond(listRatings, { items: [buildRating({ appealState: "removed" })], nextCursor: null });
+  server.respond(listRatings, {
+    items: [buildRating({ appealState: "removed" })],
+    nextCursor: null,
+  });
   await renderScreen(ScoreHistory);
 
   expect(await screen.findByText("Rating removed from the score")).toBeOnTheScreen();

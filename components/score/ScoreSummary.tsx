@@ -9,7 +9,7 @@ import { useFormatters } from "@/hooks/useFormatters";
 import { useTheme } from "@/hooks/useTheme";
 
 const MAX_SCORE = 5;
-const RING_SIZE = 104;
+const RING_SIZE = 112;
 const RING_STROKE_WIDTH = 6;
 const RING_CENTER = RING_SIZE / 2;
 const RING_RADIUS = (RING_SIZE - RING_STROKE_WIDTH) / 2;

@@ -1,8 +1,5 @@
 import { getCalendar, recordCheckIn } from "@/api/generated/briefs/briefs";
-import {
-  getDeliverable,
-  submitDeliverable,
-} from "@/api/generated/deliverables/deliverables";
+import { getDeliverable, submitDeliverable } from "@/api/generated/deliverables/deliverables";
 import type { AttendeeBrief, OwnDeliverable, RatingDetail } from "@/api/generated/model";
 import { getRating, listRatings } from "@/api/generated/scores/scores";
 import type { AppDriver } from "@/e2e/support/AppDriver";
@@ -203,7 +200,10 @@ scenario("rating unrated", async ({ app }) => {
 scenario("rating appeal form", async ({ app }) => {
   await openRating(app, RATED_TITLE);
   await app.press("Appeal this rating");
-  await app.fillField("What happened?", "I was at the door on time, but the lift was out of order.");
+  await app.fillField(
+    "What happened?",
+    "I was at the door on time, but the lift was out of order.",
+  );
 });
 
 scenario("rating removed on appeal", async ({ app }) => {

@@ -4,7 +4,12 @@ import { Linking, Platform } from "react-native";
 
 import { getBrief, getCalendar, recordCheckIn, sendNotice } from "@/api/generated/briefs/briefs";
 import type { AttendeeBrief } from "@/api/generated/model";
-import { buildAttendeeReceipt, buildBrief, buildCalendar, buildDeliverableStatus } from "@/dev/fakeApi/fixtures/visits";
+import {
+  buildAttendeeReceipt,
+  buildBrief,
+  buildCalendar,
+  buildDeliverableStatus,
+} from "@/dev/fakeApi/fixtures/visits";
 import { BriefScreen } from "@/screens/creator/BriefScreen";
 import { setAirplaneMode } from "@/tests/support/device";
 import { server } from "@/tests/support/fakeServer";

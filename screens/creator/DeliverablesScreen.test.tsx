@@ -1,10 +1,20 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { addStory, getDeliverable, removeStory, saveReviewUrl, submitDeliverable } from "@/api/generated/deliverables/deliverables";
+import {
+  addStory,
+  getDeliverable,
+  removeStory,
+  saveReviewUrl,
+  submitDeliverable,
+} from "@/api/generated/deliverables/deliverables";
 import type { OwnDeliverable } from "@/api/generated/model";
 import { uploadImage } from "@/api/generated/uploads/uploads";
 import { buildImage } from "@/dev/fakeApi/fixtures/images";
-import { buildAttendeeReceipt, buildOwnDeliverable, buildStories } from "@/dev/fakeApi/fixtures/visits";
+import {
+  buildAttendeeReceipt,
+  buildOwnDeliverable,
+  buildStories,
+} from "@/dev/fakeApi/fixtures/visits";
 import { DeliverablesScreen } from "@/screens/creator/DeliverablesScreen";
 import { denyPhotoPermission, setAirplaneMode } from "@/tests/support/device";
 import { server } from "@/tests/support/fakeServer";

@@ -25,7 +25,7 @@ export function NewAppealScreen({ route }: RootScreenProps<"NewAppeal">): ReactE
           <Button label={t("appeals.form.send")} isBusy={appeal.isPending} onPress={submit} />
         }
       >
-        <Notice icon="scale" title={t("appeals.form.onceTitle")} message={t("appeals.form.once")} />
+        <Notice icon="flag" title={t("appeals.form.onceTitle")} message={t("appeals.form.once")} />
         <TextField
           control={form.control}
           name="message"

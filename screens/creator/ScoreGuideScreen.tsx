@@ -12,7 +12,7 @@ const SUB_SCORES = [
 const SAFEGUARDS = [
   { name: "opinion", icon: "chatbubble-ellipses" },
   { name: "silence", icon: "shield-checkmark" },
-  { name: "appeal", icon: "scale" },
+  { name: "appeal", icon: "flag" },
 ] as const;
 
 export function ScoreGuideScreen(): ReactElement {

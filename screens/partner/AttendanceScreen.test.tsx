@@ -1,10 +1,18 @@
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
 
-import { getAttendanceSheet, setAttendance, submitAttendance } from "@/api/generated/attendance/attendance";
+import {
+  getAttendanceSheet,
+  setAttendance,
+  submitAttendance,
+} from "@/api/generated/attendance/attendance";
 import { acceptDeliverable, rejectDeliverable } from "@/api/generated/deliverables/deliverables";
 import type { RatedAttendee } from "@/api/generated/model";
 import { buildUser } from "@/dev/fakeApi/fixtures/users";
-import { buildAttendanceSheet, buildAttendeeReceipt, buildRatedAttendee } from "@/dev/fakeApi/fixtures/visits";
+import {
+  buildAttendanceSheet,
+  buildAttendeeReceipt,
+  buildRatedAttendee,
+} from "@/dev/fakeApi/fixtures/visits";
 import { AttendanceScreen } from "@/screens/partner/AttendanceScreen";
 import { server } from "@/tests/support/fakeServer";
 import { fillField, pressButton } from "@/tests/support/interactions";

@@ -1,5 +1,3 @@
-
-
 import { listDoorExperiences } from "@/api/generated/attendance/attendance";
 import { buildUser } from "@/dev/fakeApi/fixtures/users";
 import { buildBrief } from "@/dev/fakeApi/fixtures/visits";

@@ -4,7 +4,11 @@ import { listAttendees, markPresent, undoPresence } from "@/api/generated/attend
 import type { ListedAttendee, MemberRole } from "@/api/generated/model";
 import { releaseRequest } from "@/api/generated/requests/requests";
 import { buildUser } from "@/dev/fakeApi/fixtures/users";
-import { buildAttendeeList, buildAttendeeReceipt, buildListedAttendee } from "@/dev/fakeApi/fixtures/visits";
+import {
+  buildAttendeeList,
+  buildAttendeeReceipt,
+  buildListedAttendee,
+} from "@/dev/fakeApi/fixtures/visits";
 import { GuestListScreen } from "@/screens/partner/GuestListScreen";
 import { server } from "@/tests/support/fakeServer";
 import { fillField, pressButton } from "@/tests/support/interactions";
@@ -37,11 +41,11 @@ it("marks an attendee present in one tap, and undoes it", async () => {
   server.respond(undoPresence, () => saveAttendance(null));
   await renderGuestList([buildListedAttendee()]);
 
-  await pressButton("Mark Ioana M. present");
+  await pressButton("Mark present: Ioana M.");
   expect(await screen.findByText("On time")).toBeOnTheScreen();
   await pressButton("Undo for Ioana M.");
 
-  expect(await screen.findByRole("button", { name: "Mark Ioana M. present" })).toBeOnTheScreen();
+  expect(await screen.findByRole("button", { name: "Mark present: Ioana M." })).toBeOnTheScreen();
 });
 
 it("searches names without diacritics", async () => {
@@ -71,5 +75,7 @@ it.each([
 ] as const)("gives the role %s %d links to the ratings", async (memberRole, expectedCount) => {
   await renderGuestList([buildListedAttendee()], memberRole);
 
-  expect(screen.queryAllByRole("button", { name: "Attendance & rating" })).toHaveLength(expectedCount);
+  expect(screen.queryAllByRole("button", { name: "Attendance & rating" })).toHaveLength(
+    expectedCount,
+  );
 });

@@ -1,7 +1,10 @@
 import { screen, userEvent } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
-import { getDeliverableTotals, listAcceptedDeliverables } from "@/api/generated/deliverables/deliverables";
+import {
+  getDeliverableTotals,
+  listAcceptedDeliverables,
+} from "@/api/generated/deliverables/deliverables";
 import { buildUser } from "@/dev/fakeApi/fixtures/users";
 import { buildBrief, buildStories } from "@/dev/fakeApi/fixtures/visits";
 import { ProofScreen } from "@/screens/partner/ProofScreen";

@@ -109,7 +109,8 @@ export function ProofScreen(): ReactElement {
   return (
     <TabScreen overline={t("attendance.proof.overline")} title={t("common.tabs.proof")}>
       <QueryList
-        query={{ ...query, refetch: () => Promise.all([query.refetch(), totals.refetch()]) }}
+        query={query}
+        onRefresh={() => Promise.all([query.refetch(), totals.refetch()])}
         items={items}
         getKey={(item) => `${getItemType(item)}-${item.id}`}
         getItemType={getItemType}

@@ -41,7 +41,7 @@ it("check 7: a check-in 5 minutes after the start, marked present, is on_time", 
   await pressButton(/Winter tasting menu/);
   await pressButton(/Guest list/);
   await screen.findByText("Checked in at 19:35");
-  await pressButton("Mark Ana Pop present");
+  await pressButton("Mark present: Ana Pop");
 
   expect(await screen.findByText("On time")).toBeOnTheScreen();
   expect((await getBrief(requestId, authorizeAs(creator))).attendance).toBe("on_time");

@@ -1,13 +1,17 @@
-"""What all routes on a confirmed request share: ownership and a bounded number of statements."""
+"""What all routes on a confirmed request share: ownership, live updates and statement counts."""
 
 import uuid
+from unittest.mock import Mock
 
 import pytest
 from sqlalchemy import event
 
 from serata.database import db
+from serata.models.partner import MemberRole
+from serata.services.live_updates import get_user_room
 from tests.support.attendees import AttendeeDriver, build_story_url, create_ended_attendee
-from tests.support.factories import create_creator, create_partner
+from tests.support.client import get_user_id
+from tests.support.factories import create_creator, create_partner, create_partner_member
 from tests.support.statements import count_statements
 
 STORY_BODY = {"story": build_story_url(0), "idempotencyKey": str(uuid.uuid4())}
@@ -79,6 +83,27 @@ def test_partner_reads_do_not_grow_with_the_attendees(client, clock, path, expec
     url = path.format(first)
 
     assert count_statements(lambda: first.as_partner.get(url)) == expected_count
+
+
+def test_each_write_publishes_a_change_to_the_other_side(app, client, clock, monkeypatch):
+    attendee = create_ended_attendee(client, clock)
+    door_staff_id = create_partner_member(attendee.partner, MemberRole.DOOR_STAFF).id
+    owner_id, creator_id = get_user_id(attendee.partner), attendee.profile.user_id
+    emit = Mock()
+    monkeypatch.setattr(app.extensions["socketio"], "emit", emit)
+
+    for write, recipient_id in [
+        (lambda: attendee.send_notice("running_late"), door_staff_id),
+        (attendee.check_in, door_staff_id),
+        (attendee.mark_present, creator_id),
+        (attendee.submit_deliverable, owner_id),
+        (attendee.accept_deliverable, creator_id),
+        (attendee.submit_attendance, creator_id),
+    ]:
+        emit.reset_mock()
+        write()
+        calls = [call for call in emit.call_args_list if "experiences" in call.args[1]["topics"]]
+        assert any(get_user_room(recipient_id) in call.kwargs["to"] for call in calls)
 
 
 def count_statements_once(write):

@@ -1,5 +1,5 @@
+from concurrent.futures import ThreadPoolExecutor, wait
 from datetime import timedelta
-from functools import partial
 
 import pytest
 
@@ -8,13 +8,13 @@ from serata.database import db
 from serata.models.deliverable import Deliverable
 from serata.models.experience import ExperienceState
 from serata.models.notification import NotificationKind
+from serata.services import deliverables
 from serata.services.deliverable_review import (
     accept_unreviewed_deliverables,
     settle_due_deliverables,
 )
 from tests.support.attendees import MICROSECOND, AttendeeDriver, create_ended_attendee
 from tests.support.client import get_error, get_field_errors, run_job
-from tests.support.concurrency import run_in_parallel
 from tests.support.factories import list_notification_kinds
 
 
@@ -165,32 +165,27 @@ def test_cancelled_experience_owes_no_deliverable(client, clock):
     assert get_stored_state(attendee) == "due"
 
 
-def test_two_jobs_racing_submissions_keep_every_acknowledged_submission(app, client, clock):
-    first = create_ended_attendee(client, clock, capacity=8)
-    attendees = [first, *(AttendeeDriver(client, first.experience) for _ in range(7))]
-    clock.set_time(first.due_at - MICROSECOND)
+def test_jobs_wait_for_a_submission_that_began_before_due_at(app, attendee, clock, monkeypatch):
+    clock.set_time(attendee.due_at - MICROSECOND)
     job = job_runner.load_jobs()[settle_due_deliverables.__name__]
+    job_runs = []
 
-    def run_job_at_due_at(attendee):
-        response = attendee.submit_deliverable()
+    def start_jobs_then_parse(text):
         clock.set_time(attendee.due_at)
-        job_runner.run_job(app, job)
-        return response
+        job_runs.extend(executor.submit(job_runner.run_job, app, job) for _ in range(2))
+        # Blocked jobs let this time out. Unblocked ones would reject the deliverable meanwhile.
+        wait(job_runs, timeout=1)
+        return text
 
-    responses = run_in_parallel(
-        [partial(run_job_at_due_at, attendee) for attendee in attendees[:2]]
-        + [attendee.submit_deliverable for attendee in attendees[2:]]
-    )
+    attendee.save_complete_deliverable()
+    attendee.save_review_url("")
+    monkeypatch.setattr(deliverables, "normalize_review_url", start_jobs_then_parse)
+    with ThreadPoolExecutor(2) as executor:
+        response = attendee.submit_deliverable(story_count=0)
 
-    outcomes = {
-        (
-            response.status_code,
-            get_stored_state(attendee),
-            *list_notification_kinds(attendee.profile),
-        )
-        for response, attendee in zip(responses, attendees, strict=True)
-    }
-    assert outcomes <= {(200, "submitted"), (422, "rejected", NotificationKind.DELIVERABLE_MISSED)}
+    assert [run.exception() for run in job_runs] == [None, None]
+    assert (response.status_code, get_stored_state(attendee)) == (200, "submitted")
+    assert list_notification_kinds(attendee.profile) == []
 
 
 @pytest.mark.parametrize(
