@@ -137,7 +137,11 @@ const useStyles = createThemedStyles((colors) => ({
   },
   stackSide: { flexGrow: 1, flexBasis: 0, minWidth: sizes.touchTarget },
   stackTitle: { flexShrink: 1, maxWidth: "66%" },
-  stackToolbar: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
+  stackToolbar: {
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+  },
   actionBar: {
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.md,
