@@ -7,6 +7,7 @@ import { renderScreen } from "@/tests/support/renderScreen";
 it.each([
   [/Edit profile/, "EditVenue"],
   [/Results/, "Results"],
+  [/^\W*Team/, "Staff"],
   [/Settings/, "Settings"],
   [/Help Center/, "HelpCenter"],
 ])("links %s to %s", async (name, route) => {
@@ -15,6 +16,13 @@ it.each([
   await userEvent.press(await screen.findByRole("button", { name }));
 
   expect(onNavigate).toHaveBeenCalledWith(route, undefined);
+});
+
+it("hides Team from a manager", async () => {
+  await renderScreen(VenueScreen, { user: buildUser({ role: "partner", memberRole: "manager" }) });
+
+  expect(await screen.findByText("Results")).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: /^\W*Team/ })).not.toBeOnTheScreen();
 });
 
 it("keeps the verified name while a new one awaits approval", async () => {

@@ -6,12 +6,14 @@ import { useGetMe } from "@/api/generated/account/account";
 import { PendingChangeNotice } from "@/components/account/PendingChangeNotice";
 import { CoverCard } from "@/components/partner/CoverCard";
 import { Button, ListGroup, ListRow, ScrollBody, Section, TabScreen, Tag } from "@/components/ui";
+import { useCurrentUser } from "@/context/SessionContext";
 import { useCurrentPartner } from "@/hooks/useCurrentPartner";
 
 export function VenueScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { refetch } = useGetMe();
+  const { memberRole } = useCurrentUser();
   const { name, type, city, addressText, cover, pendingChange } = useCurrentPartner();
 
   return (
@@ -42,6 +44,14 @@ export function VenueScreen(): ReactElement {
               subtitle={t("results.hint")}
               onPress={() => navigation.navigate("Results")}
             />
+            {memberRole === "owner" && (
+              <ListRow
+                icon="people"
+                title={t("staff.title")}
+                subtitle={t("partner.venue.staffHint")}
+                onPress={() => navigation.navigate("Staff")}
+              />
+            )}
           </ListGroup>
         </Section>
         <Section title={t("common.tabs.account")}>
