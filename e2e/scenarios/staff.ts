@@ -1,7 +1,8 @@
 import { listStaff } from "@/api/generated/staff/staff";
 import type { AppDriver } from "@/e2e/support/AppDriver";
 import { MAIN_STATE, scenario } from "@/e2e/support/scenario";
-import { createAccount, logInAs } from "@/tests/arrange/accounts";
+import { logInAs } from "@/e2e/support/seededLogins";
+import { createAccount } from "@/tests/arrange/accounts";
 import { createVerifiedPartner } from "@/tests/arrange/members";
 
 async function openStaff(app: AppDriver) {
