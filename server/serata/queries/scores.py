@@ -87,13 +87,12 @@ def _fetch_effects(creator_id: int) -> dict[int, ScoreEffect]:
     """Return the effect of each rated request on the running score, by request id."""
     effects = {}
     total = Points()
-    score = None
     for entry in fetch_history(creator_id):
         if entry.points.rated_count:
+            previous_score = total.compute_score()
             total += entry.points
-            previous_score, score = score, total.compute_score()
             effects[entry.request_id] = ScoreEffect.model_validate(
-                {"previous_score": previous_score, "resulting_score": score}
+                {"previous_score": previous_score, "resulting_score": total.compute_score()}
             )
     return effects
 

@@ -101,7 +101,7 @@ class Attendee:
 
     @property
     def check_in_result(self) -> Attendance | None:
-        return self.check_in_at and self.classify_arrival(self.check_in_at)
+        return self.classify_arrival(self.check_in_at) if self.check_in_at else None
 
     @property
     def can_mark_present(self) -> bool:

@@ -94,7 +94,7 @@ def build_stored_attendee(row: Row[*tuple[Any, ...]], now: datetime) -> Attendee
     """Return the attendee in a row of `select_attendees`, without applying its deadlines."""
     deliverable_values = row[_DELIVERABLE_INDEX:_COLUMN_COUNT]
     deliverable = DeliverableValues(*deliverable_values) if row.state else DeliverableValues()
-    values = (*row[:_DELIVERABLE_INDEX], deliverable, now)
+    values: tuple[Any, ...] = (*row[:_DELIVERABLE_INDEX], deliverable, now)
     return Attendee(*values)
 
 
@@ -140,7 +140,7 @@ def save_request(attendee: Attendee) -> None:
 
 def save_attendance(attendee: Attendee, attendance: Attendance | None) -> None:
     attendee.attendance = attendance
-    attendee.attendance_marked_at = attendance and attendee.now
+    attendee.attendance_marked_at = attendee.now if attendance else None
     save_request(attendee)
 
 
