@@ -6,6 +6,7 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { httpClient } from "@/api/client";
 import { trackDeviceState } from "@/api/deviceState";
+import { clearPersistedQueries } from "@/api/persistence";
 import { ServicesContext } from "@/context/ServicesContext";
 import { SessionProvider } from "@/context/SessionContext";
 import { ThemeProvider } from "@/context/ThemeContext";
@@ -23,16 +24,19 @@ export function AppProviders({
     trackDeviceState();
   }, [services.apiUrl]);
 
+  function handleRenderError(error: unknown): void {
+    services.crashReporter.recordError(error);
+    // Cached data that caused the error would cause it again after each restart.
+    void clearPersistedQueries();
+  }
+
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <KeyboardProvider>
           <ServicesContext value={services}>
             <ThemeProvider>
-              <ErrorBoundary
-                FallbackComponent={CrashScreen}
-                onError={(error) => services.crashReporter.recordError(error)}
-              >
+              <ErrorBoundary FallbackComponent={CrashScreen} onError={handleRenderError}>
                 <ToastProvider>
                   <SessionProvider>{children}</SessionProvider>
                 </ToastProvider>

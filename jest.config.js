@@ -54,8 +54,7 @@ const acceptanceProjects = PLATFORMS.map((platform) =>
 const buildProject = {
   displayName: "build",
   roots: ["<rootDir>/tests/build"],
-  moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
-  transform: { "\\.ts$": ["babel-jest", { presets: ["babel-preset-expo"] }] },
+  preset: "jest-expo/node",
 };
 
 module.exports = {

@@ -19,6 +19,8 @@ export default defineConfig({
     actionTimeout: 15_000,
     timezoneId: "Europe/Bucharest",
     contextOptions: { reducedMotion: "reduce" },
+    // A fresh context compiles the bundle again, which costs more than most scenarios.
+    reuseContext: true,
     screenshot: "only-on-failure",
     launchOptions: { executablePath: chromiumPath || undefined },
   },

@@ -64,10 +64,10 @@ export function createCachePersistence(user: Me | null): CachePersistence {
   };
 }
 
+export async function clearPersistedQueries(): Promise<void> {
+  await AsyncStorage.removeItem(STORAGE_KEY);
+}
+
 export async function clearPersistedData(): Promise<void> {
-  await Promise.all([
-    AsyncStorage.removeItem(STORAGE_KEY),
-    Image.clearDiskCache(),
-    Image.clearMemoryCache(),
-  ]);
+  await Promise.all([clearPersistedQueries(), Image.clearDiskCache(), Image.clearMemoryCache()]);
 }

@@ -1,4 +1,4 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { useForm } from "react-hook-form";
 
 import { logIn, useLogIn } from "@/api/generated/auth/auth";
@@ -9,6 +9,7 @@ import { buildUser } from "@/dev/fakeApi/fixtures/users";
 import { useServerFieldErrors } from "@/hooks/useServerFieldErrors";
 import { setAirplaneMode } from "@/tests/support/device";
 import { server } from "@/tests/support/fakeServer";
+import { pressButton } from "@/tests/support/interactions";
 import { renderScreen } from "@/tests/support/renderScreen";
 
 const SAVE_FAILED = "Couldn't save — try again";
@@ -27,10 +28,6 @@ function FormScreen() {
   );
 }
 
-async function pressSave() {
-  await userEvent.press(screen.getByRole("button", { name: "Save" }));
-}
-
 beforeEach(async () => {
   server.respond(listCities, { items: [] });
   await renderScreen(FormScreen);
@@ -40,31 +37,31 @@ beforeEach(async () => {
 it("refetches the queries on screen after a successful write", async () => {
   server.respond(logIn, { token: "token", user: buildUser() });
   server.respond(listCities, { items: CITIES });
-  await pressSave();
+  await pressButton("Save");
   expect(await screen.findByText("2 cities")).toBeOnTheScreen();
 });
 
 it("shows the save toast when the server answers 500", async () => {
   server.fail(logIn, { status: 500 });
-  await pressSave();
+  await pressButton("Save");
   expect(await screen.findByText(SAVE_FAILED)).toBeOnTheScreen();
 });
 
 it("shows the save toast when the server is unreachable", async () => {
   server.isReachable = false;
-  await pressSave();
+  await pressButton("Save");
   expect(await screen.findByText(SAVE_FAILED)).toBeOnTheScreen();
 });
 
 it("shows the text of a refusal's code", async () => {
   server.fail(logIn, { status: 403, code: "forbidden" });
-  await pressSave();
+  await pressButton("Save");
   expect(await screen.findByText("Your account can't do this.")).toBeOnTheScreen();
 });
 
 it("refuses a write offline without sending it", async () => {
   await setAirplaneMode(true);
-  await pressSave();
+  await pressButton("Save");
   expect(await screen.findByText("You're offline. Reconnect to do this.")).toBeOnTheScreen();
   expect(server.getRequests(logIn)).toEqual([]);
 });
@@ -74,7 +71,7 @@ it("shows a field error beside its field instead of a toast", async () => {
     code: "validation_failed",
     fieldErrors: [{ field: "email", code: "too_long", params: { max: 254 } }],
   });
-  await pressSave();
+  await pressButton("Save");
   expect(await screen.findByText(/254/)).toBeOnTheScreen();
   expect(screen.queryByText(VALIDATION_FAILED)).not.toBeOnTheScreen();
 });
@@ -84,6 +81,6 @@ it("shows a toast when a field error has no field in the form", async () => {
     code: "validation_failed",
     fieldErrors: [{ field: "language", code: "invalid", params: {} }],
   });
-  await pressSave();
+  await pressButton("Save");
   expect(await screen.findByText(VALIDATION_FAILED)).toBeOnTheScreen();
 });

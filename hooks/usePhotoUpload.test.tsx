@@ -1,4 +1,4 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { ImageManipulator } from "expo-image-manipulator";
 import { launchImageLibraryAsync } from "expo-image-picker";
 import { useState } from "react";
@@ -9,6 +9,7 @@ import { buildImage } from "@/dev/fakeApi/fixtures/images";
 import { usePhotoUpload } from "@/hooks/usePhotoUpload";
 import { denyPhotoPermission } from "@/tests/support/device";
 import { server } from "@/tests/support/fakeServer";
+import { pressButton } from "@/tests/support/interactions";
 import { renderScreen } from "@/tests/support/renderScreen";
 
 function UploadProbe() {
@@ -25,10 +26,6 @@ function UploadProbe() {
       )}
     </>
   );
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole("button", { name }));
 }
 
 beforeEach(async () => {

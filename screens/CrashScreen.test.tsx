@@ -1,9 +1,12 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { screen } from "@testing-library/react-native";
 
 import { useState } from "react";
 
 import { Button, Text } from "@/components/ui";
 import { buildUser } from "@/dev/fakeApi/fixtures/users";
+import { waitUntilCached } from "@/tests/support/device";
+import { pressButton } from "@/tests/support/interactions";
 import { renderScreen } from "@/tests/support/renderScreen";
 import { testServices } from "@/tests/support/testServices";
 
@@ -24,7 +27,8 @@ beforeEach(async () => {
   // React logs each error that a boundary catches.
   jest.spyOn(console, "error").mockImplementation(() => undefined);
   await renderScreen(FailingScreen, { user: buildUser({ id: "7", role: "partner" }) });
-  await userEvent.press(await screen.findByRole("button", { name: "Fail" }));
+  await waitUntilCached("/me");
+  await pressButton("Fail");
 });
 
 it("reports a render error", () => {
@@ -36,6 +40,10 @@ it("tags reports with the user's id and role only", () => {
 });
 
 it("mounts the app again on Restart", async () => {
-  await userEvent.press(await screen.findByRole("button", { name: "Restart Serata" }));
+  await pressButton("Restart Serata");
   expect(await screen.findByText("Working screen")).toBeOnTheScreen();
+});
+
+it("discards the persisted cache, which may have caused the error", async () => {
+  expect(await AsyncStorage.getItem("queryCache")).toBeNull();
 });

@@ -1,10 +1,11 @@
 import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from "axios";
 
-import type { ErrorResponse } from "@/api/generated/model";
-import { matchRoute } from "@/dev/fakeApi/operations";
-
-/** A request function of the generated client. Its name is the route's `operationId`. */
-type Operation<TResponse = unknown> = (...parameters: never[]) => Promise<TResponse>;
+import {
+  buildErrorResponse,
+  type Failure,
+  matchRoute,
+  type Operation,
+} from "@/dev/fakeApi/operations";
 
 interface FakeRequest<TBody = Record<string, unknown>> {
   pathParams: Record<string, string>;
@@ -15,9 +16,7 @@ interface FakeRequest<TBody = Record<string, unknown>> {
 
 type Handler<TResponse, TBody> = (request: FakeRequest<TBody>) => TResponse | Promise<TResponse>;
 
-type Failure = { status?: number } & Partial<ErrorResponse>;
-
-/** Throw this from a handler to send an error: 422 with a `code`, and 500 without one. */
+/** Throw this from a handler to answer with an error. */
 export class FakeApiFailure extends Error {
   constructor(readonly failure: Failure) {
     super(`Fake failure with code=${failure.code}`);
@@ -87,8 +86,7 @@ export class FakeApiServer {
       return { ...response, status: 200, data: await this.runHandler(operationId, request) };
     } catch (error) {
       if (!(error instanceof FakeApiFailure)) throw error;
-      const { status = error.failure.code ? 422 : 500, ...body } = error.failure;
-      const data = { message: error.message, params: {}, fieldErrors: [], ...body };
+      const { status, body: data } = buildErrorResponse(error.failure);
       throw new AxiosError(error.message, undefined, config, null, { ...response, status, data });
     }
   };

@@ -1,6 +1,13 @@
+import type { ErrorResponse } from "@/api/generated/model";
 import specification from "@/server/openapi.json";
 
-export interface RouteMatch {
+/** A request function of the generated client. Its name is the route's `operationId`. */
+export type Operation<TResponse = unknown> = (...parameters: never[]) => Promise<TResponse>;
+
+/** An error to answer with. `status` defaults to 422 with a `code`, and to 500 without one. */
+export type Failure = { status?: number } & Partial<ErrorResponse>;
+
+interface RouteMatch {
   operationId: string;
   pathParams: Record<string, string>;
 }
@@ -25,4 +32,12 @@ export function matchRoute(method: string, path: string): RouteMatch {
     }
   }
   throw new Error(`server/openapi.json has no operation for method=${method}, path=${path}`);
+}
+
+export function buildErrorResponse(failure: Failure): {
+  status: number;
+  body: Partial<ErrorResponse>;
+} {
+  const { status = failure.code ? 422 : 500, ...fields } = failure;
+  return { status, body: { message: "", params: {}, fieldErrors: [], ...fields } };
 }

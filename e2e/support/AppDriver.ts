@@ -1,14 +1,16 @@
 import { expect, type Page, type Request, type Route } from "@playwright/test";
 import { createInstance, type TFunction } from "i18next";
 
-import type { ErrorResponse, Session } from "@/api/generated/model";
-import { matchRoute } from "@/dev/fakeApi/operations";
+import type { Session } from "@/api/generated/model";
+import {
+  buildErrorResponse,
+  type Failure,
+  matchRoute,
+  type Operation,
+} from "@/dev/fakeApi/operations";
 import { collectConsoleErrors } from "@/e2e/support/checks";
 import { en } from "@/locales/en";
 import { ro } from "@/locales/ro";
-
-/** A request function of the generated client. Its name is the route's `operationId`. */
-type Operation<TResponse = unknown> = (...parameters: never[]) => Promise<TResponse>;
 
 declare const navigationRef: { isReady(): boolean; navigate(name: string, params?: object): void };
 
@@ -89,10 +91,8 @@ export class AppDriver {
     await this.interceptOperation(operation, (route) => route.fulfill({ json }));
   }
 
-  /** Answer `operation` with an error: 422 with a `code`, and 500 without one. */
-  async fail(operation: Operation, failure: { status?: number } & Partial<ErrorResponse> = {}) {
-    const { status = failure.code ? 422 : 500, ...body } = failure;
-    const json = { message: "", params: {}, fieldErrors: [], ...body };
+  async fail(operation: Operation, failure: Failure = {}) {
+    const { status, body: json } = buildErrorResponse(failure);
     await this.interceptOperation(operation, (route) => route.fulfill({ status, json }));
   }
 

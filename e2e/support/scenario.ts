@@ -15,6 +15,8 @@ export const MAIN_STATE = { tag: "@main" };
 /** Declare one screen state. When its body returns, the screen is captured and checked. */
 export const scenario = baseTest.extend<{ app: AppDriver }>({
   app: async ({ page, locale }, runScenario, testInfo) => {
+    // The reused context keeps the offline state of the previous scenario.
+    await page.context().setOffline(false);
     const app = new AppDriver(page, locale);
     await runScenario(app);
     expect.soft(app.consoleErrors, "console errors").toEqual([]);
