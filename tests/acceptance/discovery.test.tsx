@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { screen, userEvent, waitFor } from "@testing-library/react-native";
 import { subHours } from "date-fns";
 
 import { updatePreferences } from "@/api/generated/profile/profile";
@@ -9,13 +9,25 @@ import { runJob, setServerTime } from "@/tests/arrange/control";
 import { publishExperience } from "@/tests/arrange/experiences";
 import { createVerifiedCreator, createVerifiedPartner } from "@/tests/arrange/members";
 import { createConfirmedRequest } from "@/tests/arrange/requests";
-import { pressButton, selectOption } from "@/tests/support/interactions";
+import { fillField, pressButton, selectOption } from "@/tests/support/interactions";
 
 it("acceptance check 3: a published dinner invites a matching creator and is in their feed", async () => {
   const creator = await createVerifiedCreator({ interests: ["dining"] });
-  await publishExperience(await createVerifiedPartner(), { type: "dining", capacity: 2 });
-  await runJob("send_due_invitations");
+  await openAppAs(await createVerifiedPartner());
 
+  await pressButton("Create an experience");
+  await fillField("Title", "Winter tasting menu");
+  await userEvent.press(screen.getByRole("radio", { name: "Dining" }));
+  await fillField("Description", "Seven courses at the chef's table.");
+  await pressButton("Continue");
+  await pressButton(/^Decrease/);
+  await pressButton(/^Decrease/);
+  await pressButton("Continue");
+  await fillField("What's included", "Dinner and wine");
+  await pressButton("Continue");
+  await pressButton("Publish");
+  await pressButton("Done");
+  await runJob("send_due_invitations");
   await openAppAs(creator);
 
   expect(await screen.findByText("Winter tasting menu")).toBeOnTheScreen();

@@ -1,5 +1,3 @@
-import re
-
 from sqlalchemy import and_, bindparam, exists, func, or_, select, true
 
 from serata.database import execute_statement
@@ -13,6 +11,7 @@ from serata.models.partner import Partner
 from serata.models.user import User, UserStatus
 from serata.queries.experience_previews import PREVIEW_COLUMNS, get_preview_fields
 from serata.queries.pagination import AnyRow, PagedStatement
+from serata.queries.search import LIKE_ESCAPE, escape_like_pattern
 from serata.runtime import get_now
 from serata.schemas.images import build_optional_image
 from serata.schemas.matching import (
@@ -93,7 +92,9 @@ _INVOLVED_CREATORS = PagedStatement(
     descending=True,
 )
 _SEARCHED_CREATORS = PagedStatement(
-    _CREATORS.where(CreatorProfile.display_name.like(bindparam("name_pattern"))),
+    _CREATORS.where(
+        CreatorProfile.display_name.like(bindparam("name_pattern"), escape=LIKE_ESCAPE)
+    ),
     CreatorProfile.display_name,
     CreatorProfile.user_id,
 )
@@ -115,9 +116,8 @@ def fetch_matching_experience(experience_id: int) -> MatchingExperience:
 
 def fetch_matching_creators(experience_id: int, query: MatchingCreatorQuery) -> MatchingCreatorPage:
     statement = _SEARCHED_CREATORS if query.search else _INVOLVED_CREATORS
-    escaped_search = re.sub(r"[%_\\]", r"\\\g<0>", query.search)
     rows, next_cursor = statement.fetch_page(
-        query, experience_id=experience_id, name_pattern=f"{escaped_search}%"
+        query, experience_id=experience_id, name_pattern=f"{escape_like_pattern(query.search)}%"
     )
     return MatchingCreatorPage(items=[_build_creator(row) for row in rows], next_cursor=next_cursor)
 

@@ -1,6 +1,5 @@
 """Accounts as moderators see them."""
 
-import re
 from collections.abc import Collection
 
 from sqlalchemy import bindparam, func, or_, select, true
@@ -11,6 +10,7 @@ from serata.models.creator import CreatorProfile
 from serata.models.partner import Partner, PartnerMember
 from serata.models.user import User, UserRole, UserStatus
 from serata.queries.pagination import AnyRow, PagedStatement
+from serata.queries.search import LIKE_ESCAPE, escape_like_pattern
 from serata.schemas.images import build_optional_image
 from serata.schemas.members import (
     MemberDetail,
@@ -53,7 +53,7 @@ _DETAIL = MEMBER_SUMMARY.add_columns(
 # The collations of these columns ignore diacritics, except the email's.
 _MATCHES_SEARCH = or_(
     *(
-        column.contains(bindparam("search"), escape="/")
+        column.contains(bindparam("search"), escape=LIKE_ESCAPE)
         for column in (
             CreatorProfile.display_name,
             CreatorProfile.social_handle,
@@ -79,7 +79,7 @@ _SEARCHES_BY_FILTER = {
 
 
 def fetch_members(query: MemberSearchQuery) -> MemberPage:
-    search = re.sub(r"[%_/]", r"/\g<0>", query.search.lower().removeprefix("@"))
+    search = escape_like_pattern(query.search.lower().removeprefix("@"))
     rows, next_cursor = _SEARCHES_BY_FILTER[query.filter].fetch_page(query, search=search)
     return MemberPage(items=[build_member_summary(row) for row in rows], next_cursor=next_cursor)
 

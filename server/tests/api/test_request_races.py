@@ -1,19 +1,42 @@
 """Concurrent writes, each on a connection of its own."""
 
+import time
 from collections import Counter
+from contextlib import contextmanager
+from datetime import timedelta
 from functools import partial
 
+from sqlalchemy import event, update
+
 from serata import job_runner
+from serata.database import db
 from serata.models.access_request import AccessRequestState
+from serata.models.experience import Experience
 from tests.support.access_requests import create_full_experience, get_partner, list_requests
 from tests.support.concurrency import run_in_parallel
 from tests.support.factories import (
+    NOW,
     create_creator,
     create_experience,
-    create_partner,
     create_request,
 )
-from tests.support.matching import create_due_experience, list_invited_creator_ids
+from tests.support.matching import list_invited_creator_ids
+
+COMMIT_DELAY_SECONDS = 0.2
+
+
+@contextmanager
+def delay_commits():
+    """Keep each transaction open long enough that an unguarded one would overlap another."""
+
+    def sleep_before_commit(_session):
+        time.sleep(COMMIT_DELAY_SECONDS)
+
+    event.listen(db.session, "before_commit", sleep_before_commit)
+    try:
+        yield
+    finally:
+        event.remove(db.session, "before_commit", sleep_before_commit)
 
 
 def build_confirm_call(client, request):
@@ -59,12 +82,19 @@ def test_parallel_repeats_of_one_join_create_one_request(client):
 
 def test_8_parallel_matching_runs_leave_nobody_above_5(app):
     creator_ids = [create_creator().user_id for _ in range(20)]
-    partner = create_partner()
-    for _ in range(16):
-        create_due_experience(partner)
-    job = job_runner.load_jobs()["send_due_invitations"]
+    experience_ids = [create_experience().id for _ in range(8)]
+    job, engine = job_runner.load_jobs()["send_due_invitations"], db.engine
 
-    run_in_parallel([partial(job_runner.run_job, app, job)] * 8)
+    def publish_and_match(index):
+        # Runs on one experience would queue on its row lock, so each takes a different one.
+        time.sleep(index * COMMIT_DELAY_SECONDS / 4)
+        with engine.begin() as connection:
+            experience = update(Experience).filter_by(id=experience_ids[index])
+            connection.execute(experience.values(matching_due_at=NOW - timedelta(seconds=index)))
+        job_runner.run_job(app, job)
+
+    with delay_commits():
+        run_in_parallel([partial(publish_and_match, index) for index in range(8)])
 
     assert Counter(list_invited_creator_ids()) == dict.fromkeys(creator_ids, 5)
 
@@ -72,7 +102,9 @@ def test_8_parallel_matching_runs_leave_nobody_above_5(app):
 def test_parallel_partners_confirm_one_creator_once_for_overlapping_times(client):
     creator = create_creator()
     requests = [create_request(create_experience(), creator) for _ in range(8)]
+    calls = [build_confirm_call(client, request) for request in requests]
 
-    responses = run_in_parallel([build_confirm_call(client, request) for request in requests])
+    with delay_commits():
+        responses = run_in_parallel(calls)
 
     assert count_statuses(responses) == {200: 1, 422: 7}
