@@ -2,7 +2,7 @@ import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Animated, {
   interpolate,
   useAnimatedScrollHandler,
@@ -28,7 +28,7 @@ interface CoverScreenProps {
   children: ReactNode;
 }
 
-const COVER_HEIGHT = 348;
+const COVER_HEIGHT_RATIO = 0.4;
 const BAR_FADE_DISTANCE = 48;
 
 /** The frame of a pushed screen whose cover runs edge to edge under the status bar. */
@@ -46,12 +46,13 @@ export function CoverScreen({
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const { refreshControl } = useScrollProps(onRefresh);
+  const coverHeight = Math.round(useWindowDimensions().height * COVER_HEIGHT_RATIO);
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler(({ contentOffset }) => {
     scrollOffset.set(contentOffset.y);
   });
   const barHeight = insets.top + sizes.touchTarget + 2 * spacing.sm;
-  const fadeEnd = COVER_HEIGHT - barHeight;
+  const fadeEnd = coverHeight - barHeight;
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: interpolate(
       scrollOffset.get(),
@@ -65,7 +66,7 @@ export function CoverScreen({
     <View style={styles.screen}>
       {isFocused && <StatusBar style="light" />}
       <Animated.ScrollView refreshControl={refreshControl} onScroll={handleScroll}>
-        <RemoteImage image={cover} hasThumbnailPlaceholder style={styles.cover} />
+        <RemoteImage image={cover} hasThumbnailPlaceholder style={{ height: coverHeight }} />
         <Column style={styles.body}>
           <OfflineBanner />
           {children}
@@ -99,7 +100,6 @@ export function CoverScreen({
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  cover: { height: COVER_HEIGHT },
   body: { paddingHorizontal: spacing.gutter, paddingTop: spacing.lg, paddingBottom: spacing.xl },
   overlay: { position: "absolute", top: 0, left: 0, right: 0 },
   statusBarScrim: { backgroundColor: colors.scrim },

@@ -7,6 +7,7 @@ import { RequestStatusTag } from "@/components/discovery/RequestStatusTag";
 import type { Decision } from "@/components/moderation/ReasonSheet";
 import { Avatar, Button, Card, Column, Row, Tag, Text } from "@/components/ui";
 import { useFormatters } from "@/hooks/useFormatters";
+import { useIsNarrowScreen } from "@/hooks/useIsNarrowScreen";
 import { joinMetadata } from "@/utils/text";
 
 const OVERRIDE_OPERATIONS = { invite: inviteCreator, exclude: excludeCreator };
@@ -37,6 +38,7 @@ export function MatchingCreatorCard({
 }: MatchingCreatorCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatScore } = useFormatters();
+  const isNarrow = useIsNarrowScreen();
   const { displayName, score } = creator;
 
   function renderAction(kind: keyof typeof OVERRIDE_OPERATIONS): ReactElement {
@@ -61,6 +63,12 @@ export function MatchingCreatorCard({
     );
   }
 
+  const actions = (
+    <Column gap="sm">
+      {creator.canInvite && renderAction("invite")}
+      {!creator.isExcluded && renderAction("exclude")}
+    </Column>
+  );
   return (
     <Card>
       <Row>
@@ -73,16 +81,14 @@ export function MatchingCreatorCard({
               score === null
                 ? t("common.score.notRated")
                 : t("matching.score", { score: formatScore(score) }),
-              t(creator.isMatch ? "matching.isMatch" : "matching.isNoMatch"),
+              !creator.isMatch && t("matching.isNoMatch"),
             )}
           </Text>
           <StateTag creator={creator} />
         </Column>
-        <Column gap="sm">
-          {creator.canInvite && renderAction("invite")}
-          {!creator.isExcluded && renderAction("exclude")}
-        </Column>
+        {!isNarrow && actions}
       </Row>
+      {isNarrow && actions}
     </Card>
   );
 }

@@ -32,7 +32,7 @@ it("acceptance check 3: a published dinner invites a matching creator and is in 
 
   expect(await screen.findByText("Winter tasting menu")).toBeOnTheScreen();
   expect(screen.getByText("2 spots left")).toBeOnTheScreen();
-  await pressButton(/^Invitations/);
+  await userEvent.press(await screen.findByLabelText("1 Invitations"));
   expect(await screen.findByText("Casa Lumen invites you")).toBeOnTheScreen();
 });
 
