@@ -19,7 +19,7 @@ class Access:
     # None admits a user with any membership, or without one.
     member_roles: Collection[MemberRole] | None = None
 
-    def admits(self, user: CurrentUser) -> bool:
+    def admits_user(self, user: CurrentUser) -> bool:
         return (
             user.role in self.roles
             and user.status in self.statuses

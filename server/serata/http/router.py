@@ -110,7 +110,7 @@ def _authorize_request(access: Access) -> CurrentUser:
     if credentials is None or credentials.type != "bearer" or not credentials.token:
         raise UnauthenticatedError("Authorization header has no bearer token")
     user = authenticate_token(credentials.token)
-    if not access.admits(user):
+    if not access.admits_user(user):
         raise ForbiddenError(
             f"route requires access={access.name}; caller has role={user.role}, "
             f"status={user.status}, member_role={user.member_role}"

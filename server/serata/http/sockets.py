@@ -44,7 +44,7 @@ def _join_user_room(auth: object) -> None:
         user = authenticate_token(token)
     except UnauthenticatedError as error:
         raise SocketRefusedError(error.code) from error
-    if not ACTIVE_USER.admits(user):
+    if not ACTIVE_USER.admits_user(user):
         raise SocketRefusedError(ForbiddenError.code)
     join_room(get_user_room(user.id))
 

@@ -25,7 +25,7 @@ class Attendance(StrEnum):
 
 class DeclineCause(StrEnum):
     PARTNER = auto()
-    # The partner released the spot of a confirmed creator.
+    # The partner revoked a confirmation.
     RELEASED = auto()
     # The experience started while the request was unanswered.
     EXPIRED = auto()
@@ -71,7 +71,7 @@ class AccessRequest(Base):
     decline_cause: Mapped[DeclineCause | None]
     # A creator who asks again after a withdrawal gets a new time.
     created_at: Mapped[CreationTime]
-    # When the request first left `requested` by an answer, or expired while a spot was free.
+    # When the request first left `requested` by an answer, or expired with remaining capacity.
     answered_at: Mapped[datetime | None]
     confirmed_at: Mapped[datetime | None]
     check_in_at: Mapped[datetime | None]

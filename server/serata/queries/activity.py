@@ -8,6 +8,7 @@ from sqlalchemy.orm import aliased
 from serata.database import execute_statement
 from serata.models.access_request import AccessRequest
 from serata.models.creator import CreatorProfile
+from serata.models.effective_columns import COVER_NAME
 from serata.models.experience import Experience, ExperienceState
 from serata.models.notification import Notification
 from serata.models.partner import Partner
@@ -47,7 +48,7 @@ _ITEMS = (
         Experience.state,
         Experience.start_at,
         Experience.city_slug,
-        func.coalesce(Experience.cover_name, Partner.cover_name).label("cover_name"),
+        COVER_NAME,
         Partner.name.label("partner_name"),
         CreatorProfile.display_name,
     )

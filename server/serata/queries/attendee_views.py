@@ -3,13 +3,11 @@
 from collections import defaultdict
 from collections.abc import Collection
 
-from sqlalchemy import Executable, bindparam, func, select
+from sqlalchemy import Executable, bindparam, select
 
 from serata.database import execute_statement
 from serata.errors import NotFoundError
 from serata.models.deliverable import Story
-from serata.models.experience import Experience
-from serata.models.partner import Partner
 from serata.queries.pagination import AnyRow
 from serata.schemas.attendees import AttendeeReceipt
 from serata.schemas.deliverables import DeliverableStatus, StoryView
@@ -17,8 +15,6 @@ from serata.schemas.images import build_optional_image
 from serata.schemas.scores import ScoreValues
 from serata.services.attendee import Attendee
 from serata.services.score_formula import Points
-
-COVER_NAME = func.coalesce(Experience.cover_name, Partner.cover_name).label("cover_name")
 
 _STORIES = (
     select(Story.request_id, Story.id, Story.upload_name, Story.url)

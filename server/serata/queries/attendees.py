@@ -1,4 +1,4 @@
-"""A partner's guest lists and attendance sheets."""
+"""A partner's attendee lists and attendance sheets."""
 
 from collections.abc import Sequence
 from datetime import timedelta
@@ -11,10 +11,11 @@ from serata.models.access_request import AccessRequest
 from serata.models.appeal import Appeal
 from serata.models.creator import CreatorProfile
 from serata.models.deliverable import Deliverable
+from serata.models.effective_columns import COVER_NAME
 from serata.models.experience import Experience, ExperienceState
 from serata.models.partner import MemberRole, Partner
 from serata.models.user import User, UserStatus
-from serata.queries.attendee_views import COVER_NAME, build_deliverable_status, fetch_stories
+from serata.queries.attendee_views import build_deliverable_status, fetch_stories
 from serata.queries.pagination import AnyRow
 from serata.runtime import get_now
 from serata.schemas.attendees import (

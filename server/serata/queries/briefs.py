@@ -2,16 +2,16 @@
 
 from datetime import date, datetime, timedelta
 
-from sqlalchemy import bindparam, func
+from sqlalchemy import bindparam
 
 from serata.database import execute_statement
 from serata.models.access_request import AccessRequest
 from serata.models.creator import CreatorProfile
 from serata.models.deliverable import MAX_STORY_COUNT, DeliverableState
+from serata.models.effective_columns import ADDRESS_TEXT, COVER_NAME
 from serata.models.experience import Experience
 from serata.models.partner import Partner
 from serata.queries.attendee_views import (
-    COVER_NAME,
     build_deliverable_status,
     fetch_attendee_row,
     fetch_stories,
@@ -39,7 +39,7 @@ _BRIEFS = (
         Experience.companion_allowed,
         Experience.hashtags,
         COVER_NAME,
-        func.coalesce(Experience.address_text, Partner.address_text).label("address_text"),
+        ADDRESS_TEXT,
         Partner.name.label("partner_name"),
         CreatorProfile.display_name,
     )

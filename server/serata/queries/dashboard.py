@@ -10,6 +10,7 @@ from serata.database import execute_statement
 from serata.models.access_request import AccessRequest, AccessRequestState
 from serata.models.creator import CreatorProfile
 from serata.models.deliverable import Deliverable, DeliverableState
+from serata.models.effective_columns import COVER_NAME
 from serata.models.experience import (
     OPEN_EXPERIENCE_STATES,
     Experience,
@@ -81,7 +82,7 @@ DASHBOARD_EXPERIENCES = (
         Experience.capacity,
         Experience.confirmed_count,
         Experience.waitlist_count,
-        func.coalesce(Experience.cover_name, Partner.cover_name).label("effective_cover_name"),
+        COVER_NAME.label("effective_cover_name"),
         build_request_count(AccessRequest.state == AccessRequestState.REQUESTED).label(
             "requested_count"
         ),

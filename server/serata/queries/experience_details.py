@@ -4,7 +4,7 @@ import math
 from collections.abc import Sequence
 from datetime import datetime
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import bindparam, select
 
 from serata.database import execute_statement
 from serata.errors import NotFoundError
@@ -15,6 +15,7 @@ from serata.models.access_request import (
     AccessRequestState,
 )
 from serata.models.creator import CreatorProfile
+from serata.models.effective_columns import ADDRESS_TEXT
 from serata.models.experience import OPEN_EXPERIENCE_STATES, Experience, get_current_state
 from serata.models.partner import Partner
 from serata.models.trust_figures import TrustFigures
@@ -41,7 +42,7 @@ _VISIBLE_DETAILS = (
         Experience.end_at,
         Experience.rescheduled_at,
         Experience.capacity,
-        func.coalesce(Experience.address_text, Partner.address_text).label("address_text"),
+        ADDRESS_TEXT,
         Experience.included,
         Experience.rules,
         Experience.companion_allowed,

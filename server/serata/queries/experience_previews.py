@@ -3,9 +3,8 @@
 from datetime import datetime
 from typing import Any
 
-from sqlalchemy import func
-
 from serata.models.access_request import AccessRequest, AccessRequestState, DeclineCause
+from serata.models.effective_columns import COVER_NAME
 from serata.models.experience import Experience
 from serata.models.partner import Partner
 from serata.queries.pagination import AnyRow
@@ -18,7 +17,7 @@ from serata.services.request_states import get_entry_state
 PREVIEW_COLUMNS = (
     Experience.title,
     Experience.type,
-    func.coalesce(Experience.cover_name, Partner.cover_name).label("cover_name"),
+    COVER_NAME,
     Partner.name.label("partner_name"),
     Experience.city_slug,
     Experience.start_at,

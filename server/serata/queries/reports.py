@@ -3,11 +3,12 @@
 from collections import Counter, defaultdict
 from collections.abc import Sequence
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.orm import InstrumentedAttribute
 
 from serata.database import execute_statement
 from serata.models.community import CommunityPost, PostState
+from serata.models.effective_columns import COVER_NAME
 from serata.models.experience import OPEN_EXPERIENCE_STATES, Experience, get_current_state
 from serata.models.partner import Partner
 from serata.models.report import ExperienceReport, PostReport, Report
@@ -50,7 +51,7 @@ _REPORTED_EXPERIENCES = PagedStatement(
         Experience.city_slug,
         Experience.confirmed_count,
         Partner.name.label("partner_name"),
-        func.coalesce(Experience.cover_name, Partner.cover_name).label("cover_name"),
+        COVER_NAME,
     )
     .join_from(Experience, Partner)
     .where(

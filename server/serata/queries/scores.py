@@ -6,10 +6,10 @@ from serata.database import execute_statement
 from serata.models.access_request import AccessRequest
 from serata.models.appeal import Appeal
 from serata.models.creator import CreatorProfile
+from serata.models.effective_columns import COVER_NAME
 from serata.models.experience import Experience
 from serata.models.partner import Partner
 from serata.queries.attendee_views import (
-    COVER_NAME,
     build_deliverable_status,
     build_score_values,
     fetch_attendee_row,

@@ -9,7 +9,7 @@ router = Router("requests")
 
 @router.post("/experiences/<id:experience_id>/requests", CREATOR)
 def request_access(user: CurrentUser, experience_id: int) -> RequestReceipt:
-    """Ask for a spot, or join the waitlist if the experience is full or has one."""
+    """Request access, or join the waitlist if the experience is full or has one."""
     return build_request_receipt(access_requests.request_access(user.id, experience_id))
 
 
@@ -39,7 +39,7 @@ def decline_request(user: CurrentUser, request_id: int) -> RequestReceipt:
 
 @router.post("/requests/<id:request_id>/release", PARTNER_MANAGER)
 def release_request(user: CurrentUser, request_id: int) -> RequestReceipt:
-    """Release a confirmed creator's spot."""
+    """Revoke a creator's confirmation."""
     return build_request_receipt(request_decisions.release_request(user.partner_id, request_id))
 
 

@@ -20,13 +20,13 @@ router = Router("attendance")
 
 @router.get("/partner/door", PARTNER_STAFF)
 def list_door_experiences(user: CurrentUser) -> DoorExperienceList:
-    """List the day's experiences, whose guest lists door staff may open."""
+    """List the day's experiences, whose attendee lists door staff may open."""
     return attendees.fetch_door_experiences(user.partner_id)
 
 
 @router.get("/partner/experiences/<id:experience_id>/attendees", PARTNER_STAFF)
 def list_attendees(user: CurrentUser, experience_id: int) -> AttendeeList:
-    """Return the guest list, by name."""
+    """Return the attendees, by name."""
     return attendees.fetch_attendee_list(user, experience_id)
 
 

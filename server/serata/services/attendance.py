@@ -61,7 +61,7 @@ def get_local_date(city_slug: str, time: datetime) -> date:
 
 
 def can_change_presence(attendee: Attendee) -> bool:
-    """Return whether the guest list may mark `attendee` present, or undo that."""
+    """Return whether the attendee list may mark `attendee` present, or undo that."""
     return attendee.can_mark_present and attendee.experience_state is not ExperienceState.COMPLETED
 
 

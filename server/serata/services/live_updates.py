@@ -26,7 +26,7 @@ _MODERATOR_IDS = select(User.id).where(User.role == UserRole.MODERATOR)
 class Topic(StrEnum):
     ACCOUNT = auto()
     INVITATIONS = auto()
-    # Anything about an experience or its requests: states, waitlist, arrivals, proof, ratings.
+    # Anything about an experience or its requests: states, waitlist, check-ins and deliverables.
     EXPERIENCES = auto()
     TICKETS = auto()
     MODERATION = auto()

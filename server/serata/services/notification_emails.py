@@ -7,6 +7,7 @@ from sqlalchemy import and_, bindparam
 from serata.database import execute_statement
 from serata.models.access_request import AccessRequest, AccessRequestState
 from serata.models.deliverable import DELIVERY_PERIOD
+from serata.models.effective_columns import ADDRESS_TEXT
 from serata.models.notification import Notification
 from serata.models.notification import NotificationKind as Kind
 from serata.runtime import get_now
@@ -16,7 +17,6 @@ from serata.services.mail import queue_email
 from serata.services.notification_email_texts import EMAIL_TEXTS
 from serata.services.notification_policy import CATEGORY_BY_KIND, INDIVIDUAL_EMAIL_KINDS
 from serata.services.pending_emails import (
-    ADDRESS_TEXT,
     PENDING_EMAILS,
     PendingEmail,
     build_experience_card,

@@ -1,4 +1,4 @@
-"""A creator holds at most one confirmed spot at a time."""
+"""A creator is never confirmed for two overlapping experiences."""
 
 from sqlalchemy import ColumnElement, Exists, SQLColumnExpression, bindparam, exists, select
 from sqlalchemy.orm import aliased
@@ -12,7 +12,7 @@ from serata.models.user import User, UserStatus
 
 
 class CreatorUnavailableError(ApiError):
-    """The message gives no cause, because the partner must not learn of other bookings."""
+    """The message gives no cause, because the partner must not learn of other requests."""
 
     code = "creator_unavailable"
 
@@ -66,7 +66,7 @@ def check_creator_is_active(creator_id: int) -> None:
 
 
 def list_double_booked_creator_ids(experience: Experience) -> list[int]:
-    """Return the confirmed creators of `experience` who hold another spot at its current time."""
+    """Return the confirmed creators of `experience` who are confirmed for an overlapping one."""
     result = execute_statement(_DOUBLE_BOOKED_CREATOR_IDS, _get_schedule_parameters(experience))
     return list(result.scalars())
 

@@ -5,7 +5,7 @@ from datetime import datetime
 from typing import Any
 
 from babel.dates import format_datetime
-from sqlalchemy import Row, and_, func, select, update
+from sqlalchemy import Row, and_, select, update
 
 from serata.database import execute_statement
 from serata.models.experience import Experience
@@ -38,7 +38,6 @@ PENDING_EMAILS = (
     .outerjoin(Experience, Experience.id == Notification.experience_id)
     .outerjoin(Partner, Partner.id == Experience.partner_id)
 )
-ADDRESS_TEXT = func.coalesce(Experience.address_text, Partner.address_text).label("address_text")
 
 _DATE_TIME_PATTERN = LocalizedText(en="EEEE d MMMM 'at' HH:mm", ro="EEEE, d MMMM, 'la' HH:mm")
 _DATE_PATTERN = LocalizedText(en="EEEE d MMMM", ro="EEEE, d MMMM")

@@ -37,7 +37,7 @@ class NotWaitlistHeadError(ApiError):
 
 
 def confirm_request(partner_id: int, request_id: int) -> AccessRequest:
-    """Give a spot to a `requested` creator.
+    """Confirm a `requested` creator.
 
     Raises `ExperienceFullError` if `confirmed_count == capacity`, and `CreatorUnavailableError`.
     """
@@ -46,12 +46,12 @@ def confirm_request(partner_id: int, request_id: int) -> AccessRequest:
         return request
     check_experience_is_open(experience)
     check_request_state(request, AccessRequestState.REQUESTED)
-    _assign_spot(experience, request, NotificationKind.REQUEST_CONFIRMED)
+    _confirm_within_capacity(experience, request, NotificationKind.REQUEST_CONFIRMED)
     return request
 
 
 def promote_request(partner_id: int, request_id: int) -> AccessRequest:
-    """Give a spot to the head of the waitlist. Raises as `confirm_request` does."""
+    """Confirm the head of the waitlist. Raises as `confirm_request` does."""
     experience, request = lock_partner_request(partner_id, request_id)
     if request.state is AccessRequestState.CONFIRMED:
         return request
@@ -61,7 +61,7 @@ def promote_request(partner_id: int, request_id: int) -> AccessRequest:
         raise NotWaitlistHeadError(
             f"request {request_id} has waitlist_position={request.waitlist_position}"
         )
-    _assign_spot(experience, request, NotificationKind.REQUEST_PROMOTED)
+    _confirm_within_capacity(experience, request, NotificationKind.REQUEST_PROMOTED)
     return request
 
 
@@ -79,7 +79,7 @@ def decline_request(partner_id: int, request_id: int) -> AccessRequest:
 
 
 def release_request(partner_id: int, request_id: int) -> AccessRequest:
-    """Take back a confirmed creator's spot, with no effect on their score."""
+    """Revoke a creator's confirmation, with no effect on their score."""
     experience, request = lock_partner_request(partner_id, request_id)
     if request.state is AccessRequestState.DECLINED:
         return request
@@ -107,7 +107,9 @@ def reopen_request(partner_id: int, request_id: int) -> AccessRequest:
     return request
 
 
-def _assign_spot(experience: Experience, request: AccessRequest, kind: NotificationKind) -> None:
+def _confirm_within_capacity(
+    experience: Experience, request: AccessRequest, kind: NotificationKind
+) -> None:
     if experience.remaining_capacity == 0:
         raise ExperienceFullError(
             f"experience {experience.id} has confirmed_count == capacity == {experience.capacity}"

@@ -1,6 +1,5 @@
 """Emailed single-use codes with which colleagues join a partner."""
 
-import hmac
 import re
 import secrets
 from datetime import timedelta
@@ -13,13 +12,14 @@ from serata.models.notification import NotificationKind
 from serata.models.partner import MemberRole, Partner, PartnerMember, PartnerStatus
 from serata.models.staff_invitation import StaffInvitation
 from serata.models.user import Language, User, UserStatus
-from serata.runtime import get_now, get_settings
+from serata.runtime import get_now
 from serata.schemas.email import EmailContent, LocalizedText
 from serata.schemas.staff import StaffInvitationBody
 from serata.services.live_updates import Topic, publish_moderation_change, publish_partner_change
 from serata.services.mail import queue_email
 from serata.services.notifications import notify_users
 from serata.services.sessions import CurrentUser
+from serata.services.signatures import compute_signature
 from serata.services.staff import get_owner, lock_owned_partner
 
 MAX_TEAM_SIZE = 30
@@ -171,8 +171,7 @@ def _delete_unverified_partner(user_id: int) -> None:
 
 
 def _hash_code(code: str) -> str:
-    secret_key = get_settings().secret_key.get_secret_value()
-    return hmac.new(secret_key.encode(), code.encode(), "sha256").hexdigest()
+    return compute_signature("staff_code", code).hex()
 
 
 def _build_email(name: str, role: MemberRole, code: str, language: Language) -> EmailContent:

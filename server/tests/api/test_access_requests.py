@@ -91,7 +91,7 @@ def test_requests_for_a_full_experience_get_consecutive_positions(client):
     ]
 
 
-def test_request_joins_an_existing_waitlist_although_a_spot_is_free(client):
+def test_request_joins_an_existing_waitlist_despite_remaining_capacity(client):
     experience, confirmed, _ = create_full_experience(waitlist_count=1)
     post_withdrawal(client, confirmed)
 
@@ -139,7 +139,7 @@ def test_withdrawn_request_cannot_be_renewed_after_the_start(client):
     assert get_error(post_request(client, experience, creator)) == (422, "experience_closed")
 
 
-def test_confirmed_withdrawal_frees_the_spot_once(client):
+def test_confirmed_withdrawal_frees_capacity_once(client):
     experience, confirmed, _ = create_full_experience(start_at=NOW + timedelta(hours=24))
 
     states = [post_withdrawal(client, confirmed).json["state"] for _ in range(2)]

@@ -182,7 +182,7 @@ def test_silent_partner_leaves_those_without_check_in_unrated(client, clock):
     assert unknown.profile.settled_deliverable_count == 0
 
 
-def test_guest_list_counts_check_ins_and_marks_as_arrivals(client, clock):
+def test_attendee_list_counts_check_ins_and_marks_as_arrivals(client, clock):
     checked_in = create_ended_attendee(client, clock)
     marked, _ = (AttendeeDriver(client, checked_in.experience) for _ in range(2))
     create_request(checked_in.experience)
@@ -226,7 +226,7 @@ def test_partner_sees_no_handle_and_no_story_before_the_submission(client, clock
         (datetime(2027, 1, 16, tzinfo=UTC) + MICROSECOND, False),
     ],
 )
-def test_door_staff_see_a_guest_list_on_its_local_day_and_until_its_end(
+def test_door_staff_see_an_attendee_list_on_its_local_day_and_until_its_end(
     client, clock, now, is_visible
 ):
     start_at = datetime(2027, 1, 15, 21, tzinfo=UTC)

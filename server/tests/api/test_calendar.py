@@ -72,7 +72,7 @@ def test_calendar_refuses_a_malformed_month(client):
     assert get_field_errors(response) == {"month": "invalid"}
 
 
-def test_next_step_follows_the_visit(client, clock):
+def test_next_step_follows_the_attendees_progress(client, clock):
     attendee = AttendeeDriver(client)
     steps = [attendee.get_brief()["nextStep"]]
     clock.set_time(attendee.start_at)

@@ -66,7 +66,7 @@ def test_check_in_racing_the_door_keeps_the_attendance(client):
     assert {attendee.request.attendance for attendee in attendees} == {"on_time"}
 
 
-def test_notice_reaches_the_guest_list_and_notifies_once(client):
+def test_notice_reaches_the_attendee_list_and_notifies_once(client):
     attendee = AttendeeDriver(client)
 
     attendee.send_notice("running_late")

@@ -12,16 +12,10 @@ from tests.support.access_requests import post_decision
 from tests.support.client import get_error, run_job
 from tests.support.factories import (
     NOW,
-    create_creator,
     create_experience,
     create_partner,
     create_request,
 )
-
-
-@pytest.fixture
-def creator(app):
-    return create_creator()
 
 
 @pytest.fixture
@@ -123,7 +117,7 @@ def test_feed_details_refuses_malformed_ids(caller, ids):
 
 
 @pytest.mark.parametrize(("hosted_count", "expected_count"), [(2, None), (3, 3)])
-def test_hosted_count_needs_three_experiences_with_guests(caller, hosted_count, expected_count):
+def test_hosted_count_needs_three_experiences_with_attendees(caller, hosted_count, expected_count):
     partner = create_partner()
     create_experience(partner, state=ExperienceState.COMPLETED)
     create_experience(partner, state=ExperienceState.CANCELLED, confirmed_count=1)

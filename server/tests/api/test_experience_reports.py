@@ -55,7 +55,7 @@ def test_reporting_an_experience_outside_the_feed_returns_404(client):
     assert get_error(response) == (404, "not_found")
 
 
-def test_a_guest_can_report_after_the_visit(client, clock):
+def test_an_attendee_can_report_after_the_end(client, clock):
     experience, guest = create_experience(), create_creator()
     create_request(experience, guest, state=AccessRequestState.CONFIRMED)
     clock.set_time(experience.end_at)

@@ -114,7 +114,7 @@ def test_creator_with_a_request_is_not_invited(app):
     assert list_invited_pairs() == []
 
 
-def test_only_open_experiences_with_free_spots_send_invitations(app):
+def test_only_open_experiences_with_remaining_capacity_send_invitations(app):
     create_creator()
     create_full_experience(matching_due_at=NOW)
     create_due_experience(state=ExperienceState.CANCELLED)

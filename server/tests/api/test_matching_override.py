@@ -131,7 +131,7 @@ def test_excluded_creator_is_told_and_gets_no_card_invitation_or_request(client,
     assert list_notification_kinds(creator) == ["excluded_from_experience"]
 
 
-def test_exclusion_ends_the_invitation_and_frees_the_spot(moderator):
+def test_exclusion_ends_the_invitation_and_frees_capacity(moderator):
     experience, creator = create_experience(), create_creator()
     invitation = create_invitation(experience, creator)
     request = create_request(experience, creator, state=AccessRequestState.CONFIRMED)

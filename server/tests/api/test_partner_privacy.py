@@ -121,7 +121,7 @@ def collect_properties(schema):
 
 
 @pytest.mark.parametrize("role", ["owner", "manager", "door_staff"])
-def test_no_response_to_a_partner_has_contact_details_outside_submitted_proof(callers, role):
+def test_no_response_to_a_partner_has_contact_details_outside_submitted_deliverable(callers, role):
     contact_details = list_contact_details()
 
     leaks = {
@@ -150,7 +150,7 @@ def test_every_read_succeeds_for_the_owner(callers):
     assert refused_paths == []
 
 
-def test_submitted_proof_shows_the_handle(callers):
+def test_submitted_deliverable_shows_the_handle(callers):
     assert SUBMITTED_LINK.search(callers["owner"].get("/partner/deliverables").text)
 
 

@@ -66,7 +66,7 @@ def test_successful_logins_are_not_counted(client):
     assert {log_in(client, email).status_code for _ in range(12)} == {200}
 
 
-def test_failed_logins_do_not_block_another_guest_on_the_same_network(client):
+def test_failed_logins_do_not_block_another_user_on_the_same_network(client):
     exhaust_login_attempts(client, create_user().email)
 
     assert log_in(client, create_user().email).status_code == 200

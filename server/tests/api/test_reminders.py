@@ -21,7 +21,6 @@ from tests.support.concurrency import run_in_parallel
 from tests.support.factories import (
     NOW,
     create_experience,
-    create_partner,
     create_request,
     save_record,
 )
@@ -30,11 +29,6 @@ HOUR = timedelta(hours=1)
 SECOND = timedelta(seconds=1)
 START_AT = NOW + timedelta(days=10)
 END_AT = START_AT + 2 * HOUR
-
-
-@pytest.fixture
-def partner(app):
-    return create_partner()
 
 
 @pytest.fixture

@@ -149,7 +149,7 @@ def test_suspended_creator_is_unavailable(client, action):
         ({"start_at": START, "state": ExperienceState.CANCELLED}, 200),
     ],
 )
-def test_confirm_checks_for_an_overlapping_spot(client, other_columns, expected_status):
+def test_confirm_checks_for_an_overlapping_confirmation(client, other_columns, expected_status):
     creator = create_creator()
     create_request(create_experience(**other_columns), creator, state=State.CONFIRMED)
     request = create_request(create_experience(start_at=START), creator)

@@ -14,16 +14,6 @@ MEMBER_ROUTES = [
 
 
 @pytest.fixture
-def partner(app):
-    return create_partner()
-
-
-@pytest.fixture
-def owner(client, partner):
-    return client.sign_in(partner)
-
-
-@pytest.fixture
 def manager(partner):
     return create_partner_member(partner, MemberRole.MANAGER)
 

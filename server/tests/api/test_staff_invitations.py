@@ -28,16 +28,6 @@ INVALID_CODE = {"code": "invalid_staff_code"}
 
 
 @pytest.fixture
-def partner(app):
-    return create_partner()
-
-
-@pytest.fixture
-def owner(client, partner):
-    return client.sign_in(partner)
-
-
-@pytest.fixture
 def colleague(client):
     return sign_in_applicant(client)
 

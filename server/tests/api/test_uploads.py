@@ -14,11 +14,6 @@ from tests.support.images import create_png, upload_file
 
 
 @pytest.fixture
-def creator(app):
-    return create_creator()
-
-
-@pytest.fixture
 def uploader(client, creator):
     return client.sign_in(creator)
 

@@ -69,9 +69,9 @@ def fill_accounts(app, clock):
     _verify_partner(owner, moderator)
     _invite_staff(owner, manager, moderator)
     _use_community(app, creator, moderator)
-    accepted_id = _complete_visit(creator, owner, clock)
+    accepted_id = _complete_attendance(creator, owner, clock)
     owner.client.post(f"/requests/{accepted_id}/deliverables/accept", {"contentRating": 5})
-    rejected_id = _complete_visit(creator, owner, clock)
+    rejected_id = _complete_attendance(creator, owner, clock)
     _reject_and_appeal(creator, owner, moderator, rejected_id)
     _exclude_creator(creator, moderator)
     for account in accounts.values():
@@ -174,7 +174,7 @@ def _use_community(app, creator, moderator):
     creator.client.put(f"/community/blocks/{neighbor.user_id}")
 
 
-def _complete_visit(creator, owner, clock):
+def _complete_attendance(creator, owner, clock):
     """Take a new experience as far as submitted proof, and return the request's id."""
     experience_id = _publish_experience(owner)
     request_id = _confirm_creator(creator, owner, experience_id)

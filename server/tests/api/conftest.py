@@ -1,6 +1,11 @@
 import pytest
 
-from tests.support.factories import create_partner
+from tests.support.factories import create_creator, create_partner
+
+
+@pytest.fixture
+def creator(app):
+    return create_creator()
 
 
 @pytest.fixture
