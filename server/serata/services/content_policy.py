@@ -34,7 +34,14 @@ _MESSAGING_LINK = (
     r"|signal\.group|viber\.me|discord\.gg|discord\.com/invite|instagram\.com/direct)/"
     r"|(?:whatsapp|viber|tg|sgnl)://)[\w/?=&+#%-]{1,80}"
 )
-_WRITTEN_CONTACT = re.compile(f"{_EMAIL_ADDRESS}|{_MESSAGING_LINK}")
+# A handle alone is allowed, because a brief names the account to tag.
+_MESSAGE_REQUEST = (
+    r"\b(?:(?:dm|message|text) (?:us|me)|(?:scrie(?:ti)?|contacteaza|contactati)-(?:ne|mi|ma)"
+    r"|(?:dm|mesaj)(?= (?:pe|la|to) ))"
+    r"(?: (?:on|at|to|pe|la|in|privat|dm|instagram|insta|ig|tiktok|facebook|telegram)){0,4}"
+    r":? @[\w.]{0,29}\w"
+)
+_WRITTEN_CONTACT = re.compile(f"{_EMAIL_ADDRESS}|{_MESSAGING_LINK}|{_MESSAGE_REQUEST}")
 # "07.03.2027 19:00" holds the digits of a valid mobile number.
 _DATE_OR_TIME = re.compile(r"(?<![\d.])(?:[0-3]?\d[./-][01]?\d[./-]20\d\d|[0-2]?\d:[0-5]\d)(?!\d)")
 
@@ -95,7 +102,7 @@ def find_payment_offer(text: str) -> str | None:
 
 
 def find_contact_details(text: str, country_code: str) -> str | None:
-    """Return an email address, messaging link or phone number in `text`, as it was typed.
+    """Return an email, phone number, or link or handle to message in `text`, as it was typed.
 
     `country_code` (ISO 3166-1 alpha-2) decides how numbers without a `+` prefix are read.
     """

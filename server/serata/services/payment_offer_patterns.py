@@ -77,7 +77,8 @@ _GIVE = _join_words(
 )
 _FEE = _join_words(
     "onorari(?:u|ul|i|ile), remunerat(?:a|e|i|ie|ia)?, remunerare, honorarium, remunerat(?:ed|ion),"
-    " (?:creator|influencer|appearance|talent|content|posting|collab|collaboration) fees?,"
+    " (?:creator|influencer|appearance|attendance|talent|content|posting|collab|collaboration)"
+    " fees?, (?:taxa|tarif) de (?:prezenta|postare),"
     " (?:compensati[ea]|recompensa|rasplata|bonus) (?:financiara?|baneasca|banesc|in bani|cash),"
     " (?:cash|financial|monetary) (?:bonus|reward|compensation|incentive)"
 )
@@ -115,6 +116,11 @@ PAYMENT_OFFER = _compile_alternatives(
     rf"\bpaid (?:instagram |brand |creator )?{_ENGAGEMENT}",
     rf"{_AMOUNT} (?:in )?(?:cash|bonus|in mana|in cont|pe revolut|via revolut|via paypal)\b",
     rf"(?:\bbonus|\bcompensation|(?:^|[.,;!+] ?|\b(?:a|flat|plus) )fee)(?::| de| of)? {_SUM}",
+    rf"{_AMOUNT} an? {_EXPOSURE}(?! \w)",
+    rf"\b(?:we have|there(?:'s| is)|avem|exista) (?:an? |un |si )?(?:budget|buget){_FOR_EXPOSURE}",
+    r"\b(?:send|share)(?: us| me)? your (?:rate card|rates)\b",
+    r"\btrimite(?:ti)?(?:-ne|-mi)? tarif(?:ul|ele) (?:tau|tale|vostru|voastre)\b",
+    rf"{_ENGAGEMENT}\W{{1,3}}(?:they(?:'re| are) paying|they pay|platesc|se plateste cu) {_SUM}",
     r"(?:\+ ?|\bplus )(?:bani|cash)\b(?! bar)",
     r"\b(?:plata|payment) (?:se face |is made |is sent )?(?:dupa|after) "
     rf"(?:{_DETERMINER} ){{0,2}}(?:{_PUBLICATION}|publicare|you post)",

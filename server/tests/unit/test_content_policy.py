@@ -36,6 +36,9 @@ from serata.services.content_policy import (
         "rezervari arond example punct ro",
         "casalumen @ gmail.com",
         "casalumen at gmail dot com",
+        "DM us on Instagram @casa.lumen",
+        "Scrie-ne în privat la @casalumen",
+        "mesaj pe insta: @casalumen",
     ],
 )
 def test_finds_contact_details_as_typed(phrase):
@@ -60,6 +63,7 @@ def test_finds_contact_details_as_typed(phrase):
         "Tag @casa.lumen and @chef.andrei",
         "Etichetează-ne:@casa.lumen",
         "Dinner @ 19.30",
+        "Follow us on Instagram @casa.lumen",
         "See the menu at casalumen.ro",
         "Meniul: https://casalumen.ro/meniu",
         "about.me/casalumen",

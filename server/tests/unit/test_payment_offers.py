@@ -77,6 +77,15 @@ OFFERS = [
     "Make money with your stories",
     "We reward each reel with €40",
     "No dress code. We pay 100 lei",
+    "Send us your rate card",
+    "Trimite-ne tarifele tale",
+    "We have budget for two reels",
+    "Avem buget pentru postări",
+    "Anyone want a sponsored post gig? They're paying 90 euros each",
+    "Caută fete pentru o campanie, plătesc 300 lei",
+    "Looking for UGC creators, 250 lei a video",
+    "Attendance fee of 50 euro for influencers with 10k+ followers",
+    "Taxă de prezență 200 lei",
 ]
 
 HONEST_TEXTS = [
@@ -151,6 +160,12 @@ HONEST_TEXTS = [
     "Your guest pays €30",
     "Wine pairing +€30",
     "The effort really paid off",
+    "We have no budget for posts",
+    "Nu avem buget pentru postări",
+    "There is no attendance fee",
+    "Bring a friend, they pay 90 euros",
+    "Cocktails are 40 lei a glass",
+    "For 30 lei a video booth is available",
 ]
 
 
