@@ -24,3 +24,8 @@ class Settings(BaseSettings):
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     smtp_username: str | None = None
     smtp_password: SecretStr = SecretStr("")
+
+
+class ProductionSettings(Settings):
+    # The scheduler is another process, so its events reach no socket without it.
+    redis_url: SecretStr = Field(min_length=1)

@@ -8,7 +8,7 @@ from flask import Flask
 from pydantic import ValidationError
 
 from serata.app import create_app
-from serata.config import Settings
+from serata.config import ProductionSettings
 from serata.runtime import Runtime, SocketAsyncMode, get_system_time
 from serata.smtp_mailer import SmtpMailer
 
@@ -20,9 +20,9 @@ MAX_CONCURRENT_PASSWORD_HASHES = 2
 def create_production_app(
     create_executor: Callable[[int], Executor], socket_async_mode: SocketAsyncMode = "threading"
 ) -> Flask:
+    settings = _load_settings()
     logging.basicConfig(format="%(message)s")
     logging.getLogger("serata").setLevel(logging.INFO)
-    settings = _load_settings()
     return create_app(
         Runtime(
             settings=settings,
@@ -35,9 +35,9 @@ def create_production_app(
     )
 
 
-def _load_settings() -> Settings:
+def _load_settings() -> ProductionSettings:
     try:
-        return Settings()
+        return ProductionSettings()
     except ValidationError as error:
         # Pydantic's own message would print the values of the other settings, secrets included.
         problems = (f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors())
