@@ -9,6 +9,7 @@ from serata.models.creator import CreatorProfile
 from serata.models.experience import Experience
 from serata.models.invitation import Invitation, InvitationState
 from serata.models.notification import NotificationKind
+from serata.models.user import User, UserStatus
 from serata.runtime import get_now
 from serata.services.live_updates import Topic, publish_change, publish_partner_change
 from serata.services.match_rule import IS_CREATOR_INVITATION, IS_OPEN, IS_VISIBLE
@@ -34,9 +35,13 @@ _VISIBLE_EXPERIENCE = (
     select(Invitation.id.label("invitation_id"), Invitation.state, PARTNER_MEMBER_IDS)
     .select_from(Experience)
     .join(CreatorProfile, CreatorProfile.user_id == bindparam("creator_id"))
+    .join(User, User.id == CreatorProfile.user_id)
     .outerjoin(Invitation, IS_CREATOR_INVITATION)
     .outerjoin(AccessRequest, IS_CREATOR_REQUEST)
     .where(Experience.id == bindparam("experience_id"), IS_VISIBLE)
+    # The shared lock makes a deletion or suspension wait for the request, and then withdraw it.
+    .where(User.status == UserStatus.VERIFIED)
+    .with_for_update(read=True, of=User)
 )
 _ACCEPT_INVITATION = (
     update(Invitation)
@@ -101,7 +106,7 @@ def withdraw_request(creator_id: int, request_id: int) -> AccessRequest:
 def withdraw_open_requests(creator_id: int) -> None:
     """Withdraw the creator's requests for upcoming experiences, regardless of the deadline.
 
-    Locks those experiences, so the caller must not hold the profile or user lock yet.
+    Locks those experiences, by id.
     """
     parameters = {"creator_id": creator_id, "now": get_now()}
     experience_ids = execute_statement(_OPEN_REQUEST_EXPERIENCE_IDS, parameters).scalars().all()

@@ -9,8 +9,6 @@ from serata.models.partner import MemberRole, Partner, PartnerMember
 from serata.models.staff_invitation import StaffInvitation
 from serata.models.user import User, UserRole, UserStatus
 from serata.runtime import get_now
-from serata.services.access_requests import withdraw_open_requests
-from serata.services.experience_cancellation import cancel_upcoming_experiences
 from serata.services.posts import anonymize_posts
 from serata.services.sessions import (
     CurrentUser,
@@ -20,19 +18,19 @@ from serata.services.sessions import (
 )
 from serata.services.staff import get_owner, lock_owned_partner, remove_member
 from serata.services.submissions import load_verification, withdraw_verification
+from serata.services.upcoming_activity import end_upcoming_activity
 
 
 def delete_account(caller: CurrentUser) -> None:
     """Close the caller's account, and end everything of theirs that is still to come."""
-    if caller.role is UserRole.CREATOR:
-        _close_creator_profile(caller.id)
-    elif caller.member_role is MemberRole.OWNER:
-        _close_partner(caller)
-    elif caller.member_role:
-        _leave_partner(caller)
+    end_upcoming_activity(caller.id)
+    _close_profile(caller)
     anonymize_posts(caller.id)
 
     user = lock_record(User, caller.id)
+    # A request, experience or post may have been stored before the lock was granted.
+    end_upcoming_activity(caller.id)
+    anonymize_posts(caller.id)
     user.status = UserStatus.DELETED
     user.deleted_at = get_now()
     user.push_token = None
@@ -49,15 +47,22 @@ def delete_account_by_email(email: str) -> None:
     delete_account(authenticate_token(start_session(user_id)))
 
 
+def _close_profile(caller: CurrentUser) -> None:
+    if caller.role is UserRole.CREATOR:
+        _close_creator_profile(caller.id)
+    elif caller.member_role is MemberRole.OWNER:
+        _close_partner(caller)
+    elif caller.member_role:
+        _leave_partner(caller)
+
+
 def _close_creator_profile(creator_id: int) -> None:
-    withdraw_open_requests(creator_id)
     if db.session.get(CreatorProfile, creator_id, with_for_update=True):
         withdraw_verification(load_verification(creator_id=creator_id))
         execute_statement(delete(CreatorCity).filter_by(creator_id=creator_id))
 
 
 def _close_partner(owner: CurrentUser) -> None:
-    cancel_upcoming_experiences(owner.partner_id)
     partner = lock_owned_partner(owner)
     withdraw_verification(load_verification(partner_id=partner.id))
     execute_statement(delete(StaffInvitation).filter_by(partner_id=partner.id))

@@ -28,7 +28,6 @@ from serata.models.upload import Upload
 from serata.models.user import AuthSession, User
 from serata.models.verification import Verification
 from serata.runtime import get_now
-from serata.services.access_requests import withdraw_open_requests
 from serata.services.notifications import erase_notification_data
 from serata.services.posts import anonymize_posts
 from serata.services.uploads import build_reference_predicate, delete_uploads
@@ -48,8 +47,6 @@ def erase_deleted_accounts() -> bool:
     )
     if user is None:
         return False
-    # A request that was in flight during the deletion may have been stored after it.
-    withdraw_open_requests(user.id)
     _erase_partner(user.id)
     _erase_creator_profile(user.id)
     _erase_deliverables(user.id)

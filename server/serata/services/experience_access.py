@@ -24,18 +24,20 @@ def lock_partner_experience(partner_id: int, experience_id: int) -> Experience:
 
 
 def lock_upcoming_experiences(partner_id: int) -> Sequence[Experience]:
-    """Lock the open experiences of `partner_id`. Call it before taking any other lock."""
-    return db.session.scalars(
-        select(Experience)
+    """Lock the open experiences of `partner_id`, by id."""
+    now = get_now()
+    # A locking scan would also wait for an uncommitted publish, which may await the owner's lock.
+    experience_ids = db.session.scalars(
+        select(Experience.id)
         .where(
             Experience.partner_id == partner_id,
             Experience.state.in_(OPEN_EXPERIENCE_STATES),
-            Experience.start_at > get_now(),
+            Experience.start_at > now,
         )
         .order_by(Experience.id)
-        .with_for_update()
-        .execution_options(populate_existing=True)
     ).all()
+    experiences = [lock_record(Experience, experience_id) for experience_id in experience_ids]
+    return [experience for experience in experiences if experience.is_open(now)]
 
 
 def list_open_requester_ids(experience_id: int) -> Sequence[int]:

@@ -11,7 +11,7 @@ from serata.services.experience_content import parse_experience, require_publish
 from serata.services.experience_drafts import insert_draft
 from serata.services.live_updates import Topic, publish_partner_change
 from serata.services.sessions import CurrentUser
-from serata.services.suspension import check_owner_not_suspended
+from serata.services.suspension import check_owner_is_active
 from serata.services.uploads import require_own_uploads
 
 
@@ -47,7 +47,7 @@ def update_experience(user: CurrentUser, experience: Experience, body: Experienc
 def publish_experience(experience: Experience) -> None:
     """Open a draft to requests and mark it as due for matching. Requires its row lock."""
     with db.session.no_autoflush:
-        check_owner_not_suspended(experience.partner_id)
+        check_owner_is_active(experience.partner_id)
         require_publishable(experience, get_record(Partner, experience.partner_id))
     experience.state = ExperienceState.PUBLISHED
     experience.published_at = experience.matching_due_at = get_now()

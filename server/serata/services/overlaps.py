@@ -38,7 +38,9 @@ _LOCK_PROFILE = (
     .where(CreatorProfile.user_id == bindparam("creator_id"))
     .with_for_update()
 )
-_CREATOR_IS_ACTIVE = select(_IS_ACTIVE)
+_LOCK_STATUS = (
+    select(User.status).where(User.id == bindparam("creator_id")).with_for_update(read=True)
+)
 _CREATOR_IS_FREE = select(_IS_ACTIVE & ~_build_overlap_predicate(bindparam("creator_id")))
 _DOUBLE_BOOKED_CREATOR_IDS = select(AccessRequest.creator_id).where(
     AccessRequest.experience_id == bindparam("experience_id"),
@@ -61,7 +63,9 @@ def reserve_creator(creator_id: int, experience: Experience) -> None:
 
 
 def check_creator_is_active(creator_id: int) -> None:
-    if not execute_statement(_CREATOR_IS_ACTIVE, {"creator_id": creator_id}).scalar():
+    """Raise `CreatorUnavailableError` unless the creator is verified, and stays so until commit."""
+    status = execute_statement(_LOCK_STATUS, {"creator_id": creator_id}).scalar()
+    if status is not UserStatus.VERIFIED:
         raise CreatorUnavailableError(f"creator {creator_id} is unavailable")
 
 

@@ -4,10 +4,11 @@ from sqlalchemy import delete, exists, select, update
 from sqlalchemy.dialects.mysql import insert
 
 from serata.database import db, execute_statement, lock_record
-from serata.errors import NotFoundError
+from serata.errors import ForbiddenError, NotFoundError
 from serata.models.community import CommunityPost, MemberBlock, PostState
 from serata.models.creator import CreatorProfile
 from serata.models.report import PostReport
+from serata.models.user import User, UserStatus
 from serata.runtime import get_now
 from serata.schemas.community import PostBody
 from serata.services.content_policy import refuse_payment_offer
@@ -26,7 +27,16 @@ def create_post(author_id: int, body: PostBody) -> int:
         .values(**unique_key, text=body.text, photo_name=body.photo_id)
         .on_duplicate_key_update(id=CommunityPost.id)
     )
-    return db.session.scalars(select(CommunityPost.id).filter_by(**unique_key)).one()
+    # The insert's foreign key has waited for any deletion or suspension of the author.
+    post_id = db.session.scalar(
+        select(CommunityPost.id)
+        .filter_by(**unique_key)
+        .join(User, User.id == CommunityPost.author_id)
+        .where(User.status == UserStatus.VERIFIED)
+    )
+    if post_id is None:
+        raise ForbiddenError(f"user {author_id} is no longer verified")
+    return post_id
 
 
 def delete_own_post(author_id: int, post_id: int) -> None:

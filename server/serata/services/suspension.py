@@ -1,18 +1,17 @@
 """Suspending and reinstating a creator or a partner's member."""
 
-from sqlalchemy import exists, select
+from sqlalchemy import select
 
-from serata.database import db, get_record, lock_record
-from serata.errors import ApiError
+from serata.database import db, lock_record
+from serata.errors import ApiError, ForbiddenError
 from serata.models.moderator_action import ModeratorActionKind
 from serata.models.notification import NotificationKind
 from serata.models.partner import MemberRole, PartnerMember
 from serata.models.user import User, UserRole, UserStatus
-from serata.services.access_requests import withdraw_open_requests
-from serata.services.experience_cancellation import cancel_upcoming_experiences
 from serata.services.live_updates import Topic, disconnect_user, publish_change
 from serata.services.moderator_log import AlreadyHandledError, record_moderator_action
 from serata.services.notifications import notify_users
+from serata.services.upcoming_activity import end_upcoming_activity
 
 
 class MemberNotSuspendableError(ApiError):
@@ -32,18 +31,15 @@ def suspend_member(moderator_id: int, user_id: int, reason: str) -> None:
 
     Raises `AlreadyHandledError` or `MemberNotSuspendableError`.
     """
-    # Experiences precede the user in the lock order. A refusal below rolls these changes back.
-    membership = db.session.get(PartnerMember, user_id)
-    if get_record(User, user_id).role is UserRole.CREATOR:
-        withdraw_open_requests(user_id)
-    elif membership and membership.role is MemberRole.OWNER:
-        cancel_upcoming_experiences(membership.partner_id)
-
+    # A refusal below rolls these changes back.
+    end_upcoming_activity(user_id)
     user = lock_record(User, user_id)
     if user.status is UserStatus.SUSPENDED:
         raise AlreadyHandledError(f"user {user_id} has status={user.status}")
     if not is_suspendable(user.role, user.status):
         raise MemberNotSuspendableError(f"user has role={user.role} and status={user.status}")
+    # A request or experience may have been stored before the lock was granted.
+    end_upcoming_activity(user_id)
     user.status, user.status_reason = UserStatus.SUSPENDED, reason
     _announce_status(user_id, NotificationKind.ACCOUNT_SUSPENDED, reason)
     disconnect_user(user_id)
@@ -68,16 +64,21 @@ def reinstate_member(moderator_id: int, user_id: int, reason: str) -> None:
     )
 
 
-def check_owner_not_suspended(partner_id: int) -> None:
-    """Raise `OwnerSuspendedError` while the owner of `partner_id` is suspended."""
-    is_suspended = exists().where(
-        PartnerMember.partner_id == partner_id,
-        PartnerMember.role == MemberRole.OWNER,
-        User.id == PartnerMember.user_id,
-        User.status == UserStatus.SUSPENDED,
+def check_owner_is_active(partner_id: int) -> None:
+    """Raise `OwnerSuspendedError` or `ForbiddenError` unless the partner's owner is verified.
+
+    The shared lock keeps the owner's status until the commit.
+    """
+    status = db.session.scalar(
+        select(User.status)
+        .join(PartnerMember)
+        .where(PartnerMember.partner_id == partner_id, PartnerMember.role == MemberRole.OWNER)
+        .with_for_update(read=True, of=User)
     )
-    if db.session.scalar(select(is_suspended)):
+    if status is UserStatus.SUSPENDED:
         raise OwnerSuspendedError(f"the owner of partner {partner_id} is suspended")
+    if status is not UserStatus.VERIFIED:
+        raise ForbiddenError(f"the owner of partner {partner_id} has status={status}")
 
 
 def _announce_status(user_id: int, kind: NotificationKind, reason: str) -> None:
