@@ -5,7 +5,7 @@ const BRAND_COLOR = "#1A3C34";
 
 const PHOTO_PURPOSES = {
   en: "Serata uses the photos you choose for your profile, covers, posts and Story screenshots.",
-  ro: "Serata folosește fotografiile alese de tine pentru profil, coperte, postări și capturi de Story.",
+  ro: "Serata folosește fotografiile alese de tine pentru profil, coperte, postări și capturi din Story-uri.",
 };
 
 // The reasons that React Native and the Expo modules declare in their own manifests.

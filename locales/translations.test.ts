@@ -51,3 +51,10 @@ it.each([
 ])("declines %d in Romanian as %j", (count, expected) => {
   expect(i18n.t("common.spotsLeft", { count, lng: "ro" })).toBe(expected);
 });
+
+it.each([
+  [10, "Scrie cel mult 10 caractere."],
+  [80, "Scrie cel mult 80 de caractere."],
+])("declines the length limit max=%d in Romanian as %j", (max, expected) => {
+  expect(i18n.t("errors.too_long", { max, lng: "ro" })).toBe(expected);
+});

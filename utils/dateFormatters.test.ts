@@ -35,6 +35,13 @@ it("formats Romanian day and month names", () => {
 });
 
 it.each([
+  ["2027-01-15T12:00:00Z", "vin. 15 ian."],
+  ["2027-05-13T12:00:00Z", "joi 13 mai"],
+])("ends only shortened Romanian names with a period in %s", (instant, expected) => {
+  expect(romanian.formatDate(instant, BUCHAREST)).toBe(expected);
+});
+
+it.each([
   ["2027-01-15T17:29:30Z", "just now"],
   ["2027-01-15T17:25:00Z", "5 minutes ago"],
   ["2027-01-17T17:30:00Z", "in 2 days"],

@@ -5,7 +5,10 @@ import {
   format,
   formatDistanceStrict,
   startOfISOWeek,
+  type Day,
   type Locale,
+  type LocalizeFn,
+  type Month,
 } from "date-fns";
 import { enGB } from "date-fns/locale/en-GB";
 import { ro } from "date-fns/locale/ro";
@@ -50,9 +53,24 @@ export interface DateFormatters {
 
 const MINUTE_MS = 60_000;
 
-/** date-fns omits the "de" that Romanian puts after 20 and above: "în 20 de ore". */
+/** Add the period that ends a shortened name: "vin." and "ian.", but "joi" and "mai". */
+function punctuateAbbreviations<TValue extends Day | Month>(
+  localize: LocalizeFn<TValue>,
+): LocalizeFn<TValue> {
+  return (value, options) => {
+    const name = localize(value, options);
+    return name === localize(value, { width: "wide" }) ? name : `${name}.`;
+  };
+}
+
+/** date-fns omits those periods, and the "de" that follows 20 and above: "în 20 de ore". */
 const ROMANIAN_LOCALE: Locale = {
   ...ro,
+  localize: {
+    ...ro.localize,
+    day: punctuateAbbreviations(ro.localize.day),
+    month: punctuateAbbreviations(ro.localize.month),
+  },
   formatDistance: (token, count, options) => {
     const text = ro.formatDistance(token, count, options);
     return count >= 20 ? text.replace(`${count} `, `${count} de `) : text;

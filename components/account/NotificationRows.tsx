@@ -28,7 +28,10 @@ const ROLE_CATEGORIES = {
     ["confirmations", "partnerConfirmationsHint"],
     ["reminders", "partnerRemindersHint"],
   ],
-  moderator: [["community", "communityHint"]],
+  moderator: [
+    ["reminders", "moderatorRemindersHint"],
+    ["community", "communityHint"],
+  ],
 } as const satisfies Record<UserRole, [Category, string][]>;
 
 /** Each switch moves at once, and returns to the saved value if saving fails. */

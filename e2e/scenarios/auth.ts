@@ -101,7 +101,7 @@ scenario("suspended creator", async ({ app }) => {
     statusReason: "Three confirmed visits were missed without notice.",
   });
   await app.open(session);
-  await app.expectText("Your account is on hold");
+  await app.expectText("Your account is suspended");
 });
 
 scenario("confirm email", async ({ app }) => {

@@ -53,7 +53,7 @@ it("marks items as read up to the newest, and keeps their unread marks", async (
 it.each([
   ["invitation_received", "Casa Lumen invites you", "ExperienceDetail", { experienceId: "7" }],
   ["request_confirmed", "You're confirmed", "Brief", { requestId: "3" }],
-  ["deliverable_reminder", "Your Stories are due soon", "Deliverables", { requestId: "3" }],
+  ["deliverable_reminder", "Your proof is due soon", "Deliverables", { requestId: "3" }],
   ["marked_no_show", "Marked as a no-show", "VisitRating", { requestId: "3" }],
   ["ticket_answered", "Support replied", "Ticket", { ticketId: "5" }],
   ["post_restored", "Your post is back", "CreatorTabs", { screen: "Community" }],
@@ -102,7 +102,7 @@ it("offers a partner without activity the editor", async () => {
   respondWithItems();
   const { onNavigate } = await renderScreen(PartnerActivityScreen, { user: PARTNER });
 
-  await userEvent.press(await screen.findByRole("button", { name: "Post an experience" }));
+  await userEvent.press(await screen.findByRole("button", { name: "Create an experience" }));
 
   expect(onNavigate).toHaveBeenCalledWith("ExperienceEditor", undefined);
 });

@@ -23,8 +23,8 @@ it("shows only the questions of the user's role", async () => {
 it("finds a question by a word of its answer and expands it", async () => {
   await renderScreen(HelpCenterScreen);
   await fillField("Search for an answer", "SCREENSHOTS");
-  await pressButton(/What do I owe after a visit/);
-  expect(screen.getByText(/within 48 hours after the end/)).toBeOnTheScreen();
+  await pressButton(/What do I send after a visit/);
+  expect(screen.getByText(/within 48 hours of the end/)).toBeOnTheScreen();
   expect(screen.queryByText(CREATOR_QUESTION)).toBeNull();
 });
 

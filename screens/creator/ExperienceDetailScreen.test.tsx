@@ -32,7 +32,7 @@ it("shows the terms of the experience", async () => {
     "Five stars, if the visit earned them",
     "Seven courses with wine pairing",
     "Smart dress. No flash at the table.",
-    "A confirmed spot can be given up until Thu 14 Jan · 19:30",
+    "You can withdraw from a confirmed spot until Thu 14 Jan · 19:30",
     "You get the address once you're confirmed",
   ]) {
     expect(screen.getByText(text)).toBeOnTheScreen();

@@ -51,7 +51,7 @@ it("explains a refused custom period", async () => {
   await userEvent.press(screen.getByRole("button", { name: /^To/ }));
   await pickDateTime(new Date(2020, 0, 1));
 
-  expect(await screen.findByText(/Choose an end on or after the start/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Choose an end date between/)).toBeOnTheScreen();
   expect(getLastPeriod().to).toBe("2020-01-01");
 });
 

@@ -15,18 +15,18 @@ _SUBJECTS = {
 _INSTRUCTIONS = {
     EmailCodePurpose.EMAIL_CONFIRMATION: LocalizedText(
         en="Enter this code in Serata to confirm that this address is yours.",
-        ro="Introdu acest cod în Serata ca să confirmi că adresa îți aparține.",
+        ro="Scrie acest cod în Serata ca să confirmi că adresa îți aparține.",
     ),
     EmailCodePurpose.PASSWORD_RESET: LocalizedText(
         en="Enter this code in Serata to choose a new password.",
-        ro="Introdu acest cod în Serata ca să alegi o parolă nouă.",
+        ro="Scrie acest cod în Serata ca să alegi o parolă nouă.",
     ),
 }
 _FOOTNOTE = LocalizedText(
     en="The code works for {minutes} minutes, and we never ask you for it. "
     "If you didn't request it, you can ignore this email.",
     ro="Codul este valabil {minutes} minute și nu ți-l vom cere niciodată. "
-    "Dacă nu l-ai solicitat, poți ignora acest mesaj.",
+    "Dacă nu tu l-ai cerut, poți ignora acest e-mail.",
 )
 
 

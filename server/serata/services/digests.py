@@ -40,12 +40,10 @@ REQUEST_DIGEST_INTERVAL = timedelta(hours=1)
 _ONE_INVITATION_SUBJECT = LocalizedText(en="{partner} invites you", ro="{partner} te invită")
 _INVITATIONS_SUBJECT = LocalizedText(en="You have new invitations", ro="Ai invitații noi")
 _INVITATIONS_TEXT = LocalizedText(
-    en="Spots are limited. Open Invitations in the app to ask for yours.",
-    ro="Locurile sunt limitate. Deschide Invitații în aplicație ca să ți-l ceri pe al tău.",
+    en="Spots are limited. Open Invitations in the app to request access.",
+    ro="Locurile sunt limitate. Deschide Invitații în aplicație ca să ceri acces.",
 )
-_REQUESTS_SUBJECT = LocalizedText(
-    en="Updates to your guest list", ro="Noutăți în lista de invitați"
-)
+_REQUESTS_SUBJECT = LocalizedText(en="Updates to your guest list", ro="Noutăți în lista de oaspeți")
 _REQUESTS_TEXT = LocalizedText(
     en="Open the dashboard in the app to choose who attends.",
     ro="Deschide panoul din aplicație ca să alegi cine participă.",

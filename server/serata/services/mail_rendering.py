@@ -18,7 +18,7 @@ _SENDER_NOTE = LocalizedText(
     ro="Trimis de {operator_name}. Ai întrebări? Scrie-ne la {operator_email}.",
 )
 _UNSUBSCRIBE_LABEL = LocalizedText(
-    en="Unsubscribe from emails like this", ro="Dezabonează-te de la aceste emailuri"
+    en="Unsubscribe from emails like this", ro="Dezabonează-te de la aceste e-mailuri"
 )
 
 

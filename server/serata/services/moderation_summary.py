@@ -17,10 +17,10 @@ from serata.services.unsubscribe import build_unsubscribe_url
 
 SUMMARY_INTERVAL = timedelta(days=1)
 
-_SUBJECT = LocalizedText(en="Today's moderation queues", ro="Ce ai de moderat astăzi")
+_SUBJECT = LocalizedText(en="Today's moderation queues", ro="Ce ai de moderat azi")
 _TEXT = LocalizedText(
     en="Members are waiting for a decision. Open the app to review these items.",
-    ro="Membrii așteaptă o decizie. Deschide aplicația ca să le analizezi solicitările.",
+    ro="Membrii așteaptă o decizie. Deschide aplicația ca să vezi cazurile.",
 )
 _CARD_TITLE = LocalizedText(en="Waiting: {count}", ro="În așteptare: {count}")
 _QUEUE_LABELS = {

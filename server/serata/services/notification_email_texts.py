@@ -15,7 +15,7 @@ EMAIL_TEXTS = {
         LocalizedText(en="Your application wasn't approved", ro="Înscrierea ta nu a fost aprobată"),
         LocalizedText(
             en="You can edit it in the app and send it again. This is the moderator's reason:",
-            ro="O poți modifica în aplicație și trimite din nou. Iată motivul moderatorului:",
+            ro="O poți modifica și retrimite din aplicație. Iată motivul moderatorului:",
         ),
     ),
     Kind.PROFILE_CHANGE_APPROVED: (
@@ -52,12 +52,12 @@ EMAIL_TEXTS = {
         LocalizedText(
             en="Your other devices were signed out. If this wasn't you, reset your password from "
             "the sign-in screen now.",
-            ro="Celelalte dispozitive au fost deconectate. Dacă nu ai schimbat-o tu, resetează-"
-            "ți parola acum, din ecranul de conectare.",
+            ro="Ai ieșit din cont pe celelalte dispozitive. Dacă nu tu ai schimbat parola, "
+            "resetează-o imediat din ecranul „Intră în cont”.",
         ),
     ),
     Kind.TICKET_ANSWERED: (
-        LocalizedText(en="We've answered your question", ro="Ți-am răspuns"),
+        LocalizedText(en="We've answered your question", ro="Ți-am răspuns la solicitare"),
         LocalizedText(
             en="Open the Help Center in the app to read our reply to:",
             ro="Deschide Centrul de ajutor din aplicație ca să citești răspunsul la:",
@@ -71,7 +71,7 @@ EMAIL_TEXTS = {
         ),
     ),
     Kind.REQUEST_PROMOTED: (
-        LocalizedText(en="You're off the waitlist", ro="Ai prins un loc"),
+        LocalizedText(en="You got a spot", ro="Ai prins un loc"),
         LocalizedText(
             en="A spot opened up, and {partner} confirmed it for you. Read the brief in the app "
             "before you go.",
@@ -80,7 +80,7 @@ EMAIL_TEXTS = {
         ),
     ),
     Kind.REQUEST_RELEASED: (
-        LocalizedText(en="Your spot was cancelled", ro="Locul tău a fost anulat"),
+        LocalizedText(en="Your spot was released", ro="Locul tău a fost eliberat"),
         LocalizedText(
             en="{partner} can no longer host you. Your score isn't affected.",
             ro="{partner} nu te mai poate primi. Scorul tău nu e afectat.",
@@ -92,7 +92,7 @@ EMAIL_TEXTS = {
             en="{partner} changed the time. If it no longer suits you, you can withdraw until "
             "the start.",
             ro="{partner} a schimbat programul. Dacă nu ți se mai potrivește, te poți retrage "
-            "până la început.",
+            "până la începere.",
         ),
     ),
     Kind.EXPERIENCE_RELOCATED: (
@@ -101,7 +101,7 @@ EMAIL_TEXTS = {
             en="{partner} changed the address. If it no longer suits you, you can withdraw until "
             "the start.",
             ro="{partner} a schimbat adresa. Dacă nu ți se mai potrivește, te poți retrage până "
-            "la început.",
+            "la începere.",
         ),
     ),
     Kind.EXPERIENCE_CANCELLED: (
@@ -116,8 +116,8 @@ EMAIL_TEXTS = {
             en="A moderator removed your experience", ro="Un moderator ți-a eliminat experiența"
         ),
         LocalizedText(
-            en="Creators can no longer request it. This is the reason:",
-            ro="Creatorii nu o mai pot solicita. Iată motivul:",
+            en="It has been cancelled. This is the reason:",
+            ro="Experiența a fost anulată. Iată motivul:",
         ),
     ),
     Kind.SCHEDULE_CONFLICT: (
@@ -128,15 +128,15 @@ EMAIL_TEXTS = {
             en="The new time of this experience clashes with another of your visits. You can "
             "withdraw from it until the start.",
             ro="Noul program al acestei experiențe se suprapune cu altă vizită. Te poți retrage "
-            "de la ea până la început.",
+            "de la ea până la începere.",
         ),
     ),
     Kind.DELIVERABLE_REJECTED: (
-        LocalizedText(en="Proof not accepted", ro="Dovezi respinse"),
+        LocalizedText(en="Proof rejected", ro="Dovezi respinse"),
         LocalizedText(
-            en="Open the app to see what {partner} found missing, and whether you can send it "
-            "again.",
-            ro="{partner} nu ți-a acceptat dovezile. Vezi în aplicație ce lipsește și dacă le "
+            en="{partner} rejected your proof. Open the app to see why, and whether you can "
+            "submit it again.",
+            ro="{partner} ți-a respins dovezile. Vezi în aplicație motivul și dacă le "
             "poți trimite din nou.",
         ),
     ),
@@ -159,10 +159,7 @@ EMAIL_TEXTS = {
         ),
     ),
     Kind.DELIVERABLE_REMINDER: (
-        LocalizedText(
-            en="Your Stories are due soon",
-            ro="Se apropie termenul pentru Stories",
-        ),
+        LocalizedText(en="Your proof is due soon", ro="Se apropie termenul pentru dovezi"),
         LocalizedText(
             en="Send your proof in the app by {deadline}. Incomplete proof is rated 1 for content.",
             ro="Trimite dovezile din aplicație până {deadline}. Dovezile incomplete primesc nota "
@@ -180,16 +177,14 @@ EMAIL_TEXTS = {
         LocalizedText(en="Who came?", ro="Cine a venit?"),
         LocalizedText(
             en="Mark attendance in the app. It counts towards each creator's score.",
-            ro="Notează prezența în aplicație. Ea contează la scorul fiecărui creator.",
+            ro="Marchează prezența în aplicație: contează la scorul fiecărui creator.",
         ),
     ),
     Kind.RATING_REMINDER: (
         LocalizedText(en="Proof is waiting for you", ro="Ai dovezi de evaluat"),
         LocalizedText(
-            en="Rate the Stories in the app. Proof left for seven days is accepted without a "
-            "rating.",
-            ro="Evaluează Stories în aplicație. După șapte zile, dovezile sunt acceptate fără "
-            "notă.",
+            en="Rate it in the app. Proof left unrated for 7 days is accepted automatically.",
+            ro="Evaluează-le în aplicație. După 7 zile, dovezile sunt acceptate automat.",
         ),
     ),
 }

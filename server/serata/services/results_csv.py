@@ -16,7 +16,7 @@ _FORMULA_START = re.compile(r'(^|[,;])(?=[\s"]*[=+\-@＝＋－＠])')
 _DELIMITERS = {Language.EN: ",", Language.RO: ";"}
 _HEADERS = {
     Language.EN: "Date,Experience,Invited,Requested,Confirmed,Attended,Delivered",
-    Language.RO: "Data,Experiență,Invitați,Cereri,Confirmați,Prezenți,Au livrat",
+    Language.RO: "Data,Experiență,Invitații,Cereri,Confirmați,Prezenți,Au livrat",
 }
 
 

@@ -32,7 +32,7 @@ _SUBJECT = LocalizedText(en="Join {name} on Serata", ro="Alătură-te echipei {n
 _INTRODUCTIONS = {
     MemberRole.MANAGER: LocalizedText(
         en="{name} invites you to manage its experiences and guests.",
-        ro="{name} te invită să îi administrezi experiențele și lista de invitați.",
+        ro="{name} te invită să îi administrezi experiențele și lista de oaspeți.",
     ),
     MemberRole.DOOR_STAFF: LocalizedText(
         en="{name} invites you to welcome its guests at the door.",
@@ -47,7 +47,8 @@ _INSTRUCTIONS = LocalizedText(
 )
 _FOOTNOTE = LocalizedText(
     en="The code works once, for 7 days. If you weren't expecting it, ignore this email.",
-    ro="Codul poate fi folosit o singură dată, în 7 zile. Dacă nu îl așteptai, ignoră acest email.",
+    ro="Codul este de unică folosință și e valabil 7 zile. Dacă nu îl așteptai, ignoră acest "
+    "e-mail.",
 )
 
 

@@ -8,8 +8,8 @@
   },
   "ro": {
     "categories": {"invites": "invitații", "confirmations": "cereri și confirmări", "reminders": "mementouri", "community": "noutăți din comunitate"},
-    "form": ["Te dezabonezi?", "Nu vei mai primi emailuri și alerte cu %s. Le găsești în continuare în aplicație, la Activitate."],
-    "done": ["Te-ai dezabonat", "Am oprit emailurile și alertele cu %s. Le poți reporni din aplicație, de la Setări."],
+    "form": ["Te dezabonezi?", "Nu vei mai primi e-mailuri și alerte cu %s. Le găsești în continuare în aplicație, la Activitate."],
+    "done": ["Te-ai dezabonat", "Am oprit e-mailurile și alertele cu %s. Le poți reporni din aplicație, de la Setări."],
     "invalid": ["Linkul nu funcționează", "Poate este incomplet sau contul a fost șters. Îți poți alege notificările din aplicație, de la Setări."],
     "button": "Dezabonează-mă",
   },

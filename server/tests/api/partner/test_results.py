@@ -90,7 +90,7 @@ def test_romanian_export_has_a_byte_order_mark_and_semicolons(owner, partner):
     create_experience()
 
     assert export_results(owner, "ro") == (
-        "\ufeffData;Experiență;Invitați;Cereri;Confirmați;Prezenți;Au livrat\r\n"
+        "\ufeffData;Experiență;Invitații;Cereri;Confirmați;Prezenți;Au livrat\r\n"
         "2027-01-14;Cină în grădină;5;4;3;2;1\r\n"
     )
 

@@ -31,7 +31,7 @@ can't be undone.
     <li>Your open requests and upcoming visits are withdrawn.</li>
     <li>Your community posts lose your name and their photos.</li>
     <li>
-      If you own a venue or a brand, its upcoming experiences are cancelled and its staff lose
+      If you own a venue or a brand, its upcoming experiences are cancelled and its team loses
       access. To keep it open, transfer ownership first.
     </li>
   </ul>
@@ -55,7 +55,7 @@ can't be undone.
       that names you.
     </li>
     <li>
-      The titles and dates of a venue's past experiences, in the history of the creators who took
+      The titles and dates of a host's past experiences, in the history of the creators who took
       part.
     </li>
   </ul>

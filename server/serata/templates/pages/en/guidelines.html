@@ -3,7 +3,7 @@
 {% block headline %}Access is earned{% endblock %}
 
 {% block intro %}
-Serata works because venues and creators can trust each other. Every member agrees to these rules.
+Serata works because hosts and creators can trust each other. Every member agrees to these rules.
 {% endblock %}
 
 {% block content %}
@@ -31,7 +31,7 @@ Serata works because venues and creators can trust each other. Every member agre
 </section>
 <section>
   <h2>Keep it on Serata</h2>
-  <p>Venues and creators don't exchange phone numbers, emails or messages.</p>
+  <p>Hosts and creators don't exchange phone numbers, emails or messages.</p>
 </section>
 <section>
   <h2>Treat people well</h2>

@@ -28,7 +28,7 @@ What Serata stores about you, who can see it, and how to take it with you or hav
     </dd>
     <dt>If you are a venue or a brand</dt>
     <dd>
-      Name, address, cover photo, your role, any website and company number, your staff's email
+      Name, address, cover photo, your role, any website and company number, your team's email
       addresses, your experiences and the ratings you give.
     </dd>
     <dt>Community and help</dt>
@@ -38,7 +38,7 @@ What Serata stores about you, who can see it, and how to take it with you or hav
     </dd>
     <dt>Technical data</dt>
     <dd>
-      Crash reports with your account number and role, never what you typed. Your IP address, for up
+      Crash reports with your account ID and role, never what you typed. Your IP address, for up
       to an hour, to limit repeated attempts to sign in or register. Location and camera data are
       removed from every photo you upload.
     </dd>
@@ -61,14 +61,18 @@ What Serata stores about you, who can see it, and how to take it with you or hav
 <section>
   <h2>Who sees it</h2>
   <dl>
-    <dt>Venues and brands</dt>
+    <dt>Hosts (venues and brands) and their teams</dt>
     <dd>
       When you request access: your display name, photos, follower count, interests and score, then
       your attendance and proof. Never your email address or availability. They see your handle only
       in the Stories and review that you submit.
     </dd>
-    <dt>Other creators</dt>
-    <dd>Your community posts, with your display name and photo.</dd>
+    <dt>Creators</dt>
+    <dd>
+      Your community posts, with your display name and photo. If you are a host: your name, cover
+      photo and experiences, how many you have hosted and how soon you answer. Only confirmed guests
+      see the address.
+    </dd>
     <dt>Moderators</dt>
     <dd>What they need to verify you and to handle reports, appeals and tickets.</dd>
     <dt>Service providers</dt>
@@ -77,6 +81,7 @@ What Serata stores about you, who can see it, and how to take it with you or hav
       crash reports, which may be processed outside the EU.
     </dd>
   </dl>
+  <p>Each photo has a link that can't be guessed. Anyone who is given that link can open it.</p>
 </section>
 <section>
   <h2>Matching and your score</h2>

@@ -27,12 +27,12 @@
 <section>
   <h2>Ce se întâmplă imediat</h2>
   <ul>
-    <li>Contul este deconectat de pe toate dispozitivele.</li>
-    <li>Cererile deschise și vizitele viitoare sunt retrase.</li>
-    <li>Postările tale din comunitate rămân fără nume și fără fotografii.</li>
+    <li>Ieși din cont pe toate dispozitivele.</li>
+    <li>Cererile active și vizitele viitoare sunt retrase.</li>
+    <li>Din postările tale din Comunitate dispar numele și fotografiile.</li>
     <li>
       Dacă deții o locație sau un brand, experiențele viitoare sunt anulate, iar echipa pierde
-      accesul. Ca să eviți asta, transferă mai întâi proprietatea unui coleg.
+      accesul. Ca să eviți asta, numește mai întâi alt proprietar.
     </li>
   </ul>
 </section>
@@ -40,7 +40,7 @@
   <h2>Ce ștergem după {{ erasure_day_count }} de zile</h2>
   <p>
     Adresa de e-mail, parola, profilul, fotografiile, Story-urile, linkurile recenziilor,
-    contestațiile, solicitările de ajutor și notificările. Apoi te poți înregistra din nou cu
+    contestațiile, solicitările de ajutor și notificările. Apoi te poți înscrie din nou cu
     aceeași adresă.
   </p>
 </section>
@@ -51,11 +51,11 @@
       Textul postărilor din comunitate, fără autor. Le poți șterge înainte de a-ți șterge contul.
     </li>
     <li>
-      Invitațiile, vizitele și evaluările trecute și jurnalul deciziilor moderatorilor, fără nimic
-      care să te numească.
+      Invitațiile, vizitele și evaluările trecute și jurnalul deciziilor moderatorilor, fără date
+      care să te identifice.
     </li>
     <li>
-      Titlurile și datele experiențelor trecute ale unei locații, în istoricul creatorilor care au
+      Titlurile și datele experiențelor trecute ale unei gazde, în istoricul creatorilor care au
       participat.
     </li>
   </ul>

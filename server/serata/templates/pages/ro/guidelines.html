@@ -3,7 +3,7 @@
 {% block headline %}Accesul se câștigă{% endblock %}
 
 {% block intro %}
-Serata funcționează pentru că partenerii și creatorii au încredere unii în alții. Fiecare membru
+Serata funcționează pentru că gazdele și creatorii se pot baza unii pe alții. Fiecare membru
 acceptă aceste reguli.
 {% endblock %}
 
@@ -18,8 +18,8 @@ acceptă aceste reguli.
 <section>
   <h2>Spune ce crezi cu adevărat</h2>
   <p>
-    Postează Story-urile din brief și scrie o recenzie sinceră: cinci stele, dacă vizita le-a
-    meritat. Fără urmăritori cumpărați.
+    Postează Story-urile din brief și scrie o recenzie sinceră: cinci stele, dacă vizita le
+    merită. Fără urmăritori cumpărați.
   </p>
 </section>
 <section>
@@ -32,7 +32,7 @@ acceptă aceste reguli.
 </section>
 <section>
   <h2>Totul rămâne pe Serata</h2>
-  <p>Partenerii și creatorii nu fac schimb de numere de telefon, e-mailuri sau mesaje.</p>
+  <p>Gazdele și creatorii nu fac schimb de numere de telefon, e-mailuri sau mesaje.</p>
 </section>
 <section>
   <h2>Poartă-te frumos</h2>

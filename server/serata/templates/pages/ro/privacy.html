@@ -1,6 +1,6 @@
 {% extends "pages/layout.html" %}
 
-{% block headline %}Datele tale, pe înțeles{% endblock %}
+{% block headline %}Datele tale, pe înțelesul tuturor{% endblock %}
 
 {% block intro %}
 Ce păstrează Serata despre tine, cine are acces și cum îți poți descărca sau șterge datele.
@@ -25,8 +25,9 @@ Ce păstrează Serata despre tine, cine are acces și cum îți poți descărca 
     <dt>Dacă ești creator</dt>
     <dd>
       Numele afișat, orașele, numele de utilizator, numărul de urmăritori, fotografiile, interesele
-      și disponibilitatea. Invitațiile, cererile, orele de sosire, Story-urile, linkurile
-      recenziilor, evaluările și contestațiile tale. La sosire înregistrăm ora, niciodată locația.
+      și disponibilitatea. Invitațiile, cererile, orele de check-in, Story-urile, linkurile
+      recenziilor, evaluările și contestațiile tale. La check-in înregistrăm doar ora, nu și
+      unde te afli.
     </dd>
     <dt>Dacă reprezinți o locație sau un brand</dt>
     <dd>
@@ -40,9 +41,9 @@ Ce păstrează Serata despre tine, cine are acces și cum îți poți descărca 
     </dd>
     <dt>Date tehnice</dt>
     <dd>
-      Rapoarte de eroare cu numărul contului și rolul tău, niciodată cu ce ai scris. Adresa IP, cel
-      mult o oră, ca să limităm încercările repetate de autentificare sau înregistrare. Din fiecare
-      fotografie încărcată eliminăm locația și datele camerei.
+      Rapoarte de eroare cu identificatorul contului și rolul tău, niciodată cu ce ai scris. Adresa
+      IP, cel mult o oră, ca să limităm încercările repetate de a intra în cont sau de a crea unul.
+      Din fiecare fotografie încărcată eliminăm coordonatele GPS și datele camerei.
     </dd>
   </dl>
 </section>
@@ -63,17 +64,21 @@ Ce păstrează Serata despre tine, cine are acces și cum îți poți descărca 
 <section>
   <h2>Cine le vede</h2>
   <dl>
-    <dt>Locațiile și brandurile</dt>
+    <dt>Gazdele (locații și branduri) și echipele lor</dt>
     <dd>
       Când ceri acces: numele afișat, fotografiile, numărul de urmăritori, interesele și scorul,
       apoi prezența și dovezile tale. Niciodată adresa de e-mail sau disponibilitatea. Numele tău de
       utilizator apare doar în Story-urile și recenzia pe care le trimiți.
     </dd>
-    <dt>Ceilalți creatori</dt>
-    <dd>Postările tale din comunitate, cu numele afișat și fotografia ta.</dd>
+    <dt>Creatorii</dt>
+    <dd>
+      Postările tale din Comunitate, cu numele afișat și fotografia ta. Dacă ești gazdă: numele,
+      coperta și experiențele tale, câte ai găzduit și cât de repede răspunzi. Adresa o văd doar
+      oaspeții confirmați.
+    </dd>
     <dt>Moderatorii</dt>
     <dd>
-      Ce le este necesar ca să te verifice și să rezolve raportări, contestații și solicitări.
+      Ce le trebuie ca să te verifice și să rezolve raportări, contestații și solicitări.
     </dd>
     <dt>Furnizorii de servicii</dt>
     <dd>
@@ -81,6 +86,7 @@ Ce păstrează Serata despre tine, cine are acces și cum îți poți descărca 
       la Google, pentru rapoartele de eroare, care pot fi prelucrate în afara UE.
     </dd>
   </dl>
+  <p>Fiecare fotografie are un link care nu poate fi ghicit. O poate deschide oricine îl primește.</p>
 </section>
 <section>
   <h2>Invitațiile și scorul</h2>
@@ -93,8 +99,8 @@ Ce păstrează Serata despre tine, cine are acces și cum îți poți descărca 
 <section>
   <h2>Cât timp le păstrăm</h2>
   <p>
-    Cât timp ai cont. Contul se închide imediat ce îl ștergi, iar datele sunt șterse după {{
-    erasure_day_count }} de zile. Pagina despre ștergerea contului, de mai jos, arată ce rămâne.
+    Cât timp ai cont. Contul se închide imediat ce îl ștergi, iar datele sunt șterse după
+    {{ erasure_day_count }} de zile. Pagina despre ștergerea contului, de mai jos, arată ce rămâne.
   </p>
 </section>
 <section class="highlight">
