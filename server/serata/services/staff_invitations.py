@@ -84,7 +84,7 @@ def invite_staff(owner: CurrentUser, body: StaffInvitationBody) -> None:
             idempotency_key=body.idempotency_key,
             email=body.email,
             role=body.role,
-            code_hash=_hash_code(code),
+            code_hash=hash_staff_code(code),
             expires_at=expires_at,
         )
     )
@@ -146,7 +146,7 @@ def _check_team_has_room_for(partner_id: int, email: str) -> None:
 def _lock_invitation(typed_code: str) -> StaffInvitation:
     code = re.sub(r"[\W_]", "", typed_code).upper()
     conditions = (
-        StaffInvitation.code_hash == _hash_code(code),
+        StaffInvitation.code_hash == hash_staff_code(code),
         StaffInvitation.expires_at > get_now(),
     )
     partner_id = db.session.scalar(select(StaffInvitation.partner_id).where(*conditions))
@@ -171,7 +171,7 @@ def _delete_unverified_partner(user_id: int) -> None:
     publish_moderation_change()
 
 
-def _hash_code(code: str) -> str:
+def hash_staff_code(code: str) -> str:
     return compute_signature("staff_code", code).hex()
 
 
