@@ -16,13 +16,13 @@ it("gives a request 15 seconds and reports a timeout as unreachable", async () =
 });
 
 it("reports a 4xx without an API body as a server failure", async () => {
-  server.fail(listCities, { status: 404 });
+  server.setFailure(listCities, { status: 404 });
   await expect(listCities()).rejects.toMatchObject({ code: "server_failure", status: 404 });
 });
 
 it("keeps the token and the request body out of the error", async () => {
   await storeFakeSession(buildUser());
-  server.fail(logIn);
+  server.setFailure(logIn);
   const error = await logIn({ email: "ana@example.com", password: "secret" }).catch(
     (reason) => reason,
   );

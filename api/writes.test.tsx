@@ -3,8 +3,8 @@ import { useForm } from "react-hook-form";
 
 import { logIn, useLogIn } from "@/api/generated/auth/auth";
 import { listCities, useListCities } from "@/api/generated/cities/cities";
-import { CITIES } from "@/dev/fakeApi/fixtures/cities";
 import { Button, Text } from "@/components/ui";
+import { CITIES } from "@/dev/fakeApi/fixtures/cities";
 import { buildUser } from "@/dev/fakeApi/fixtures/users";
 import { useServerFieldErrors } from "@/hooks/useServerFieldErrors";
 import { setAirplaneMode } from "@/tests/support/device";
@@ -29,20 +29,20 @@ function FormScreen() {
 }
 
 beforeEach(async () => {
-  server.respond(listCities, { items: [] });
+  server.setResponse(listCities, { items: [] });
   await renderScreen(FormScreen);
   await screen.findByText("0 cities");
 });
 
 it("refetches the queries on screen after a successful write", async () => {
-  server.respond(logIn, { token: "token", user: buildUser() });
-  server.respond(listCities, { items: CITIES });
+  server.setResponse(logIn, { token: "token", user: buildUser() });
+  server.setResponse(listCities, { items: CITIES });
   await pressButton("Save");
   expect(await screen.findByText("2 cities")).toBeOnTheScreen();
 });
 
 it("shows the save toast when the server answers 500", async () => {
-  server.fail(logIn, { status: 500 });
+  server.setFailure(logIn, { status: 500 });
   await pressButton("Save");
   expect(await screen.findByText(SAVE_FAILED)).toBeOnTheScreen();
 });
@@ -54,7 +54,7 @@ it("shows the save toast when the server is unreachable", async () => {
 });
 
 it("shows the text of a refusal's code", async () => {
-  server.fail(logIn, { status: 403, code: "forbidden" });
+  server.setFailure(logIn, { status: 403, code: "forbidden" });
   await pressButton("Save");
   expect(await screen.findByText("Your account can't do this.")).toBeOnTheScreen();
 });
@@ -67,7 +67,7 @@ it("refuses a write offline without sending it", async () => {
 });
 
 it("shows a field error beside its field instead of a toast", async () => {
-  server.fail(logIn, {
+  server.setFailure(logIn, {
     code: "validation_failed",
     fieldErrors: [{ field: "email", code: "too_long", params: { max: 254 } }],
   });
@@ -77,7 +77,7 @@ it("shows a field error beside its field instead of a toast", async () => {
 });
 
 it("shows a toast when a field error has no field in the form", async () => {
-  server.fail(logIn, {
+  server.setFailure(logIn, {
     code: "validation_failed",
     fieldErrors: [{ field: "language", code: "invalid", params: {} }],
   });

@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { act, cleanup, render, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { act, cleanup, render, screen, waitFor } from "@testing-library/react-native";
 import { Image } from "expo-image";
 
 import { getMe } from "@/api/generated/account/account";
@@ -14,6 +14,7 @@ import { buildUser } from "@/dev/fakeApi/fixtures/users";
 import { setAirplaneMode, waitUntilCached } from "@/tests/support/device";
 import { server } from "@/tests/support/fakeServer";
 import { storeFakeSession } from "@/tests/support/fakeSession";
+import { pressButton } from "@/tests/support/interactions";
 import { testServices } from "@/tests/support/testServices";
 
 const OFFLINE_BANNER = "Offline — showing saved data";
@@ -43,32 +44,32 @@ async function startApp() {
 }
 
 async function pressSignOut() {
-  await userEvent.press(await screen.findByRole("button", { name: "Sign out" }));
+  await pressButton("Sign out");
   await screen.findByText("signed out");
 }
 
 beforeEach(async () => {
-  server.respond(listCities, { items: [buildCity({ name: "Sibiu" })] });
-  server.respond(logOut, undefined);
+  server.setResponse(listCities, { items: [buildCity({ name: "Sibiu" })] });
+  server.setResponse(logOut, undefined);
   await storeFakeSession(user);
 });
 
 describe("the session", () => {
   it("follows a status change on the server", async () => {
-    server.respond(getMe, { ...user, status: "suspended" });
+    server.setResponse(getMe, { ...user, status: "suspended" });
     await startApp();
     expect(await screen.findByText("suspended")).toBeOnTheScreen();
   });
 
   it("ends on a 401", async () => {
-    server.fail(getMe, { status: 401, code: "unauthenticated" });
+    server.setFailure(getMe, { status: 401, code: "unauthenticated" });
     await startApp();
     expect(await screen.findByText("signed out")).toBeOnTheScreen();
   });
 
   it("survives a late 401 for a replaced token", async () => {
-    server.fail(listCities, { status: 401, code: "unauthenticated" });
-    const releaseResponse = server.hold(listCities);
+    server.setFailure(listCities, { status: 401, code: "unauthenticated" });
+    const releaseResponse = server.holdResponse(listCities);
     await startApp();
     await waitFor(() => expect(server.getRequests(listCities)).toHaveLength(1));
 
@@ -81,7 +82,7 @@ describe("the session", () => {
 
   it("renews a token that is over a day old", async () => {
     await saveSession({ token: "old", user, receivedAt: Date.now() - TWO_DAYS_MS });
-    server.respond(refreshSession, { token: "renewed", user });
+    server.setResponse(refreshSession, { token: "renewed", user });
     await startApp();
     await waitFor(() => expect(getSession()?.token).toBe("renewed"));
   });
@@ -130,7 +131,7 @@ describe("the persisted cache", () => {
 
   it("is refetched when the connection returns", async () => {
     await setAirplaneMode(true);
-    server.respond(listCities, { items: [buildCity({ name: "Oradea" })] });
+    server.setResponse(listCities, { items: [buildCity({ name: "Oradea" })] });
     await setAirplaneMode(false);
     expect(await screen.findByText("Oradea")).toBeOnTheScreen();
     expect(screen.queryByText(OFFLINE_BANNER)).not.toBeOnTheScreen();

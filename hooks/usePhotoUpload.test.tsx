@@ -29,7 +29,7 @@ function UploadProbe() {
 }
 
 beforeEach(async () => {
-  server.respond(uploadImage, buildImage("uploaded"));
+  server.setResponse(uploadImage, buildImage("uploaded"));
   await renderScreen(UploadProbe);
 });
 
@@ -41,11 +41,11 @@ it("resizes the picked photo and uploads it", async () => {
 });
 
 it("retries a failed upload without opening the library again", async () => {
-  server.fail(uploadImage);
+  server.setFailure(uploadImage);
   await pressButton("Pick");
   await screen.findByText("Couldn't save — try again");
 
-  server.respond(uploadImage, buildImage("uploaded"));
+  server.setResponse(uploadImage, buildImage("uploaded"));
   await pressButton("Retry");
 
   expect(await screen.findByText("uploaded")).toBeOnTheScreen();

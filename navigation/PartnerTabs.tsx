@@ -7,8 +7,8 @@ import { NewExperienceButton } from "@/navigation/NewExperienceButton";
 import { getTabOptions, useTabBarOptions } from "@/navigation/tabOptions";
 import type { PartnerTabParamList } from "@/navigation/types";
 import { PartnerActivityScreen } from "@/screens/account/ActivityScreen";
+import { AcceptedDeliverablesScreen } from "@/screens/partner/AcceptedDeliverablesScreen";
 import { DashboardScreen } from "@/screens/partner/DashboardScreen";
-import { ProofScreen } from "@/screens/partner/ProofScreen";
 import { VenueScreen } from "@/screens/partner/VenueScreen";
 
 const Tab = createBottomTabNavigator<PartnerTabParamList>();
@@ -25,8 +25,8 @@ export function PartnerTabs(): ReactElement {
         options={getTabOptions(t("common.tabs.dashboard"), "grid")}
       />
       <Tab.Screen
-        name="Proof"
-        component={ProofScreen}
+        name="AcceptedDeliverables"
+        component={AcceptedDeliverablesScreen}
         options={getTabOptions(t("common.tabs.proof"), "images")}
       />
       <Tab.Screen name="NewExperience" options={{ tabBarButton: () => <NewExperienceButton /> }}>

@@ -16,6 +16,7 @@ import { accountScreens } from "@/navigation/stacks/account";
 import { activityScreens } from "@/navigation/stacks/activity";
 import { appealScreens } from "@/navigation/stacks/appeals";
 import { attendanceScreens } from "@/navigation/stacks/attendance";
+import { attendeeScreens } from "@/navigation/stacks/attendee";
 import { authScreens, membershipScreens } from "@/navigation/stacks/auth";
 import { communityScreens } from "@/navigation/stacks/community";
 import { discoveryScreens } from "@/navigation/stacks/discovery";
@@ -23,9 +24,8 @@ import { helpScreens } from "@/navigation/stacks/help";
 import { moderationScreens } from "@/navigation/stacks/moderation";
 import { partnerScreens } from "@/navigation/stacks/partner";
 import { profileScreens, venueProfileScreens } from "@/navigation/stacks/profile";
-import { verificationScreens } from "@/navigation/stacks/verification";
 import { joinTeamScreen, staffScreens } from "@/navigation/stacks/staff";
-import { visitScreens } from "@/navigation/stacks/visit";
+import { verificationScreens } from "@/navigation/stacks/verification";
 import { DoorScreen } from "@/screens/partner/DoorScreen";
 
 /** The routes that each kind of user can reach. The first one is the home screen. */
@@ -41,7 +41,7 @@ const SCREENS: Record<NavigatorKind, ReactElement> = {
     <>
       <Stack.Screen name="CreatorTabs" component={CreatorTabs} />
       {discoveryScreens}
-      {visitScreens}
+      {attendeeScreens}
       {communityScreens}
       {profileScreens}
       {activityScreens}

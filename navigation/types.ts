@@ -8,6 +8,7 @@ import type { AccountStackParamList } from "@/navigation/stacks/account";
 import type { ActivityStackParamList } from "@/navigation/stacks/activity";
 import type { AppealsStackParamList } from "@/navigation/stacks/appeals";
 import type { AttendanceStackParamList } from "@/navigation/stacks/attendance";
+import type { AttendeeStackParamList } from "@/navigation/stacks/attendee";
 import type { AuthStackParamList } from "@/navigation/stacks/auth";
 import type { CommunityStackParamList } from "@/navigation/stacks/community";
 import type { DiscoveryStackParamList } from "@/navigation/stacks/discovery";
@@ -15,9 +16,8 @@ import type { HelpStackParamList } from "@/navigation/stacks/help";
 import type { ModerationStackParamList } from "@/navigation/stacks/moderation";
 import type { PartnerStackParamList } from "@/navigation/stacks/partner";
 import type { ProfileStackParamList } from "@/navigation/stacks/profile";
-import type { VerificationStackParamList } from "@/navigation/stacks/verification";
 import type { StaffStackParamList } from "@/navigation/stacks/staff";
-import type { VisitStackParamList } from "@/navigation/stacks/visit";
+import type { VerificationStackParamList } from "@/navigation/stacks/verification";
 
 export type CreatorTabParamList = {
   Feed: undefined;
@@ -29,7 +29,7 @@ export type CreatorTabParamList = {
 
 export type PartnerTabParamList = {
   Dashboard: undefined;
-  Proof: undefined;
+  AcceptedDeliverables: undefined;
   NewExperience: undefined;
   PartnerActivity: undefined;
   Venue: undefined;
@@ -65,7 +65,7 @@ export type RootStackParamList = HomeParamList &
   ProfileStackParamList &
   VerificationStackParamList &
   StaffStackParamList &
-  VisitStackParamList;
+  AttendeeStackParamList;
 
 export type RootNavigation = NativeStackNavigationProp<RootStackParamList>;
 

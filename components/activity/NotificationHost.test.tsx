@@ -1,4 +1,4 @@
-import { act, cleanup, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { act, cleanup, screen, waitFor } from "@testing-library/react-native";
 
 import { getActivityAlert, getUnreadCount, savePushToken } from "@/api/generated/activity/activity";
 import { clearSession } from "@/api/sessionStore";
@@ -9,6 +9,7 @@ import { buildActivityItem } from "@/dev/fakeApi/fixtures/activity";
 import { buildUser } from "@/dev/fakeApi/fixtures/users";
 import { setAirplaneMode } from "@/tests/support/device";
 import { server } from "@/tests/support/fakeServer";
+import { pressButton } from "@/tests/support/interactions";
 import { renderScreen } from "@/tests/support/renderScreen";
 import { fakeLiveUpdates, testServices } from "@/tests/support/testServices";
 
@@ -33,8 +34,8 @@ describe("live updates", () => {
   it("refetches the badge and shows an alert when a notification arrives", async () => {
     await renderScreen(TestScreen);
     await screen.findByText(BANNER_TITLE);
-    server.respond(getUnreadCount, { count: 1 });
-    server.respond(getActivityAlert, { item: buildActivityItem() });
+    server.setResponse(getUnreadCount, { count: 1 });
+    server.setResponse(getActivityAlert, { item: buildActivityItem() });
 
     await emitActivityChange();
 
@@ -44,12 +45,12 @@ describe("live updates", () => {
 
   it("does not repeat a dismissed alert", async () => {
     pushGateway.permissionStatus = "granted";
-    server.respond(savePushToken, undefined);
-    server.respond(getActivityAlert, { item: buildActivityItem() });
+    server.setResponse(savePushToken, undefined);
+    server.setResponse(getActivityAlert, { item: buildActivityItem() });
     await renderScreen(TestScreen);
     await emitActivityChange();
-    await userEvent.press(await screen.findByRole("button", { name: "Dismiss" }));
-    server.respond(getUnreadCount, { count: 2 });
+    await pressButton("Dismiss");
+    server.setResponse(getUnreadCount, { count: 2 });
 
     await emitActivityChange();
 
@@ -87,7 +88,7 @@ describe("live updates", () => {
 describe("PushGateway", () => {
   it("saves the token and shows no banner when permission is granted", async () => {
     pushGateway.permissionStatus = "granted";
-    server.respond(savePushToken, undefined);
+    server.setResponse(savePushToken, undefined);
     await renderScreen(TestScreen);
 
     await waitFor(() =>
@@ -107,9 +108,9 @@ describe("PushGateway", () => {
 
   it("keeps the banner dismissed after a restart", async () => {
     await renderScreen(TestScreen);
-    await userEvent.press(await screen.findByRole("button", { name: "Dismiss" }));
+    await pressButton("Dismiss");
     await cleanup();
-    server.respond(getUnreadCount, { count: 3 });
+    server.setResponse(getUnreadCount, { count: 3 });
 
     await renderScreen(TestScreen);
 

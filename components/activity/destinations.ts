@@ -50,7 +50,7 @@ export function getDestination(item: ActivityItem, role: UserRole): Destination 
       if (role === "partner" && experience) {
         return { name: "Attendance", params: { experienceId: experience.id } };
       }
-      return requestId ? { name: "VisitRating", params: { requestId } } : fallback;
+      return requestId ? { name: "Rating", params: { requestId } } : fallback;
     case "Staff":
     case "Settings":
     case "HelpCenter":
@@ -62,7 +62,7 @@ export function getDestination(item: ActivityItem, role: UserRole): Destination 
     case "Deliverables":
       return requestId ? { name: target, params: { requestId } } : fallback;
     case "Requests":
-    case "GuestList":
+    case "AttendeeList":
     case "Attendance":
       return experience ? { name: target, params: { experienceId: experience.id } } : fallback;
   }

@@ -17,7 +17,7 @@ export type Target =
   | "Brief"
   | "Deliverables"
   | "Requests"
-  | "GuestList"
+  | "AttendeeList"
   | "Attendance";
 
 export const KIND_SETTINGS: Record<
@@ -57,7 +57,7 @@ export const KIND_SETTINGS: Record<
   post_removed: { icon: "trash", tone: "error", target: "Guidelines" },
   request_received: { icon: "person-add", tone: "accent", target: "Requests" },
   request_withdrawn: { icon: "person-remove", tone: "neutral", target: "Requests" },
-  attendee_notice_received: { icon: "walk", tone: "accent", target: "GuestList" },
+  attendee_notice_received: { icon: "walk", tone: "accent", target: "AttendeeList" },
   deliverable_submitted: { icon: "images", tone: "success", target: "Attendance" },
   unanswered_requests_reminder: { icon: "alarm", tone: "accent", target: "Requests" },
   attendance_reminder: { icon: "alarm", tone: "accent", target: "Attendance" },

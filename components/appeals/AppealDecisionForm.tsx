@@ -89,7 +89,7 @@ export function AppealDecisionForm({
     },
   });
   const showFieldErrors = useServerFieldErrors(form, { correction: "outcome" });
-  const submit = form.handleSubmit((decision) => onDecide(decision, showFieldErrors));
+  const submitForm = form.handleSubmit((decision) => onDecide(decision, showFieldErrors));
   const outcomeOptions = Object.values(AppealDecisionBodyOutcome).map((value) => ({
     value,
     label: t(`appeals.review.outcomes.${value}.label`),
@@ -100,7 +100,7 @@ export function AppealDecisionForm({
     <FormBody
       control={form.control}
       isGuarded={isGuarded}
-      footer={<Button label={t("appeals.review.send")} isBusy={isBusy} onPress={submit} />}
+      footer={<Button label={t("appeals.review.send")} isBusy={isBusy} onPress={submitForm} />}
     >
       <AppealEvidence appeal={appeal} />
       <RadioField

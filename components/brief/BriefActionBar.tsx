@@ -49,7 +49,7 @@ export function BriefActionBar({ brief }: { brief: AttendeeBrief }): ReactElemen
       };
     }
     if (brief.isRated) {
-      const onPress = (): void => navigation.navigate("VisitRating", { requestId });
+      const onPress = (): void => navigation.navigate("Rating", { requestId });
       return { label: t("visit.rating.open"), variant: "outline", onPress };
     }
     return { label: t("visit.proof.open"), variant: "outline", onPress: openDeliverable };

@@ -38,7 +38,7 @@ export function BriefPass({ brief }: { brief: AttendeeBrief }): ReactElement {
   return (
     <Card variant="ticket" isPadded={false} style={styles.pass}>
       <Column gap="xs" style={styles.heading}>
-        <Row justify="space-between" style={styles.guestRow}>
+        <Row justify="space-between" style={styles.attendeeRow}>
           <Text variant="overline" color="ticketAccent" style={styles.shrinking}>
             {joinMetadata(t("visit.brief.guest"), brief.displayName)}
           </Text>
@@ -94,7 +94,7 @@ export function BriefPass({ brief }: { brief: AttendeeBrief }): ReactElement {
 const useStyles = createThemedStyles((colors) => ({
   pass: { borderWidth: StyleSheet.hairlineWidth, borderColor: colors.ticketDivider },
   heading: { padding: spacing.lg, paddingBottom: spacing.sm },
-  guestRow: { marginBottom: spacing.xs },
+  attendeeRow: { marginBottom: spacing.xs },
   shrinking: { flexShrink: 1 },
   address: {
     flexDirection: "row",

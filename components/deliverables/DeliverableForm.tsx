@@ -48,7 +48,7 @@ export function DeliverableForm({ requestId, deliverable }: DeliverableFormProps
       },
     },
   });
-  const submit = form.handleSubmit((data) => submission.mutate({ requestId, data }));
+  const submitForm = form.handleSubmit((data) => submission.mutate({ requestId, data }));
 
   function saveChangedReviewUrl(): void {
     const data = form.getValues();
@@ -80,7 +80,7 @@ export function DeliverableForm({ requestId, deliverable }: DeliverableFormProps
         label={t(deliverable.state === "rejected" ? "visit.proof.resubmit" : "visit.proof.submit")}
         isBusy={submission.isPending}
         isDisabled={isOffline}
-        onPress={submit}
+        onPress={submitForm}
       />
     </>
   );

@@ -27,7 +27,7 @@ export function StoryLinkSheet({ requestId, isOpen, onClose }: StoryLinkSheetPro
       },
     },
   });
-  const submit = form.handleSubmit(({ story }) =>
+  const submitForm = form.handleSubmit(({ story }) =>
     addStory.mutate({ requestId, data: { story, idempotencyKey } }),
   );
 
@@ -39,7 +39,7 @@ export function StoryLinkSheet({ requestId, isOpen, onClose }: StoryLinkSheetPro
       message={t("visit.proof.link.message")}
       confirmLabel={t("visit.proof.link.save")}
       isBusy={addStory.isPending}
-      onConfirm={submit}
+      onConfirm={submitForm}
     >
       <TextField
         control={form.control}
@@ -51,7 +51,7 @@ export function StoryLinkSheet({ requestId, isOpen, onClose }: StoryLinkSheetPro
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="done"
-        onSubmitEditing={() => void submit()}
+        onSubmitEditing={() => void submitForm()}
       />
     </ConfirmSheet>
   );

@@ -7,7 +7,7 @@ import type { ExperienceDetail } from "@/api/generated/model";
 import { useRequestAccess } from "@/api/generated/requests/requests";
 import { RequestStatusTag } from "@/components/discovery/RequestStatusTag";
 import { useAnnounceRequest } from "@/components/discovery/useAnnounceRequest";
-import { useSpotsText } from "@/components/discovery/useSpotsText";
+import { useCapacityText } from "@/components/discovery/useCapacityText";
 import { ActionBar, Button, Column, Row, Text } from "@/components/ui";
 import { useIsOffline } from "@/hooks/useIsOffline";
 import { getRequestStatus, isExperienceOpen } from "@/utils/requestStatus";
@@ -56,20 +56,20 @@ export function DetailActionBar(props: DetailActionBarProps): ReactElement {
   const { t } = useTranslation();
   const { detail } = props;
   const isOffline = useIsOffline();
-  const spotsText = useSpotsText(detail);
+  const capacityText = useCapacityText(detail);
   const isOpen = isExperienceOpen(detail.state);
   return (
     <ActionBar>
       {isOffline && detail.canRequest && <Text variant="metadata">{t("errors.offline")}</Text>}
       <Row justify="space-between" isWrapping>
-        <Column gap="none" style={styles.spots}>
+        <Column gap="none" style={styles.capacity}>
           <Text variant="metadata">
             {t("discovery.detail.confirmedOf", {
               confirmed: detail.confirmedCount,
               capacity: detail.capacity,
             })}
           </Text>
-          <Text variant="header">{isOpen ? spotsText : t("discovery.spots.closed")}</Text>
+          <Text variant="header">{isOpen ? capacityText : t("discovery.spots.closed")}</Text>
         </Column>
         <MainAction {...props} />
       </Row>
@@ -78,6 +78,6 @@ export function DetailActionBar(props: DetailActionBarProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  spots: { flexGrow: 1, flexBasis: 110 },
+  capacity: { flexGrow: 1, flexBasis: 110 },
   button: { flexGrow: 1 },
 });

@@ -6,7 +6,7 @@ import { StyleSheet } from "react-native";
 import type { FeedCard } from "@/api/generated/model";
 import { DateBlock } from "@/components/discovery/DateBlock";
 import { RequestStatusTag } from "@/components/discovery/RequestStatusTag";
-import { useSpotsText } from "@/components/discovery/useSpotsText";
+import { useCapacityText } from "@/components/discovery/useCapacityText";
 import {
   Card,
   Column,
@@ -43,7 +43,7 @@ export const FeaturedFeedCard = memo(function FeaturedFeedCard({ card }: FeedCar
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatTime } = useFormatters();
-  const spotsText = useSpotsText(card);
+  const capacityText = useCapacityText(card);
   return (
     <Card
       isPadded={false}
@@ -53,7 +53,7 @@ export const FeaturedFeedCard = memo(function FeaturedFeedCard({ card }: FeedCar
         <Row>
           <StateTag card={card} isOnImage />
         </Row>
-        <Tag label={spotsText} tone="overlay" />
+        <Tag label={capacityText} tone="overlay" />
       </RemoteImage>
       <Row gap="lg" style={styles.footer}>
         <DateBlock startAt={card.startAt} timeZone={card.timeZone} />
@@ -79,7 +79,7 @@ export const FeedRow = memo(function FeedRow({ card }: FeedCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDateTime } = useFormatters();
-  const spotsText = useSpotsText(card);
+  const capacityText = useCapacityText(card);
   return (
     <ExperienceRow
       image={card.cover}
@@ -90,7 +90,7 @@ export const FeedRow = memo(function FeedRow({ card }: FeedCardProps) {
       ]}
       footer={
         <Row gap="xs" justify="space-between" isWrapping>
-          <Text variant="metadata">{spotsText}</Text>
+          <Text variant="metadata">{capacityText}</Text>
           <StateTag card={card} />
         </Row>
       }

@@ -7,7 +7,7 @@ import { useAcceptInvitation, useDismissInvitation } from "@/api/generated/invit
 import type { InvitationCard } from "@/api/generated/model";
 import { DateBlock } from "@/components/discovery/DateBlock";
 import { useAnnounceRequest } from "@/components/discovery/useAnnounceRequest";
-import { useSpotsText } from "@/components/discovery/useSpotsText";
+import { useCapacityText } from "@/components/discovery/useCapacityText";
 import { Button, ButtonRow, Card, Column, RemoteImage, Text, Touchable } from "@/components/ui";
 import { spacing } from "@/constants/theme";
 import { useFormatters } from "@/hooks/useFormatters";
@@ -24,7 +24,7 @@ export const InvitationListItem = memo(function InvitationListItem({
   const navigation = useNavigation();
   const { formatDateTime } = useFormatters();
   const isOffline = useIsOffline();
-  const spotsText = useSpotsText(invitation);
+  const capacityText = useCapacityText(invitation);
   const accept = useAcceptInvitation({ mutation: { onSuccess: useAnnounceRequest() } });
   const dismiss = useDismissInvitation();
   const { id: invitationId, experienceId, title, startAt, timeZone } = invitation;
@@ -50,7 +50,7 @@ export const InvitationListItem = memo(function InvitationListItem({
           <Text variant="metadata">
             {joinMetadata(t(`common.experienceTypes.${invitation.type}`), invitation.cityName)}
             {"\n"}
-            {joinMetadata(formatDateTime(startAt, timeZone), spotsText)}
+            {joinMetadata(formatDateTime(startAt, timeZone), capacityText)}
           </Text>
         </Column>
       </Touchable>

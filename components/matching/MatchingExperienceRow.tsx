@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { MatchingExperience } from "@/api/generated/model";
-import { useSpotsText } from "@/components/discovery/useSpotsText";
+import { useCapacityText } from "@/components/discovery/useCapacityText";
 import { ExperienceRow, Row, Tag } from "@/components/ui";
 import { useFormatters } from "@/hooks/useFormatters";
 import { joinMetadata } from "@/utils/text";
@@ -18,7 +18,7 @@ export function MatchingExperienceRow({
 }: MatchingExperienceRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
-  const spotsText = useSpotsText(experience);
+  const capacityText = useCapacityText(experience);
   const { invitationCount, requestCount } = experience;
   return (
     <ExperienceRow
@@ -27,7 +27,7 @@ export function MatchingExperienceRow({
       title={experience.title}
       metadata={[
         joinMetadata(experience.partnerName, experience.cityName),
-        joinMetadata(t(`common.experienceTypes.${experience.type}`), spotsText),
+        joinMetadata(t(`common.experienceTypes.${experience.type}`), capacityText),
       ]}
       footer={
         <Row gap="xs" isWrapping>

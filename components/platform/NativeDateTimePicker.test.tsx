@@ -1,8 +1,9 @@
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
-import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 
 import { NativeDateTimePicker } from "@/components/platform/NativeDateTimePicker";
+import { pressButton } from "@/tests/support/interactions";
 import { renderScreen } from "@/tests/support/renderScreen";
 
 jest.mock("@react-native-community/datetimepicker", () => ({
@@ -28,9 +29,9 @@ const iosDriver = {
   getNativeProps: () => screen.getByTestId("date-time-picker").props,
   async pickDate() {
     await fireEvent(screen.getByTestId("date-time-picker"), "valueChange", changeEvent, pickedDate);
-    await userEvent.press(screen.getByRole("button", { name: "Done" }));
+    await pressButton("Done");
   },
-  cancelPicker: () => userEvent.press(screen.getByRole("button", { name: "Cancel" })),
+  cancelPicker: () => pressButton("Cancel"),
 };
 
 const driver = Platform.OS === "android" ? androidDriver : iosDriver;

@@ -2,22 +2,23 @@ import { screen } from "@testing-library/react-native";
 
 import { listRatings } from "@/api/generated/scores/scores";
 import { ScoreHistory } from "@/components/score/ScoreHistory";
-import { buildRating } from "@/dev/fakeApi/fixtures/visits";
+import { buildRating } from "@/dev/fakeApi/fixtures/attendees";
+import { buildPage } from "@/dev/fakeApi/fixtures/pages";
 import { server } from "@/tests/support/fakeServer";
 import { pressButton } from "@/tests/support/interactions";
 import { renderScreen } from "@/tests/support/renderScreen";
 
 it("describes each rating and opens it", async () => {
-  server.respond(listRatings, { items: [buildRating()], nextCursor: null });
+  server.setResponse(listRatings, buildPage([buildRating()]));
   const { onNavigate } = await renderScreen(ScoreHistory);
 
   await pressButton(/On time · Content 4/);
 
-  expect(onNavigate).toHaveBeenCalledWith("VisitRating", { requestId: "1" });
+  expect(onNavigate).toHaveBeenCalledWith("Rating", { requestId: "1" });
 });
 
 it("hides the score of a rating that a moderator removed", async () => {
-  server.respond(listRatings, {
+  server.setResponse(listRatings, {
     items: [buildRating({ appealState: "removed" })],
     nextCursor: null,
   });
@@ -28,9 +29,9 @@ it("hides the score of a rating that a moderator removed", async () => {
 });
 
 it("loads the next page on request", async () => {
-  server.respond(listRatings, ({ query }) =>
+  server.setResponse(listRatings, ({ query }) =>
     query.cursor
-      ? { items: [buildRating({ id: "2", title: "Harvest table" })], nextCursor: null }
+      ? buildPage([buildRating({ id: "2", title: "Harvest table" })])
       : { items: [buildRating()], nextCursor: "next" },
   );
   await renderScreen(ScoreHistory);

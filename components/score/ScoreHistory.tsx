@@ -53,7 +53,7 @@ function RatingRow({ rating }: { rating: RatingSummary }): ReactElement {
           <Icon name="chevron-forward" size={18} color="textSecondary" />
         )
       }
-      onPress={() => navigation.navigate("VisitRating", { requestId: rating.id })}
+      onPress={() => navigation.navigate("Rating", { requestId: rating.id })}
     />
   );
 }

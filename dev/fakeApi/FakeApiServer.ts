@@ -35,7 +35,7 @@ export class FakeApiServer {
   private requests: (FakeRequest & { operationId: string })[] = [];
 
   /** Answer `operation` with `response`, or with what a handler returns for each request. */
-  respond<TResponse, TBody = Record<string, unknown>>(
+  setResponse<TResponse, TBody = Record<string, unknown>>(
     operation: Operation<TResponse>,
     response: NoInfer<TResponse> | Handler<NoInfer<TResponse>, TBody>,
   ): void {
@@ -44,12 +44,12 @@ export class FakeApiServer {
   }
 
   /** Answer `operation` with an error, such as `{ status: 409, code: "experience_full" }`. */
-  fail(operation: Operation, failure: Failure = {}): void {
-    this.respond(operation, () => Promise.reject(new FakeApiFailure(failure)));
+  setFailure(operation: Operation, failure: Failure = {}): void {
+    this.setResponse(operation, () => Promise.reject(new FakeApiFailure(failure)));
   }
 
   /** Withhold the responses to `operation` until the returned function is called. */
-  hold(operation: Operation): () => void {
+  holdResponse(operation: Operation): () => void {
     const { promise, resolve } = Promise.withResolvers<void>();
     this.holds.set(operation.name, promise);
     return resolve;

@@ -72,7 +72,7 @@ it("stores a check-in and a submission on their request", async () => {
 });
 
 it("can be set to return 409", async () => {
-  server.fail(requestAccess, { status: 409, code: "experience_full" });
+  server.setFailure(requestAccess, { status: 409, code: "experience_full" });
   await expect(requestAccess("1")).rejects.toMatchObject({ status: 409, code: "experience_full" });
 });
 

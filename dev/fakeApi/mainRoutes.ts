@@ -39,14 +39,14 @@ function serveAccountRoutes(server: FakeApiServer, { accounts }: FakeRecords): v
     return account;
   }
 
-  server.respond<Session, RegistrationBody>(registerAccount, ({ body }) => {
+  server.setResponse<Session, RegistrationBody>(registerAccount, ({ body }) => {
     const id = String(accounts.length + 1);
     const { email, role, password } = body;
     const user = buildUser({ id, email, role, status: "pending", creator: null, partner: null });
     accounts.push({ token: `token-${id}`, user, password });
     return { token: `token-${id}`, user };
   });
-  server.respond<Session, LoginBody>(logIn, ({ body }) => {
+  server.setResponse<Session, LoginBody>(logIn, ({ body }) => {
     const account = accounts.find(({ user }) => user.email === body.email);
     if (account?.password !== body.password) {
       throw new FakeApiFailure({ code: "invalid_credentials" });
@@ -54,8 +54,8 @@ function serveAccountRoutes(server: FakeApiServer, { accounts }: FakeRecords): v
     if (account.user.status === "deleted") throw new FakeApiFailure({ code: "account_deleted" });
     return { token: account.token, user: account.user };
   });
-  server.respond(getMe, ({ token }) => authenticateToken(token).user);
-  server.respond(deleteAccount, ({ token }) => {
+  server.setResponse(getMe, ({ token }) => authenticateToken(token).user);
+  server.setResponse(deleteAccount, ({ token }) => {
     authenticateToken(token).user.status = "deleted";
   });
 }
@@ -72,7 +72,7 @@ function matchesFilter(experience: ExperienceDetail, filter: GetFeedParams): boo
 }
 
 function serveExperienceRoutes(server: FakeApiServer, { experiences }: FakeRecords): void {
-  server.respond(getFeed, ({ query }) => ({
+  server.setResponse(getFeed, ({ query }) => ({
     items: experiences
       .filter((experience) => matchesFilter(experience, query))
       .map((experience) =>
@@ -80,10 +80,10 @@ function serveExperienceRoutes(server: FakeApiServer, { experiences }: FakeRecor
       ),
     nextCursor: null,
   }));
-  server.respond(getExperienceDetail, ({ pathParams }) =>
+  server.setResponse(getExperienceDetail, ({ pathParams }) =>
     findRecord(experiences, pathParams.experience_id),
   );
-  server.respond(requestAccess, ({ pathParams }) => {
+  server.setResponse(requestAccess, ({ pathParams }) => {
     const experience = findRecord(experiences, pathParams.experience_id);
     experience.request ??= buildOwnRequest({ id: experience.id });
     experience.canRequest = false;
@@ -92,12 +92,12 @@ function serveExperienceRoutes(server: FakeApiServer, { experiences }: FakeRecor
 }
 
 function serveAttendeeRoutes(server: FakeApiServer, { attendees }: FakeRecords): void {
-  server.respond(recordCheckIn, ({ pathParams }) => {
+  server.setResponse(recordCheckIn, ({ pathParams }) => {
     const attendee = findRecord(attendees, pathParams.request_id);
     attendee.checkInAt ??= new Date().toISOString();
     return attendee;
   });
-  server.respond(submitDeliverable, ({ pathParams }) => {
+  server.setResponse(submitDeliverable, ({ pathParams }) => {
     const attendee = findRecord(attendees, pathParams.request_id);
     attendee.deliverableState = "submitted";
     return attendee;

@@ -6,102 +6,102 @@ import { createVerifiedCreator } from "@/tests/arrange/members";
 
 scenario("profile", MAIN_STATE, async ({ app }) => {
   await app.open(await logInAs("creator"));
-  await app.navigate("CreatorTabs", { screen: "Profile" });
+  await app.openRoute("CreatorTabs", { screen: "Profile" });
   await app.expectText(app.t("account.preferences.interests"));
 });
 
 scenario("profile with a change in review", async ({ app }) => {
   await app.open(await createVerifiedCreator());
-  await app.navigate("CreatorTabs", { screen: "Profile" });
-  await app.press("Edit profile");
+  await app.openRoute("CreatorTabs", { screen: "Profile" });
+  await app.pressControl("Edit profile");
   await app.fillField("Handle or profile link", "@ana.travels");
-  await app.press("Save");
+  await app.pressControl("Save");
   await app.expectText("In review: @ana.travels");
 });
 
 scenario("edit profile", async ({ app }) => {
   await app.open(await logInAs("creator"));
-  await app.navigate("EditProfile");
+  await app.openRoute("EditProfile");
   await app.expectText(app.t("account.profile.reviewNotice"));
 });
 
 scenario("discard question", async ({ app }) => {
   await app.open(await logInAs("creator"));
-  await app.navigate("EditProfile");
+  await app.openRoute("EditProfile");
   await app.fillField("Display name", "Ana Maria");
-  await app.press("Back");
+  await app.pressControl("Back");
   await app.expectText("Discard your changes?");
 });
 
 scenario("edit venue", async ({ app }) => {
   await app.open(await logInAs("partner"));
-  await app.navigate("EditVenue");
+  await app.openRoute("EditVenue");
   await app.expectText("A moderator checks a new name.");
 });
 
 scenario("preferences", MAIN_STATE, async ({ app }) => {
   await app.open(await logInAs("creator"));
-  await app.navigate("Preferences");
+  await app.openRoute("Preferences");
   await app.page.getByRole("switch").uncheck();
   await app.expectText(app.t("account.preferences.timeFrom"));
 });
 
 scenario("preferences loading", async ({ app }) => {
-  await app.hold(listCities);
+  await app.holdResponse(listCities);
   await app.open(await logInAs("creator"));
-  await app.navigate("Preferences");
+  await app.openRoute("Preferences");
 });
 
 scenario("preferences load error", async ({ app }) => {
-  await app.fail(listCities);
+  await app.setFailure(listCities);
   await app.open(await logInAs("creator"));
-  await app.navigate("Preferences");
+  await app.openRoute("Preferences");
   await app.expectText("Couldn't load this");
 });
 
 scenario("preferences save error", async ({ app }) => {
-  await app.fail(updatePreferences);
+  await app.setFailure(updatePreferences);
   await app.open(await logInAs("creator"));
-  await app.navigate("Preferences");
-  await app.press("Save");
+  await app.openRoute("Preferences");
+  await app.pressControl("Save");
   await app.expectText("Couldn't save — try again");
 });
 
 scenario("settings", MAIN_STATE, async ({ app }) => {
   await app.open(await logInAs("creator"));
-  await app.navigate("Settings");
+  await app.openRoute("Settings");
   await app.expectText(app.t("account.notifications.footnote"));
 });
 
 scenario("settings offline", async ({ app }) => {
   await app.open(await logInAs("partner"));
-  await app.navigate("Settings");
+  await app.openRoute("Settings");
   await app.goOffline();
   await app.page.getByText("Delete account").scrollIntoViewIfNeeded();
 });
 
 scenario("appearance choices", async ({ app }) => {
   await app.open(await logInAs("creator"));
-  await app.navigate("Settings");
-  await app.press("Appearance");
+  await app.openRoute("Settings");
+  await app.pressControl("Appearance");
   await app.expectText("Dark");
 });
 
 scenario("change password", async ({ app }) => {
   await app.open(await logInAs("creator"));
-  await app.navigate("ChangePassword");
+  await app.openRoute("ChangePassword");
   await app.expectText("Current password");
 });
 
 scenario("change email", async ({ app }) => {
   await app.open(await logInAs("creator"));
-  await app.navigate("ChangeEmail");
+  await app.openRoute("ChangeEmail");
   await app.expectText("You'll sign in with the new address.");
 });
 
 scenario("delete account", MAIN_STATE, async ({ app }) => {
   await app.open(await logInAs("creator"));
-  await app.navigate("Settings");
-  await app.press(app.t("account.deletion.action"));
+  await app.openRoute("Settings");
+  await app.pressControl(app.t("account.deletion.action"));
   await app.fillField(app.t("account.deletion.field", { word: "DELETE" }), "DELETE");
 });

@@ -16,13 +16,13 @@ declare const pushGateway: FakePushGateway;
 
 async function openActivity(app: AppDriver, role: "creator" | "partner") {
   // The seeded accounts are shared, so their notifications stay unread.
-  await app.respond(markActivityRead, undefined);
+  await app.setResponse(markActivityRead, undefined);
   await app.open(await logInAs(role));
-  await app.press(app.t("common.tabs.activity"));
+  await app.pressControl(app.t("common.tabs.activity"));
 }
 
 async function respondWithItems(app: AppDriver, items: Partial<ActivityItem>[]) {
-  await app.respond(listActivity, {
+  await app.setResponse(listActivity, {
     items: items.map((item, index) => buildActivityItem({ id: String(100 - index), ...item })),
     nextCursor: null,
   });
@@ -64,12 +64,12 @@ for (const role of ["creator", "partner"] as const) {
 }
 
 scenario("loading", async ({ app }) => {
-  await app.hold(listActivity);
+  await app.holdResponse(listActivity);
   await openActivity(app, "creator");
 });
 
 scenario("error", async ({ app }) => {
-  await app.fail(listActivity);
+  await app.setFailure(listActivity);
   await openActivity(app, "creator");
   await app.expectText(app.t("common.loadError.title"));
 });
@@ -102,6 +102,6 @@ scenario("live alert", async ({ app }) => {
 scenario("push permission denied", MAIN_STATE, async ({ app }) => {
   await app.open(await logInAs("creator"));
   await app.page.evaluate(() => (pushGateway.permissionStatus = "denied"));
-  await app.press(app.t("common.tabs.invitations"));
+  await app.pressControl(app.t("common.tabs.invitations"));
   await app.expectText(app.t("activity.permission.title"));
 });

@@ -4,9 +4,10 @@ import {
   listAttendees,
   listDoorExperiences,
 } from "@/api/generated/attendance/attendance";
+import { getBrief } from "@/api/generated/briefs/briefs";
 import { listAcceptedDeliverables } from "@/api/generated/deliverables/deliverables";
 import { listRatings } from "@/api/generated/scores/scores";
-import { getBrief } from "@/api/generated/briefs/briefs";
+import { buildPage } from "@/dev/fakeApi/fixtures/pages";
 import type { AppDriver } from "@/e2e/support/AppDriver";
 import { MAIN_STATE, scenario } from "@/e2e/support/scenario";
 import { logInAs } from "@/e2e/support/seededLogins";
@@ -23,14 +24,14 @@ async function findExperienceId(title: string) {
 async function openPartnerScreen(app: AppDriver, name: string, title: string) {
   const experienceId = await findExperienceId(title);
   await app.open(await logInAs("partner"));
-  await app.navigate(name, { experienceId });
+  await app.openRoute(name, { experienceId });
 }
 
 async function openAppeal(app: AppDriver) {
   const session = await logInAs("moderator");
   const { items } = await listAppeals(undefined, authorizeAs(session));
   await app.open(session);
-  await app.navigate("AppealReview", { requestId: items[0]?.id });
+  await app.openRoute("AppealReview", { requestId: items[0]?.id });
 }
 
 scenario("door", MAIN_STATE, async ({ app }) => {
@@ -39,13 +40,13 @@ scenario("door", MAIN_STATE, async ({ app }) => {
 });
 
 scenario("door empty", async ({ app }) => {
-  await app.respond(listDoorExperiences, { items: [] });
+  await app.setResponse(listDoorExperiences, { items: [] });
   await app.open(await logInAs("doorStaff"));
   await app.expectText("Nothing on today");
 });
 
 scenario("guest list", MAIN_STATE, async ({ app }) => {
-  await openPartnerScreen(app, "GuestList", "Candlelight supper");
+  await openPartnerScreen(app, "AttendeeList", "Candlelight supper");
   await app.expectText(app.t("attendance.notices.cannot_attend"));
 });
 
@@ -59,8 +60,8 @@ scenario("guest list before the day", async ({ app }) => {
     canChangePresence: false,
     canRelease: item.notice === "cannot_attend",
   }));
-  await app.respond(listAttendees, { ...list, hasStarted: false, arrivedCount: 0, items });
-  await openPartnerScreen(app, "GuestList", "Candlelight supper");
+  await app.setResponse(listAttendees, { ...list, hasStarted: false, arrivedCount: 0, items });
+  await openPartnerScreen(app, "AttendeeList", "Candlelight supper");
   await app.expectText("Release the spot");
 });
 
@@ -79,14 +80,14 @@ scenario("attendance unmarked", async ({ app }) => {
 
 scenario("attendance rejection", async ({ app }) => {
   await openPartnerScreen(app, "Attendance", "Chef's counter");
-  await app.press("2 stars");
-  await app.press("Reject proof from");
+  await app.pressControl("2 stars");
+  await app.pressControl("Reject proof from");
   await app.expectText("What's wrong with it?");
 });
 
 scenario("attendance proof viewer", async ({ app }) => {
   await openPartnerScreen(app, "Attendance", "Chef's counter");
-  await app.press("Open photo 2");
+  await app.pressControl("Open photo 2");
   await app.expectText(/2 of \d/);
 });
 
@@ -96,28 +97,28 @@ scenario("attendance completed", async ({ app }) => {
 });
 
 scenario("attendance error", async ({ app }) => {
-  await app.fail(getAttendanceSheet);
+  await app.setFailure(getAttendanceSheet);
   await openPartnerScreen(app, "Attendance", "Chef's counter");
   await app.expectText("Couldn't load this");
 });
 
 scenario("proof tab", MAIN_STATE, async ({ app }) => {
   await app.open(await logInAs("partner"));
-  await app.navigate("PartnerTabs", { screen: "Proof" });
+  await app.openRoute("PartnerTabs", { screen: "AcceptedDeliverables" });
   await app.expectText(app.t("attendance.proof.totals.followerCount"));
 });
 
 scenario("proof tab empty", async ({ app }) => {
-  await app.respond(listAcceptedDeliverables, { items: [], nextCursor: null });
+  await app.setResponse(listAcceptedDeliverables, buildPage([]));
   await app.open(await logInAs("partner"));
-  await app.navigate("PartnerTabs", { screen: "Proof" });
+  await app.openRoute("PartnerTabs", { screen: "AcceptedDeliverables" });
   await app.expectText("No proof yet");
 });
 
 scenario("appeal queue", async ({ app }) => {
   await app.open(await logInAs("moderator"));
-  await app.navigate("ModeratorTabs", { screen: "Reports" });
-  await app.press("Appeals");
+  await app.openRoute("ModeratorTabs", { screen: "Reports" });
+  await app.pressControl("Appeals");
   await app.expectText(/Appealed/);
 });
 
@@ -128,7 +129,7 @@ scenario("appeal review", MAIN_STATE, async ({ app }) => {
 
 scenario("appeal correction", async ({ app }) => {
   await openAppeal(app);
-  await app.press("Correct");
+  await app.pressControl("Correct");
   await app.fillField("Reason", "The hashtag is in the second Story.");
 });
 
@@ -137,7 +138,7 @@ scenario("appeal decided", async ({ app }) => {
   const { items } = await listAppeals(undefined, options);
   const appeal = await getAppeal(items[0]?.id ?? "", options);
   const decisionReason = "None of the Stories has the hashtag.";
-  await app.respond(getAppeal, { ...appeal, state: "upheld", decisionReason });
+  await app.setResponse(getAppeal, { ...appeal, state: "upheld", decisionReason });
   await openAppeal(app);
   await app.expectText(decisionReason);
 });

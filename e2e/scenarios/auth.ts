@@ -1,5 +1,5 @@
-import { logIn, requestPasswordReset } from "@/api/generated/auth/auth";
 import { getMe } from "@/api/generated/account/account";
+import { logIn, requestPasswordReset } from "@/api/generated/auth/auth";
 import { MAIN_STATE, scenario } from "@/e2e/support/scenario";
 import { createAccount, TEST_PASSWORD } from "@/tests/arrange/accounts";
 import {
@@ -16,45 +16,45 @@ scenario("welcome", MAIN_STATE, async ({ app }) => {
 
 scenario("create account", MAIN_STATE, async ({ app }) => {
   await app.open();
-  await app.press(app.t("auth.welcome.applyAsCreator"));
+  await app.pressControl(app.t("auth.welcome.applyAsCreator"));
   await app.expectText(app.t("auth.createAccount.heading"));
 });
 
 scenario("create account with errors", async ({ app }) => {
   await app.open();
-  await app.press("Join as a venue or brand");
+  await app.pressControl("Join as a venue or brand");
   await app.fillField("Email", "ana@example");
   await app.fillField("Password", "short");
-  await app.press("Create account");
+  await app.pressControl("Create account");
   await app.expectText("Enter an address like name@example.com.");
 });
 
 scenario("sign in", MAIN_STATE, async ({ app }) => {
   await app.open();
-  await app.press(app.t("auth.signIn.title"));
+  await app.pressControl(app.t("auth.signIn.title"));
   await app.expectText(app.t("auth.signIn.heading"));
 });
 
 scenario("sign in to a deleted account", async ({ app }) => {
-  await app.fail(logIn, { code: "account_deleted" });
+  await app.setFailure(logIn, { code: "account_deleted" });
   await app.open();
-  await app.navigate("SignIn");
+  await app.openRoute("SignIn");
   await app.fillField("Email", "ana@example.com");
   await app.fillField("Password", TEST_PASSWORD);
-  await app.press("Sign in");
+  await app.pressControl("Sign in");
   await app.expectText("This account has been deleted.");
 });
 
 scenario("forgot password", async ({ app }) => {
-  await app.hold(requestPasswordReset);
+  await app.holdResponse(requestPasswordReset);
   await app.open();
-  await app.navigate("ForgotPassword", { email: "ana@example.com" });
-  await app.press("Send code");
+  await app.openRoute("ForgotPassword", { email: "ana@example.com" });
+  await app.pressControl("Send code");
 });
 
 scenario("reset password", async ({ app }) => {
   await app.open();
-  await app.navigate("ResetPassword", { email: "ana@example.com" });
+  await app.openRoute("ResetPassword", { email: "ana@example.com" });
   await app.expectText(app.t("auth.code.heading"));
 });
 
@@ -67,7 +67,7 @@ scenario("application with a photo and errors", async ({ app }) => {
   await app.open(await createAccount("creator"));
   await app.pickPhoto(app.t("common.photos.add"));
   await app.expectText("1/3");
-  await app.press(app.t("auth.application.submit"));
+  await app.pressControl(app.t("auth.application.submit"));
   await app.page.getByText(app.t("auth.application.readGuidelines")).scrollIntoViewIfNeeded();
 });
 
@@ -95,7 +95,7 @@ scenario("rejected creator", async ({ app }) => {
 
 scenario("suspended creator", async ({ app }) => {
   const session = await createVerifiedCreator();
-  await app.respond(getMe, {
+  await app.setResponse(getMe, {
     ...session.user,
     status: "suspended",
     statusReason: "Three confirmed visits were missed without notice.",
@@ -106,6 +106,6 @@ scenario("suspended creator", async ({ app }) => {
 
 scenario("confirm email", async ({ app }) => {
   await app.open(await createPendingCreator());
-  await app.press("Confirm your email");
+  await app.pressControl("Confirm your email");
   await app.expectText("Check your email");
 });

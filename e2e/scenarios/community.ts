@@ -1,6 +1,7 @@
 import { listBlockedMembers, listPosts } from "@/api/generated/community/community";
 import { reportPost } from "@/api/generated/reports/reports";
 import { buildCommunityMember, buildPost } from "@/dev/fakeApi/fixtures/community";
+import { buildPage } from "@/dev/fakeApi/fixtures/pages";
 import type { AppDriver } from "@/e2e/support/AppDriver";
 import { MAIN_STATE, scenario } from "@/e2e/support/scenario";
 import { uploadPhoto } from "@/tests/arrange/accounts";
@@ -8,18 +9,18 @@ import { createVerifiedCreator } from "@/tests/arrange/members";
 
 async function openCommunity(app: AppDriver) {
   await app.open(await createVerifiedCreator());
-  await app.navigate("CreatorTabs", { screen: "Community" });
+  await app.openRoute("CreatorTabs", { screen: "Community" });
 }
 
 async function openPostOptions(app: AppDriver) {
-  await app.respond(listPosts, { items: [buildPost()], nextCursor: null });
+  await app.setResponse(listPosts, buildPage([buildPost()]));
   await openCommunity(app);
-  await app.press(app.t("community.post.options", { name: "Radu P." }));
+  await app.pressControl(app.t("community.post.options", { name: "Radu P." }));
 }
 
 async function openRoute(app: AppDriver, name: string, params?: object) {
   await app.open(await createVerifiedCreator());
-  await app.navigate(name, params);
+  await app.openRoute(name, params);
 }
 
 scenario("posts", MAIN_STATE, async ({ app }) => {
@@ -32,18 +33,18 @@ scenario("posts", MAIN_STATE, async ({ app }) => {
     buildPost({ id: "2", author: null, isByModerator: true, text: "Brașov opens on Friday." }),
     buildPost({ id: "3", isReported: true }),
   ];
-  await app.respond(listPosts, { items, nextCursor: null });
+  await app.setResponse(listPosts, buildPage(items));
   await openCommunity(app);
   await app.expectText("Ioana M.");
 });
 
 scenario("posts loading", async ({ app }) => {
-  await app.hold(listPosts);
+  await app.holdResponse(listPosts);
   await openCommunity(app);
 });
 
 scenario("posts empty", async ({ app }) => {
-  await app.respond(listPosts, { items: [], nextCursor: null });
+  await app.setResponse(listPosts, buildPage([]));
   await openCommunity(app);
   await app.expectText("Start the conversation");
 });
@@ -55,7 +56,7 @@ scenario("post options", MAIN_STATE, async ({ app }) => {
 
 scenario("block confirmation", async ({ app }) => {
   await openPostOptions(app);
-  await app.press("Block Radu P.");
+  await app.pressControl("Block Radu P.");
   await app.expectText("Block Radu P.?");
 });
 
@@ -69,20 +70,20 @@ scenario("composer with a payment offer", async ({ app }) => {
   await app.fillField("Your post", "Caut doi creatori pentru vineri. Plătim 200 lei pe story.");
   await app.pickPhoto("Add photo", "dev/artwork/covers/nightlife-1.jpg");
   await app.waitUntilSettled();
-  await app.press(/^Post$/);
+  await app.pressControl(/^Post$/);
   await app.expectText("“Plătim 200 lei” reads as an offer of payment");
 });
 
 scenario("report an experience", MAIN_STATE, async ({ app }) => {
   await openRoute(app, "ReportExperience", { experienceId: "1" });
-  await app.press(app.t("community.report.reasons.payment_offer"));
+  await app.pressControl(app.t("community.report.reasons.payment_offer"));
 });
 
 scenario("report sent", async ({ app }) => {
-  await app.respond(reportPost, undefined);
+  await app.setResponse(reportPost, undefined);
   await openRoute(app, "ReportPost", { postId: "1" });
-  await app.press("Spam or advertising");
-  await app.press("Send report");
+  await app.pressControl("Spam or advertising");
+  await app.pressControl("Send report");
   await app.expectText("Thank you");
 });
 
@@ -91,7 +92,7 @@ scenario("blocked members", MAIN_STATE, async ({ app }) => {
     buildCommunityMember({ id: "1", displayName: "Alexandra-Maria Constantinescu" }),
     buildCommunityMember(),
   ];
-  await app.respond(listBlockedMembers, { items, nextCursor: null });
+  await app.setResponse(listBlockedMembers, buildPage(items));
   await openRoute(app, "BlockedMembers");
   await app.expectText("Radu P.");
 });

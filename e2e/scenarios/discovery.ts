@@ -1,10 +1,9 @@
 import { getExperienceDetail, getFeed, listOwnRequests } from "@/api/generated/discovery/discovery";
 import { listInvitations } from "@/api/generated/invitations/invitations";
+import { buildPage } from "@/dev/fakeApi/fixtures/pages";
 import type { AppDriver } from "@/e2e/support/AppDriver";
 import { MAIN_STATE, scenario } from "@/e2e/support/scenario";
 import { logInAs } from "@/e2e/support/seededLogins";
-
-const EMPTY_PAGE = { items: [], nextCursor: null };
 
 async function openAsCreator(app: AppDriver) {
   await app.open(await logInAs("creator"));
@@ -12,12 +11,12 @@ async function openAsCreator(app: AppDriver) {
 
 async function openInvitations(app: AppDriver) {
   await openAsCreator(app);
-  await app.navigate("CreatorTabs", { screen: "Invitations" });
+  await app.openRoute("CreatorTabs", { screen: "Invitations" });
 }
 
 async function openRequests(app: AppDriver) {
   await openAsCreator(app);
-  await app.navigate("MyRequests");
+  await app.openRoute("MyRequests");
 }
 
 scenario("feed", MAIN_STATE, async ({ app }) => {
@@ -34,14 +33,14 @@ scenario("feed scrolled", MAIN_STATE, async ({ app }) => {
 
 scenario("feed filter", MAIN_STATE, async ({ app }) => {
   await openAsCreator(app);
-  await app.press(app.t("discovery.feed.thisWeekend"));
-  await app.press(app.t("discovery.filter.title"));
+  await app.pressControl(app.t("discovery.feed.thisWeekend"));
+  await app.pressControl(app.t("discovery.filter.title"));
   await app.expectText(app.t("discovery.filter.from"));
 });
 
 scenario("feed without matches", async ({ app }) => {
   await app.open(await logInAs("emptyCityCreator"));
-  await app.press("This weekend");
+  await app.pressControl("This weekend");
   await app.expectText("No matches");
 });
 
@@ -51,12 +50,12 @@ scenario("feed empty", async ({ app }) => {
 });
 
 scenario("feed loading", async ({ app }) => {
-  await app.hold(getFeed);
+  await app.holdResponse(getFeed);
   await openAsCreator(app);
 });
 
 scenario("feed error", async ({ app }) => {
-  await app.fail(getFeed);
+  await app.setFailure(getFeed);
   await openAsCreator(app);
   await app.expectText("Couldn't load this");
 });
@@ -65,19 +64,19 @@ scenario("detail of a cached card offline", async ({ app }) => {
   await openAsCreator(app);
   await app.expectText("Seasonal tasting menu");
   await app.goOffline();
-  await app.press("Seasonal tasting menu");
+  await app.pressControl("Seasonal tasting menu");
   await app.expectText("You're offline. Reconnect to do this.");
 });
 
 scenario("detail loading", async ({ app }) => {
-  await app.hold(getExperienceDetail);
+  await app.holdResponse(getExperienceDetail);
   await openAsCreator(app);
-  await app.navigate("ExperienceDetail", { experienceId: "999999" });
+  await app.openRoute("ExperienceDetail", { experienceId: "999999" });
 });
 
 scenario("detail not found", async ({ app }) => {
   await openAsCreator(app);
-  await app.navigate("ExperienceDetail", { experienceId: "999999" });
+  await app.openRoute("ExperienceDetail", { experienceId: "999999" });
   await app.expectText("No longer available");
 });
 
@@ -87,14 +86,14 @@ scenario("invitations", MAIN_STATE, async ({ app }) => {
 });
 
 scenario("invitations empty", async ({ app }) => {
-  await app.respond(listInvitations, EMPTY_PAGE);
+  await app.setResponse(listInvitations, buildPage([]));
   await app.open(await logInAs("emptyCityCreator"));
-  await app.navigate("CreatorTabs", { screen: "Invitations" });
+  await app.openRoute("CreatorTabs", { screen: "Invitations" });
   await app.expectText("No invitations right now");
 });
 
 scenario("invitations loading", async ({ app }) => {
-  await app.hold(listInvitations);
+  await app.holdResponse(listInvitations);
   await openInvitations(app);
 });
 
@@ -105,12 +104,12 @@ scenario("requests", MAIN_STATE, async ({ app }) => {
 
 scenario("requests past", async ({ app }) => {
   await openRequests(app);
-  await app.press("Past");
+  await app.pressControl("Past");
   await app.expectText("Harvest table");
 });
 
 scenario("requests empty", async ({ app }) => {
-  await app.respond(listOwnRequests, EMPTY_PAGE);
+  await app.setResponse(listOwnRequests, buildPage([]));
   await openRequests(app);
   await app.expectText("No requests yet");
 });

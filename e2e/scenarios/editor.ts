@@ -12,7 +12,7 @@ const ISOLATED_LOCATION = { city: "iasi", addressText: "Piața Unirii 2" };
 
 async function openNewExperience(app: AppDriver) {
   await app.open(await logInAs("partner"));
-  await app.press(app.t("common.tabs.newExperience"));
+  await app.pressControl(app.t("common.tabs.newExperience"));
 }
 
 async function openStep(app: AppDriver, step: EditorStep, overrides?: Partial<NewExperienceBody>) {
@@ -20,7 +20,7 @@ async function openStep(app: AppDriver, step: EditorStep, overrides?: Partial<Ne
   const cover = await uploadPhoto(partner, "dev/artwork/covers/dining-1.jpg");
   const { id } = await createDraft(partner, { coverId: cover.id, ...overrides });
   await app.open(partner);
-  await app.navigate("ExperienceEditor", { experienceId: id, step });
+  await app.openRoute("ExperienceEditor", { experienceId: id, step });
 }
 
 scenario("details", MAIN_STATE, async ({ app }) => {
@@ -31,7 +31,7 @@ scenario("details refused", async ({ app }) => {
   await openNewExperience(app);
   await app.fillField("Title", "Garden brunch");
   await app.fillField("Description", "Come hungry. We pay €50 per post.");
-  await app.press("Save draft");
+  await app.pressControl("Save draft");
   await app.expectText("Check the highlighted fields.");
 });
 
@@ -47,12 +47,12 @@ scenario("no reach", async ({ app }) => {
 
 scenario("delete question", async ({ app }) => {
   await openStep(app, "details");
-  await app.press("Delete draft");
+  await app.pressControl("Delete draft");
 });
 
 scenario("published", async ({ app }) => {
   await openStep(app, "preview", ISOLATED_LOCATION);
-  await app.press("Publish");
+  await app.pressControl("Publish");
   await app.expectText("It's published");
 });
 

@@ -35,14 +35,14 @@ async function openDetail(app: AppDriver, overrides: Partial<ExperienceDetail> =
   const { items } = await getFeed({ limit: 50 }, authorizeAs(creator));
   const experienceId = items.find(({ title }) => title === "Seasonal tasting menu")?.id ?? "";
   const detail = await getExperienceDetail(experienceId, authorizeAs(creator));
-  await app.respond(listFeedDetails, { items: [] });
-  await app.respond(getExperienceDetail, {
+  await app.setResponse(listFeedDetails, { items: [] });
+  await app.setResponse(getExperienceDetail, {
     ...detail,
     canRequest: !overrides.request,
     ...overrides,
   });
   await app.open(creator);
-  await app.navigate("ExperienceDetail", { experienceId });
+  await app.openRoute("ExperienceDetail", { experienceId });
   await app.expectText(detail.description);
 }
 
@@ -69,12 +69,12 @@ scenario("celebration", MAIN_STATE, async ({ app }) => {
 
 scenario("confirmed", MAIN_STATE, async ({ app }) => {
   await openDetail(app, CONFIRMED);
-  await app.press(app.t("common.actions.done"));
+  await app.pressControl(app.t("common.actions.done"));
 });
 
 scenario("withdrawal sheet", async ({ app }) => {
   await openDetail(app, CONFIRMED);
-  await app.press("Done");
-  await app.press("Withdraw from experience");
+  await app.pressControl("Done");
+  await app.pressControl("Withdraw from experience");
   await app.expectText("Give up your spot?");
 });

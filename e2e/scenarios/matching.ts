@@ -1,18 +1,17 @@
 import { listMatchingCreators, listMatchingExperiences } from "@/api/generated/matching/matching";
+import { buildPage } from "@/dev/fakeApi/fixtures/pages";
 import type { AppDriver } from "@/e2e/support/AppDriver";
 import { MAIN_STATE, scenario } from "@/e2e/support/scenario";
 import { logInAs } from "@/e2e/support/seededLogins";
 
-const EMPTY_PAGE = { items: [], nextCursor: null };
-
 async function openMatching(app: AppDriver) {
   await app.open(await logInAs("moderator"));
-  await app.navigate("ModeratorTabs", { screen: "Matching" });
+  await app.openRoute("ModeratorTabs", { screen: "Matching" });
 }
 
 async function openOverride(app: AppDriver) {
   await openMatching(app);
-  await app.press("Seasonal tasting menu");
+  await app.pressControl("Seasonal tasting menu");
   await app.expectText(app.t("matching.run.action"));
 }
 
@@ -22,7 +21,7 @@ scenario("open experiences", MAIN_STATE, async ({ app }) => {
 });
 
 scenario("no open experiences", async ({ app }) => {
-  await app.respond(listMatchingExperiences, EMPTY_PAGE);
+  await app.setResponse(listMatchingExperiences, buildPage([]));
   await openMatching(app);
   await app.expectText("No open experiences");
 });
@@ -30,12 +29,12 @@ scenario("no open experiences", async ({ app }) => {
 scenario("matched creators", MAIN_STATE, ({ app }) => openOverride(app));
 
 scenario("nobody matched", async ({ app }) => {
-  await app.respond(listMatchingCreators, EMPTY_PAGE);
+  await app.setResponse(listMatchingCreators, buildPage([]));
   await openOverride(app);
 });
 
 scenario("exclusion sheet", async ({ app }) => {
   await openOverride(app);
-  await app.press(/^Exclude: /);
+  await app.pressControl(/^Exclude: /);
   await app.expectText("Exclude creator");
 });

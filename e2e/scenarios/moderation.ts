@@ -15,6 +15,7 @@ import {
   buildReportedExperience,
   buildReportedPost,
 } from "@/dev/fakeApi/fixtures/community";
+import { buildPage } from "@/dev/fakeApi/fixtures/pages";
 import type { AppDriver } from "@/e2e/support/AppDriver";
 import { MAIN_STATE, scenario } from "@/e2e/support/scenario";
 import { authorizeAs, createModerator, uploadPhoto } from "@/tests/arrange/accounts";
@@ -30,9 +31,9 @@ const PARTNER = buildMemberSummary({
 });
 
 async function openRoute(app: AppDriver, name: string, params?: object) {
-  await app.respond(getQueueCounts, COUNTS);
+  await app.setResponse(getQueueCounts, COUNTS);
   await app.open(await createModerator());
-  await app.navigate(name, params);
+  await app.openRoute(name, params);
 }
 
 async function openTab(app: AppDriver, screen: string) {
@@ -44,7 +45,7 @@ async function openReportedPosts(app: AppDriver) {
     buildReportedPost({ text: "10,000 followers in a week, guaranteed. The link is in my bio." }),
     buildReportedPost({ id: "11", isHidden: false, reports: buildReportedExperience().reports }),
   ];
-  await app.respond(listReportedPosts, { items, nextCursor: null });
+  await app.setResponse(listReportedPosts, buildPage(items));
   await openTab(app, "Reports");
   await app.expectText("10,000 followers");
 }
@@ -59,23 +60,23 @@ scenario("reported posts", MAIN_STATE, async ({ app }) => {
 });
 
 scenario("reported posts empty", async ({ app }) => {
-  await app.respond(listReportedPosts, { items: [], nextCursor: null });
+  await app.setResponse(listReportedPosts, buildPage([]));
   await openTab(app, "Reports");
   await app.expectText("Nothing to review");
 });
 
 scenario("post removal", MAIN_STATE, async ({ app }) => {
   await openReportedPosts(app);
-  await app.press(app.t("moderation.reports.remove"));
+  await app.pressControl(app.t("moderation.reports.remove"));
   await app.expectText(app.t("moderation.reports.posts.removeTitle"));
 });
 
 scenario("reported experiences", MAIN_STATE, async ({ app }) => {
   const cover = await uploadPhoto(await createModerator(), "dev/artwork/covers/nightlife-1.jpg");
   const items = [buildReportedExperience({ cover })];
-  await app.respond(listReportedExperiences, { items, nextCursor: null });
+  await app.setResponse(listReportedExperiences, buildPage(items));
   await openTab(app, "Reports");
-  await app.press(app.t("moderation.reports.queues.experiences"));
+  await app.pressControl(app.t("moderation.reports.queues.experiences"));
   await app.expectText("Rooftop launch night");
 });
 
@@ -84,7 +85,7 @@ scenario("ticket queue", MAIN_STATE, async ({ app }) => {
     buildQueuedTicket(),
     buildQueuedTicket({ id: "31", author: PARTNER, subject: "Can we host in a second city?" }),
   ];
-  await app.respond(listQueuedTickets, { items, nextCursor: null });
+  await app.setResponse(listQueuedTickets, buildPage(items));
   await openTab(app, "Tickets");
   await app.expectText("Casa Lumen");
 });
@@ -101,7 +102,7 @@ scenario("ticket answered", async ({ app }) => {
   const ticket = await openTicket(await createVerifiedPartner(), message);
   await openRoute(app, "TicketReview", { ticketId: ticket.id });
   await app.fillField("Your answer", "Yes. Choose the city in the editor and add an address.");
-  await app.press("Send answer");
+  await app.pressControl("Send answer");
   await app.expectText("Close ticket");
 });
 
@@ -117,7 +118,7 @@ scenario("member search", MAIN_STATE, async ({ app }) => {
     buildMemberSummary({ id: "4", name: "Alexandra-Maria Constantinescu", status: "suspended" }),
     buildMemberSummary({ id: "5", name: null, status: "pending" }),
   ];
-  await app.respond(searchMembers, { items, nextCursor: null });
+  await app.setResponse(searchMembers, buildPage(items));
   await openRoute(app, "MemberSearch");
   await app.expectText("Casa Lumen");
 });
@@ -131,7 +132,7 @@ scenario("suspended member", MAIN_STATE, async ({ app }) => {
 
 scenario("suspension", async ({ app }) => {
   await openMember(app, await createVerifiedPartner());
-  await app.press("Suspend account");
+  await app.pressControl("Suspend account");
   await app.expectText("Suspend Casa Lumen?");
 });
 
@@ -147,7 +148,7 @@ scenario("action log", MAIN_STATE, async ({ app }) => {
     }),
     buildActionLogEntry({ id: "42", kind: "approve_application", reason: null }),
   ];
-  await app.respond(listModeratorActions, { items, nextCursor: null });
+  await app.setResponse(listModeratorActions, buildPage(items));
   await openRoute(app, "ActionLog");
   await app.expectText("Rooftop launch night");
 });

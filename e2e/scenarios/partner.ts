@@ -5,6 +5,7 @@ import {
 } from "@/api/generated/partner-experiences/partner-experiences";
 import { confirmRequest } from "@/api/generated/requests/requests";
 import { getResults } from "@/api/generated/results/results";
+import { buildPage } from "@/dev/fakeApi/fixtures/pages";
 import {
   buildManagedExperience,
   buildPartnerRequest,
@@ -17,17 +18,17 @@ import { createVerifiedPartner } from "@/tests/arrange/members";
 
 async function openRoute(app: AppDriver, name: string, params?: object) {
   await app.open(await logInAs("partner"));
-  await app.navigate(name, params);
+  await app.openRoute(name, params);
 }
 
 async function openExperience(app: AppDriver, title: string) {
   await app.open(await logInAs("partner"));
-  await app.press(title);
+  await app.pressControl(title);
 }
 
 async function openRequests(app: AppDriver, title: string) {
   await openExperience(app, title);
-  await app.press(new RegExp(`^\\W*${app.t("partner.requests.title")}`));
+  await app.pressControl(new RegExp(`^\\W*${app.t("partner.requests.title")}`));
 }
 
 scenario("dashboard", MAIN_STATE, async ({ app }) => {
@@ -37,7 +38,7 @@ scenario("dashboard", MAIN_STATE, async ({ app }) => {
 for (const group of ["To rate", "Drafts", "Past"]) {
   scenario(`dashboard ${group.toLowerCase()}`, async ({ app }) => {
     await app.open(await logInAs("partner"));
-    await app.press(new RegExp(`^${group}`));
+    await app.pressControl(new RegExp(`^${group}`));
   });
 }
 
@@ -46,13 +47,13 @@ scenario("dashboard empty", async ({ app }) => {
 });
 
 scenario("dashboard loading", async ({ app }) => {
-  await app.hold(listDashboardExperiences);
-  await app.hold(getDashboardSummary);
+  await app.holdResponse(listDashboardExperiences);
+  await app.holdResponse(getDashboardSummary);
   await app.open(await logInAs("partner"));
 });
 
 scenario("dashboard error", async ({ app }) => {
-  await app.fail(listDashboardExperiences);
+  await app.setFailure(listDashboardExperiences);
   await app.open(await logInAs("partner"));
   await app.expectText("Try again");
 });
@@ -67,7 +68,7 @@ scenario("experience under way", async ({ app }) => {
 
 scenario("experience cancel question", async ({ app }) => {
   await openExperience(app, "Seasonal tasting menu");
-  await app.press("Cancel experience");
+  await app.pressControl("Cancel experience");
 });
 
 scenario("experience cancelled", async ({ app }) => {
@@ -76,7 +77,7 @@ scenario("experience cancelled", async ({ app }) => {
     canEdit: false,
     canCancel: false,
   });
-  await app.respond(getManagedExperience, experience);
+  await app.setResponse(getManagedExperience, experience);
   await openRoute(app, "ManageExperience", { experienceId: experience.id });
 });
 
@@ -86,24 +87,24 @@ scenario("requests", MAIN_STATE, async ({ app }) => {
 
 scenario("requests waitlist", async ({ app }) => {
   await openRequests(app, "Garden brunch");
-  await app.press(/^Waitlist/);
+  await app.pressControl(/^Waitlist/);
 });
 
 scenario("requests release question", async ({ app }) => {
   await openRequests(app, "Garden brunch");
-  await app.press(/^Confirmed/);
-  await app.press("Release spot");
+  await app.pressControl(/^Confirmed/);
+  await app.pressControl("Release spot");
 });
 
 scenario("requests photos", async ({ app }) => {
   await openRequests(app, "Seasonal tasting menu");
-  await app.press("Photos of");
+  await app.pressControl("Photos of");
 });
 
 scenario("requests full on confirm", async ({ app }) => {
-  await app.fail(confirmRequest, { status: 409, code: "experience_full" });
+  await app.setFailure(confirmRequest, { status: 409, code: "experience_full" });
   await openRequests(app, "Seasonal tasting menu");
-  await app.press("Confirm:");
+  await app.pressControl("Confirm:");
   await app.expectText("This experience is full");
 });
 
@@ -114,18 +115,18 @@ scenario("requests declined", async ({ app }) => {
     displayName: "Alexandra-Ioana Constantinescu-Popescu",
     allowedActions: ["reopen"],
   });
-  await app.respond(listExperienceRequests, { items: [request], nextCursor: null });
+  await app.setResponse(listExperienceRequests, buildPage([request]));
   await openRequests(app, "Seasonal tasting menu");
-  await app.press(/^Declined/);
+  await app.pressControl(/^Declined/);
 });
 
 scenario("requests empty", async ({ app }) => {
-  await app.respond(listExperienceRequests, { items: [], nextCursor: null });
+  await app.setResponse(listExperienceRequests, buildPage([]));
   await openRequests(app, "Garden brunch");
 });
 
 scenario("requests loading", async ({ app }) => {
-  await app.hold(listExperienceRequests);
+  await app.holdResponse(listExperienceRequests);
   await openRequests(app, "Seasonal tasting menu");
 });
 
@@ -138,12 +139,12 @@ scenario("results", MAIN_STATE, async ({ app }) => {
 });
 
 scenario("results custom period empty", async ({ app }) => {
-  await app.respond(getResults, buildResults({ experienceCount: 0 }));
+  await app.setResponse(getResults, buildResults({ experienceCount: 0 }));
   await openRoute(app, "Results");
-  await app.press("Custom");
+  await app.pressControl("Custom");
 });
 
 scenario("results loading", async ({ app }) => {
-  await app.hold(getResults);
+  await app.holdResponse(getResults);
   await openRoute(app, "Results");
 });

@@ -14,7 +14,7 @@ scenario("feed with an unreachable server", async ({ app }) => {
 });
 
 scenario("crash", MAIN_STATE, async ({ app }) => {
-  await app.respond(getFeed, { items: [null], nextCursor: null } as unknown as FeedPage);
+  await app.setResponse(getFeed, { items: [null], nextCursor: null } as unknown as FeedPage);
   await app.open(await logInAs("creator"));
   await app.expectText(app.t("platform.crash.title"));
   // React logs the error that the boundary caught.

@@ -7,12 +7,12 @@ import { createVerifiedPartner } from "@/tests/arrange/members";
 
 async function openStaff(app: AppDriver) {
   await app.open(await logInAs("partner"));
-  await app.navigate("Staff");
+  await app.openRoute("Staff");
 }
 
 async function openJoinTeam(app: AppDriver) {
   await app.open(await createAccount("partner"));
-  await app.press(app.t("staff.join.link"));
+  await app.pressControl(app.t("staff.join.link"));
 }
 
 scenario("team", MAIN_STATE, async ({ app }) => {
@@ -22,31 +22,31 @@ scenario("team", MAIN_STATE, async ({ app }) => {
 
 scenario("team empty", async ({ app }) => {
   await app.open(await createVerifiedPartner());
-  await app.navigate("Staff");
+  await app.openRoute("Staff");
   await app.expectText("It's just you for now");
 });
 
 scenario("team error", async ({ app }) => {
-  await app.fail(listStaff);
+  await app.setFailure(listStaff);
   await openStaff(app);
   await app.expectText("Try again");
 });
 
 scenario("team member actions", MAIN_STATE, async ({ app }) => {
   await openStaff(app);
-  await app.press("manager@example.com");
+  await app.pressControl("manager@example.com");
   await app.expectText(app.t("staff.transfer.action"));
 });
 
 scenario("invite a colleague", MAIN_STATE, async ({ app }) => {
   await openStaff(app);
-  await app.press(app.t("staff.invite.title"));
+  await app.pressControl(app.t("staff.invite.title"));
   await app.expectText(app.t("staff.invite.emailHint"));
 });
 
 scenario("join a team with a wrong code", MAIN_STATE, async ({ app }) => {
   await openJoinTeam(app);
   await app.fillField(app.t("staff.join.code"), "ABCDE-23456");
-  await app.press(app.t("staff.join.submit"));
+  await app.pressControl(app.t("staff.join.submit"));
   await app.expectText(app.t("errors.invalid_staff_code"));
 });

@@ -33,7 +33,7 @@ function createHandle() {
   return `andrei.${randomUUID().slice(0, 4)}`;
 }
 
-async function apply(session: Session, socialHandle = createHandle()) {
+async function submitProfile(session: Session, socialHandle = createHandle()) {
   const paths = ["portraits/portrait-3", "stories/story-1", "stories/story-4"];
   const photos = await Promise.all(
     paths.map((path) => uploadPhoto(session, `dev/artwork/${path}.jpg`)),
@@ -53,7 +53,7 @@ async function apply(session: Session, socialHandle = createHandle()) {
 }
 
 async function createApplicant(socialHandle?: string) {
-  return apply(await createAccount("creator"), socialHandle);
+  return submitProfile(await createAccount("creator"), socialHandle);
 }
 
 async function createCreatorChange() {
@@ -67,7 +67,7 @@ async function openReview(app: AppDriver, member: Session, moderator?: Session) 
   const session = moderator ?? (await createModerator());
   const { id } = await findQueuedVerification(session, member);
   await app.open(session);
-  await app.navigate("VerificationReview", { verificationId: id });
+  await app.openRoute("VerificationReview", { verificationId: id });
   await app.expectText(app.t("verification.review.details"));
   return id;
 }
@@ -85,23 +85,23 @@ scenario("queue", MAIN_STATE, async ({ app }) => {
 scenario("queue of changes", async ({ app }) => {
   await createCreatorChange();
   await app.open(await createModerator());
-  await app.press(/^Changes/);
+  await app.pressControl(/^Changes/);
   await app.expectText(PROFILE.displayName);
 });
 
 scenario("queue empty", async ({ app }) => {
-  await app.respond(listVerifications, buildVerificationPage());
+  await app.setResponse(listVerifications, buildVerificationPage());
   await app.open(await createModerator());
   await app.expectText("All caught up");
 });
 
 scenario("queue loading", async ({ app }) => {
-  await app.hold(listVerifications);
+  await app.holdResponse(listVerifications);
   await app.open(await createModerator());
 });
 
 scenario("queue error", async ({ app }) => {
-  await app.fail(listVerifications);
+  await app.setFailure(listVerifications);
   await app.open(await createModerator());
   await app.expectText("Try again");
 });
@@ -118,7 +118,7 @@ scenario("resubmitted with a duplicate handle", async ({ app }) => {
   const { id, revision } = await findQueuedVerification(moderator, applicant);
   const reason = "We couldn't find your code in your bio.";
   await rejectVerification(id, { revision, reason }, authorizeAs(moderator));
-  await openReview(app, await apply(applicant, socialHandle), moderator);
+  await openReview(app, await submitProfile(applicant, socialHandle), moderator);
 });
 
 scenario("partner application", async ({ app }) => {
@@ -138,14 +138,14 @@ scenario("venue name change", MAIN_STATE, async ({ app }) => {
 
 scenario("rejection reason", MAIN_STATE, async ({ app }) => {
   await openReview(app, await createApplicant());
-  await app.press(app.t("verification.decision.reject"));
-  await app.press(app.t("verification.reasons.missingCode.label"));
+  await app.pressControl(app.t("verification.decision.reject"));
+  await app.pressControl(app.t("verification.reasons.missingCode.label"));
 });
 
 scenario("edited during the review", async ({ app }) => {
   const applicant = await createApplicant();
   await openReview(app, applicant);
-  await apply(applicant);
+  await submitProfile(applicant);
   await app.expectText("I've checked the new version");
 });
 
@@ -156,7 +156,7 @@ scenario("decided by another moderator", async ({ app }) => {
 });
 
 scenario("review loading", async ({ app }) => {
-  await app.hold(getVerification);
+  await app.holdResponse(getVerification);
   await app.open(await createModerator());
-  await app.navigate("VerificationReview", { verificationId: "1" });
+  await app.openRoute("VerificationReview", { verificationId: "1" });
 });

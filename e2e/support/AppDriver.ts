@@ -55,7 +55,7 @@ export class AppDriver {
   }
 
   /** Open a route of the mounted navigator without tapping through to it. */
-  async navigate(name: string, params?: object) {
+  async openRoute(name: string, params?: object) {
     await this.page.evaluate((route) => navigationRef.navigate(route.name, route.params), {
       name,
       params,
@@ -63,7 +63,7 @@ export class AppDriver {
   }
 
   /** Tap the topmost visible control whose accessible name contains `name`. */
-  async press(name: string | RegExp) {
+  async pressControl(name: string | RegExp) {
     const roles = ["button", "tab", "link", "checkbox", "radio", "switch"] as const;
     const control = roles
       .map((role) => this.page.getByRole(role, { name }))
@@ -82,22 +82,22 @@ export class AppDriver {
   /** Tap the control named `name`, and pick the image at `path` in the dialog that it opens. */
   async pickPhoto(name: string, path = "assets/welcome.jpg") {
     const fileChooser = this.page.waitForEvent("filechooser");
-    await this.press(name);
+    await this.pressControl(name);
     await (await fileChooser).setFiles(path);
   }
 
   /** Replace the API's answer to `operation`. */
-  async respond<TResponse>(operation: Operation<TResponse>, json: NoInfer<TResponse>) {
+  async setResponse<TResponse>(operation: Operation<TResponse>, json: NoInfer<TResponse>) {
     await this.interceptOperation(operation, (route) => route.fulfill({ json }));
   }
 
-  async fail(operation: Operation, failure: Failure = {}) {
+  async setFailure(operation: Operation, failure: Failure = {}) {
     const { status, body: json } = buildErrorResponse(failure);
     await this.interceptOperation(operation, (route) => route.fulfill({ status, json }));
   }
 
   /** Never answer `operation`, so that its screen stays in the loading state. */
-  async hold(operation: Operation) {
+  async holdResponse(operation: Operation) {
     await this.interceptOperation(operation, (route) =>
       this.pendingRequests.delete(route.request()),
     );

@@ -1,15 +1,15 @@
 import { Stack } from "@/navigation/Stack";
 import { AttendanceScreen } from "@/screens/partner/AttendanceScreen";
-import { GuestListScreen } from "@/screens/partner/GuestListScreen";
+import { AttendeeListScreen } from "@/screens/partner/AttendeeListScreen";
 
 export type AttendanceStackParamList = {
-  GuestList: { experienceId: string };
+  AttendeeList: { experienceId: string };
   Attendance: { experienceId: string };
 };
 
 export const attendanceScreens = (
   <Stack.Group>
-    <Stack.Screen name="GuestList" component={GuestListScreen} />
+    <Stack.Screen name="AttendeeList" component={AttendeeListScreen} />
     <Stack.Screen name="Attendance" component={AttendanceScreen} />
   </Stack.Group>
 );

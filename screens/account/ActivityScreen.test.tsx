@@ -9,13 +9,14 @@ import { en } from "@/locales/en";
 import { ro } from "@/locales/ro";
 import { CreatorActivityScreen, PartnerActivityScreen } from "@/screens/account/ActivityScreen";
 import { server } from "@/tests/support/fakeServer";
+import { pressButton } from "@/tests/support/interactions";
 import { renderScreen } from "@/tests/support/renderScreen";
 
 const PARTNER = buildUser({ role: "partner" });
 
 function respondWithItems(...items: Partial<ActivityItem>[]) {
-  server.respond(markActivityRead, undefined);
-  server.respond(listActivity, { items: items.map(buildActivityItem), nextCursor: null });
+  server.setResponse(markActivityRead, undefined);
+  server.setResponse(listActivity, { items: items.map(buildActivityItem), nextCursor: null });
 }
 
 it.each([en, ro])("has text for every NotificationKind", (translations) => {
@@ -54,7 +55,7 @@ it.each([
   ["invitation_received", "Casa Lumen invites you", "ExperienceDetail", { experienceId: "7" }],
   ["request_confirmed", "You're confirmed", "Brief", { requestId: "3" }],
   ["deliverable_reminder", "Your proof is due soon", "Deliverables", { requestId: "3" }],
-  ["marked_no_show", "Marked as a no-show", "VisitRating", { requestId: "3" }],
+  ["marked_no_show", "Marked as a no-show", "Rating", { requestId: "3" }],
   ["ticket_answered", "Support replied", "Ticket", { ticketId: "5" }],
   ["post_restored", "Your post is back", "CreatorTabs", { screen: "Community" }],
 ] as const)("opens the screen of a creator's %s", async (kind, title, routeName, params) => {
@@ -68,7 +69,7 @@ it.each([
 
 it.each([
   ["request_received", "New request", "Requests"],
-  ["attendee_notice_received", "Ana Pop is running late", "GuestList"],
+  ["attendee_notice_received", "Ana Pop is running late", "AttendeeList"],
   ["appeal_decided", "Appeal decided", "Attendance"],
   ["attendance_reminder", "Who came?", "Attendance"],
 ] as const)("opens the screen of a partner's %s", async (kind, title, routeName) => {
@@ -102,13 +103,13 @@ it("offers a partner without activity the editor", async () => {
   respondWithItems();
   const { onNavigate } = await renderScreen(PartnerActivityScreen, { user: PARTNER });
 
-  await userEvent.press(await screen.findByRole("button", { name: "Create an experience" }));
+  await pressButton("Create an experience");
 
   expect(onNavigate).toHaveBeenCalledWith("ExperienceEditor", undefined);
 });
 
 it("loads the items on retry after a failure", async () => {
-  server.fail(listActivity);
+  server.setFailure(listActivity);
   await renderScreen(CreatorActivityScreen);
   const retryButton = await screen.findByRole("button", { name: "Try again" });
   respondWithItems({});

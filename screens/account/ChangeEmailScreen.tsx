@@ -17,7 +17,7 @@ export function ChangeEmailScreen({ navigation }: RootScreenProps<"ChangeEmail">
   const change = useChangeEmail({
     mutation: { onSuccess: useSetCurrentUser(), onError: useServerFieldErrors(form) },
   });
-  const submit = form.handleSubmit((data) => change.mutate({ data }));
+  const submitForm = form.handleSubmit((data) => change.mutate({ data }));
 
   useEffect(() => {
     if (change.isSuccess) {
@@ -34,7 +34,7 @@ export function ChangeEmailScreen({ navigation }: RootScreenProps<"ChangeEmail">
           <Button
             label={t("account.email.submitChange")}
             isBusy={change.isPending}
-            onPress={submit}
+            onPress={submitForm}
           />
         }
       >
@@ -50,7 +50,7 @@ export function ChangeEmailScreen({ navigation }: RootScreenProps<"ChangeEmail">
           name="password"
           label={t("auth.fields.password")}
           returnKeyType="go"
-          onSubmitEditing={() => void submit()}
+          onSubmitEditing={() => void submitForm()}
         />
       </FormBody>
     </StackScreen>

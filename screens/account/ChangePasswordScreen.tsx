@@ -12,7 +12,7 @@ export function ChangePasswordScreen(): ReactElement {
   const { t } = useTranslation();
   const form = useForm({ defaultValues: { currentPassword: "", newPassword: "" } });
   const change = useChangePassword({ mutation: { onError: useServerFieldErrors(form) } });
-  const submit = form.handleSubmit((data) => change.mutate({ data }));
+  const submitForm = form.handleSubmit((data) => change.mutate({ data }));
   useCloseAfterSave(change.isSuccess, t("account.password.changed"));
 
   return (
@@ -21,7 +21,11 @@ export function ChangePasswordScreen(): ReactElement {
         control={form.control}
         isGuarded={!change.isSuccess}
         footer={
-          <Button label={t("account.password.submit")} isBusy={change.isPending} onPress={submit} />
+          <Button
+            label={t("account.password.submit")}
+            isBusy={change.isPending}
+            onPress={submitForm}
+          />
         }
       >
         <Text color="textSecondary">{t("account.password.message")}</Text>
@@ -36,7 +40,7 @@ export function ChangePasswordScreen(): ReactElement {
           control={form.control}
           name="newPassword"
           returnKeyType="go"
-          onSubmitEditing={() => void submit()}
+          onSubmitEditing={() => void submitForm()}
         />
       </FormBody>
     </StackScreen>

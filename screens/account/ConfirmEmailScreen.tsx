@@ -23,7 +23,7 @@ export function ConfirmEmailScreen(): ReactElement {
   const resendCode = useSendEmailCode({
     mutation: { onSuccess: () => showToast(t("auth.code.sent"), "success") },
   });
-  const submit = form.handleSubmit((data) => confirmation.mutate({ data }));
+  const submitForm = form.handleSubmit((data) => confirmation.mutate({ data }));
   useCloseAfterSave(confirmation.isSuccess, t("account.email.confirmed"));
 
   return (
@@ -35,7 +35,7 @@ export function ConfirmEmailScreen(): ReactElement {
           <Button
             label={t("common.actions.confirm")}
             isBusy={confirmation.isPending}
-            onPress={submit}
+            onPress={submitForm}
           />
         }
       >
@@ -47,7 +47,7 @@ export function ConfirmEmailScreen(): ReactElement {
           control={form.control}
           name="code"
           returnKeyType="go"
-          onSubmitEditing={() => void submit()}
+          onSubmitEditing={() => void submitForm()}
         />
         <Row>
           <TextLink label={t("auth.code.resend")} onPress={() => resendCode.mutate()} />

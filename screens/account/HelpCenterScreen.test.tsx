@@ -1,17 +1,18 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { listTickets } from "@/api/generated/tickets/tickets";
 import { buildTicket, TICKET_ANSWER } from "@/dev/fakeApi/fixtures/community";
+import { buildPage } from "@/dev/fakeApi/fixtures/pages";
 import { buildUser } from "@/dev/fakeApi/fixtures/users";
 import { HelpCenterScreen } from "@/screens/account/HelpCenterScreen";
 import { server } from "@/tests/support/fakeServer";
-import { fillField, pressButton } from "@/tests/support/interactions";
+import { fillField, pressButton, selectRadio } from "@/tests/support/interactions";
 import { renderScreen } from "@/tests/support/renderScreen";
 
 const CREATOR_QUESTION = "How do I get invitations?";
 
 beforeEach(() => {
-  server.respond(listTickets, { items: [buildTicket(TICKET_ANSWER)], nextCursor: null });
+  server.setResponse(listTickets, buildPage([buildTicket(TICKET_ANSWER)]));
 });
 
 it("shows only the questions of the user's role", async () => {
@@ -37,7 +38,7 @@ it("clears a search that matches nothing", async () => {
 
 it("lists the user's tickets with their answers", async () => {
   const { onNavigate } = await renderScreen(HelpCenterScreen);
-  await userEvent.press(screen.getByRole("radio", { name: "My tickets" }));
+  await selectRadio("My tickets");
   await pressButton(/Add the city in Profile/);
   expect(onNavigate).toHaveBeenCalledWith("Ticket", { ticketId: "30" });
 });

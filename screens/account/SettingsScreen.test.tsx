@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { deleteAccount, exportAccount, updateNotifPrefs } from "@/api/generated/account/account";
 import { logOut } from "@/api/generated/auth/auth";
@@ -7,14 +7,14 @@ import { darkTheme } from "@/constants/theme";
 import { buildUser } from "@/dev/fakeApi/fixtures/users";
 import { SettingsScreen } from "@/screens/account/SettingsScreen";
 import { server } from "@/tests/support/fakeServer";
-import { fillField, pressButton } from "@/tests/support/interactions";
+import { fillField, pressButton, selectRadio } from "@/tests/support/interactions";
 import { renderScreen } from "@/tests/support/renderScreen";
 import { testServices } from "@/tests/support/testServices";
 
 const getSwitch = (name: string) => screen.getByRole("switch", { name });
 
 it("moves a switch before the server answers and sends all four values", async () => {
-  server.hold(updateNotifPrefs);
+  server.holdResponse(updateNotifPrefs);
   await renderScreen(SettingsScreen);
 
   await fireEvent(getSwitch("Reminders"), "valueChange", false);
@@ -31,7 +31,7 @@ it("moves a switch before the server answers and sends all four values", async (
 });
 
 it("returns a switch to its saved value when saving fails", async () => {
-  server.fail(updateNotifPrefs);
+  server.setFailure(updateNotifPrefs);
   await renderScreen(SettingsScreen);
 
   await fireEvent(getSwitch("Invitations"), "valueChange", false);
@@ -53,7 +53,7 @@ it("applies the dark appearance", async () => {
   await renderScreen(SettingsScreen);
 
   await pressButton(/Appearance/);
-  await userEvent.press(await screen.findByRole("radio", { name: "Dark" }));
+  await selectRadio("Dark");
 
   expect(screen.getByText("Settings")).toHaveStyle({ color: darkTheme.colors.text });
 });
@@ -61,7 +61,7 @@ it("applies the dark appearance", async () => {
 it("keeps the chosen language after a restart", async () => {
   await renderScreen(SettingsScreen);
   await pressButton(/Language/);
-  await userEvent.press(await screen.findByRole("radio", { name: "Română" }));
+  await selectRadio("Română");
   await screen.findByText("Setări");
   await screen.unmount();
 
@@ -72,7 +72,7 @@ it("keeps the chosen language after a restart", async () => {
 
 it("shares the export as a JSON file", async () => {
   const accountExport = { exportedAt: "2027-01-11T10:00:00Z", account: buildUser(), records: {} };
-  server.respond(exportAccount, accountExport);
+  server.setResponse(exportAccount, accountExport);
   await renderScreen(SettingsScreen);
 
   await pressButton(/Export my data/);
@@ -87,7 +87,7 @@ it("shares the export as a JSON file", async () => {
 });
 
 it("signs out after a confirmation", async () => {
-  server.respond(logOut, undefined);
+  server.setResponse(logOut, undefined);
   await renderScreen(SettingsScreen);
 
   await pressButton("Sign out");
@@ -113,7 +113,7 @@ it.each([
 });
 
 it("stays signed in when the deletion fails", async () => {
-  server.fail(deleteAccount);
+  server.setFailure(deleteAccount);
   await renderScreen(SettingsScreen);
   await pressButton("Delete account");
   await fillField("Type DELETE to confirm", "DELETE");

@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
 import { listCities } from "@/api/generated/cities/cities";
@@ -11,16 +11,16 @@ import { ApplicationScreen } from "@/screens/auth/ApplicationScreen";
 import { fillApplication } from "@/tests/support/application";
 import { denyPhotoPermission } from "@/tests/support/device";
 import { server } from "@/tests/support/fakeServer";
-import { fillField, pressButton } from "@/tests/support/interactions";
+import { fillField, pressButton, toggleCheckbox } from "@/tests/support/interactions";
 import { renderScreen } from "@/tests/support/renderScreen";
 
 const NEW_APPLICANT = buildUser({ status: "pending", creator: null });
 const REJECTED_APPLICANT = buildUser({ status: "rejected", statusReason: "The code is missing." });
 
 beforeEach(() => {
-  server.respond(listCities, { items: CITIES });
-  server.respond(uploadImage, buildImage("portrait"));
-  server.respond(submitApplication, buildUser({ status: "pending" }));
+  server.setResponse(listCities, { items: CITIES });
+  server.setResponse(uploadImage, buildImage("portrait"));
+  server.setResponse(submitApplication, buildUser({ status: "pending" }));
 });
 
 it("sends the parsed follower count, the handle as typed and the photo ids", async () => {
@@ -72,7 +72,7 @@ it("repeats the follower count as it was parsed", async () => {
 });
 
 it("keeps the input when the server fails", async () => {
-  server.fail(submitApplication);
+  server.setFailure(submitApplication);
   await renderScreen(ApplicationScreen, { user: NEW_APPLICANT });
   await fillApplication();
 
@@ -93,11 +93,11 @@ it("links to the phone's settings when photo access is denied", async () => {
 });
 
 it("uploads a failed photo again without picking it again", async () => {
-  server.fail(uploadImage);
+  server.setFailure(uploadImage);
   await renderScreen(ApplicationScreen, { user: NEW_APPLICANT });
   await pressButton("Add photo");
   await screen.findByRole("button", { name: "Upload again" });
-  server.respond(uploadImage, buildImage());
+  server.setResponse(uploadImage, buildImage());
 
   await pressButton("Upload again");
 
@@ -105,7 +105,7 @@ it("uploads a failed photo again without picking it again", async () => {
 });
 
 it("blocks submission until a running upload ends", async () => {
-  const releaseUpload = server.hold(uploadImage);
+  const releaseUpload = server.holdResponse(uploadImage);
   await renderScreen(ApplicationScreen, { user: REJECTED_APPLICANT });
   await pressButton("Add photo");
   await screen.findByLabelText("Uploading");
@@ -122,7 +122,7 @@ it("resubmits a rejected application from its earlier values and goes back", asy
   const { hasGoneBack } = await renderScreen(ApplicationScreen, { user: REJECTED_APPLICANT });
   expect(screen.getByText("The code is missing.")).toBeOnTheScreen();
 
-  await userEvent.press(screen.getByRole("checkbox", { name: "Spa" }));
+  await toggleCheckbox("Spa");
   await pressButton("Submit application");
 
   await waitFor(() => expect(hasGoneBack()).toBe(true));

@@ -24,7 +24,7 @@ export function ApplicationScreen(): ReactElement {
   const application = useSubmitApplication({
     mutation: { onSuccess: useSetCurrentUser(), onError: useServerFieldErrors(form) },
   });
-  const submit = form.handleSubmit((values) =>
+  const submitForm = form.handleSubmit((values) =>
     application.mutate({
       data: {
         ...toProfileBody(values),
@@ -49,7 +49,7 @@ export function ApplicationScreen(): ReactElement {
           <Button
             label={t("auth.application.submit")}
             isBusy={application.isPending}
-            onPress={submit}
+            onPress={submitForm}
           />
         }
       >

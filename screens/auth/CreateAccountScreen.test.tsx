@@ -1,9 +1,9 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { registerAccount } from "@/api/generated/auth/auth";
 import { CreateAccountScreen } from "@/screens/auth/CreateAccountScreen";
 import { server } from "@/tests/support/fakeServer";
-import { fillField, pressButton } from "@/tests/support/interactions";
+import { fillField, pressButton, selectRadio } from "@/tests/support/interactions";
 import { renderScreen } from "@/tests/support/renderScreen";
 
 const PASSWORD = "correct horse battery";
@@ -15,10 +15,10 @@ async function fillForm(password = PASSWORD) {
 }
 
 it("registers with the role that is selected last and the app's language", async () => {
-  server.hold(registerAccount);
+  server.holdResponse(registerAccount);
   await fillForm();
 
-  await userEvent.press(screen.getByRole("radio", { name: /Venue or brand/ }));
+  await selectRadio(/Venue or brand/);
   await pressButton("Create account");
 
   await waitFor(() =>
@@ -40,7 +40,7 @@ it("refuses a password of nine characters", async () => {
 });
 
 it("says that the email already has an account", async () => {
-  server.fail(registerAccount, {
+  server.setFailure(registerAccount, {
     code: "email_taken",
     fieldErrors: [{ field: "email", code: "email_taken", params: {} }],
   });

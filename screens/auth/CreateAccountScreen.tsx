@@ -20,7 +20,9 @@ export function CreateAccountScreen({ route }: RootScreenProps<"CreateAccount">)
   const register = useRegisterAccount({
     mutation: { onSuccess: signIn, onError: useServerFieldErrors(form) },
   });
-  const submit = form.handleSubmit((values) => register.mutate({ data: { ...values, language } }));
+  const submitForm = form.handleSubmit((values) =>
+    register.mutate({ data: { ...values, language } }),
+  );
 
   return (
     <StackScreen
@@ -33,7 +35,7 @@ export function CreateAccountScreen({ route }: RootScreenProps<"CreateAccount">)
           <Button
             label={t("auth.createAccount.title")}
             isBusy={register.isPending}
-            onPress={submit}
+            onPress={submitForm}
           />
         }
       >
@@ -71,7 +73,7 @@ export function CreateAccountScreen({ route }: RootScreenProps<"CreateAccount">)
           name="password"
           label={t("auth.fields.password")}
           returnKeyType="go"
-          onSubmitEditing={() => void submit()}
+          onSubmitEditing={() => void submitForm()}
         />
         <Row>
           <TextLink

@@ -22,7 +22,7 @@ export function ForgotPasswordScreen({
       onError: useServerFieldErrors(form),
     },
   });
-  const submit = form.handleSubmit((data) => requestReset.mutate({ data }));
+  const submitForm = form.handleSubmit((data) => requestReset.mutate({ data }));
 
   return (
     <StackScreen title={t("auth.reset.title")} subtitle={t("auth.step", { step: 1, total: 2 })}>
@@ -33,7 +33,7 @@ export function ForgotPasswordScreen({
           <Button
             label={t("auth.reset.sendCode")}
             isBusy={requestReset.isPending}
-            onPress={submit}
+            onPress={submitForm}
           />
         }
       >
@@ -45,7 +45,7 @@ export function ForgotPasswordScreen({
           control={form.control}
           name="email"
           returnKeyType="send"
-          onSubmitEditing={() => void submit()}
+          onSubmitEditing={() => void submitForm()}
         />
       </FormBody>
     </StackScreen>

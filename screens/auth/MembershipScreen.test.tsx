@@ -15,14 +15,14 @@ jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn() }));
 
 it("submits a partner's onboarding with null for the empty optional fields", async () => {
   const pendingPartner = buildUser({ role: "partner", status: "pending" });
-  server.respond(listCities, { items: CITIES });
-  server.respond(submitOnboarding, pendingPartner);
+  server.setResponse(listCities, { items: CITIES });
+  server.setResponse(submitOnboarding, pendingPartner);
   await renderScreen(MembershipScreen, { user: { ...pendingPartner, partner: null } });
   await fillField("Venue or brand name", "Casa Lumen");
   await selectOption("City", "Cluj-Napoca");
   await fillField("Address", "Str. Icoanei 18");
   await fillField("Your role", "Manager");
-  server.respond(getMe, pendingPartner);
+  server.setResponse(getMe, pendingPartner);
 
   await pressButton("Submit for review");
 
@@ -50,7 +50,7 @@ it("copies a pending creator's bio code", async () => {
 });
 
 it("sends a code before it opens the email confirmation", async () => {
-  server.respond(sendEmailCode, undefined);
+  server.setResponse(sendEmailCode, undefined);
   const user = buildUser({ status: "pending", emailConfirmed: false });
   const { onNavigate } = await renderScreen(MembershipScreen, { user });
 

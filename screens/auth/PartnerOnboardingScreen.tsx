@@ -22,7 +22,7 @@ export function PartnerOnboardingScreen(): ReactElement {
   const onboarding = useSubmitOnboarding({
     mutation: { onSuccess: useSetCurrentUser(), onError: useServerFieldErrors(form) },
   });
-  const submit = form.handleSubmit((values) =>
+  const submitForm = form.handleSubmit((values) =>
     onboarding.mutate({ data: { ...toPartnerBody(values), city: values.city } }),
   );
   useCloseAfterSave(onboarding.isSuccess, t("auth.submitted"));
@@ -40,7 +40,7 @@ export function PartnerOnboardingScreen(): ReactElement {
           <Button
             label={t("auth.onboarding.submit")}
             isBusy={onboarding.isPending}
-            onPress={submit}
+            onPress={submitForm}
           />
         }
       >

@@ -23,7 +23,7 @@ export function ResetPasswordScreen({ route }: RootScreenProps<"ResetPassword">)
   const resendCode = useRequestPasswordReset({
     mutation: { onSuccess: () => showToast(t("auth.code.sent"), "success") },
   });
-  const submit = form.handleSubmit((values) =>
+  const submitForm = form.handleSubmit((values) =>
     resetPassword.mutate({ data: { ...values, email } }),
   );
 
@@ -35,7 +35,7 @@ export function ResetPasswordScreen({ route }: RootScreenProps<"ResetPassword">)
           <Button
             label={t("auth.reset.submit")}
             isBusy={resetPassword.isPending}
-            onPress={submit}
+            onPress={submitForm}
           />
         }
       >
@@ -53,7 +53,7 @@ export function ResetPasswordScreen({ route }: RootScreenProps<"ResetPassword">)
           control={form.control}
           name="newPassword"
           returnKeyType="go"
-          onSubmitEditing={() => void submit()}
+          onSubmitEditing={() => void submitForm()}
         />
         <Row>
           <TextLink

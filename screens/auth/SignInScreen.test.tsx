@@ -17,8 +17,8 @@ async function submitCredentials(email = "ana@example.com") {
 }
 
 it("stores the session that the server returns", async () => {
-  server.respond(logIn, { token: "token-1", user: buildUser() });
-  server.respond(getMe, buildUser());
+  server.setResponse(logIn, { token: "token-1", user: buildUser() });
+  server.setResponse(getMe, buildUser());
 
   await submitCredentials();
 
@@ -33,7 +33,7 @@ it("refuses a malformed email without a request", async () => {
 });
 
 it("keeps the input and names the cause when the credentials are refused", async () => {
-  server.fail(logIn, { code: "invalid_credentials" });
+  server.setFailure(logIn, { code: "invalid_credentials" });
 
   await submitCredentials();
 
@@ -42,7 +42,7 @@ it("keeps the input and names the cause when the credentials are refused", async
 });
 
 it("submits again after a refusal", async () => {
-  server.fail(logIn, { code: "invalid_credentials" });
+  server.setFailure(logIn, { code: "invalid_credentials" });
   await submitCredentials();
   await screen.findByText("That email and password don't match.");
 

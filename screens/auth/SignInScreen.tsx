@@ -31,14 +31,16 @@ export function SignInScreen({ navigation }: RootScreenProps<"SignIn">): ReactEl
       },
     },
   });
-  const submit = form.handleSubmit((data) => logIn.mutate({ data }));
+  const submitForm = form.handleSubmit((data) => logIn.mutate({ data }));
 
   return (
     <StackScreen title={t("auth.signIn.title")}>
       <FormBody
         control={form.control}
         isGuarded={false}
-        footer={<Button label={t("auth.signIn.title")} isBusy={logIn.isPending} onPress={submit} />}
+        footer={
+          <Button label={t("auth.signIn.title")} isBusy={logIn.isPending} onPress={submitForm} />
+        }
       >
         <FormIntro title={t("auth.signIn.heading")} message={t("auth.signIn.message")} />
         <EmailField
@@ -53,7 +55,7 @@ export function SignInScreen({ navigation }: RootScreenProps<"SignIn">): ReactEl
           name="password"
           label={t("auth.fields.password")}
           returnKeyType="go"
-          onSubmitEditing={() => void submit()}
+          onSubmitEditing={() => void submitForm()}
         />
         <Row>
           <TextLink

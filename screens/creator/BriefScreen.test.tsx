@@ -9,17 +9,17 @@ import {
   buildBrief,
   buildCalendar,
   buildDeliverableStatus,
-} from "@/dev/fakeApi/fixtures/visits";
+} from "@/dev/fakeApi/fixtures/attendees";
 import { BriefScreen } from "@/screens/creator/BriefScreen";
 import { setAirplaneMode } from "@/tests/support/device";
 import { server } from "@/tests/support/fakeServer";
-import { pressButton } from "@/tests/support/interactions";
+import { pressButton, selectRadio } from "@/tests/support/interactions";
 import { renderScreen } from "@/tests/support/renderScreen";
 
 jest.mock("expo-clipboard");
 
 async function renderBrief(overrides: Partial<AttendeeBrief> = {}) {
-  server.respond(getCalendar, buildCalendar([buildBrief(overrides)]));
+  server.setResponse(getCalendar, buildCalendar([buildBrief(overrides)]));
   const result = await renderScreen(BriefScreen, { params: { requestId: "1" } });
   await screen.findByText("House rules");
   return result;
@@ -33,8 +33,8 @@ it("reads the brief from the calendar without another request", async () => {
 });
 
 it("fetches a brief that the calendar lacks", async () => {
-  server.respond(getCalendar, buildCalendar([]));
-  server.respond(getBrief, buildBrief());
+  server.setResponse(getCalendar, buildCalendar([]));
+  server.setResponse(getBrief, buildBrief());
   await renderScreen(BriefScreen, { params: { requestId: "1" } });
 
   expect(await screen.findByText("Smart dress.")).toBeOnTheScreen();
@@ -44,7 +44,7 @@ it("enables check-in on an open screen once refreshInSeconds has elapsed", async
   await renderBrief({ refreshInSeconds: 1 });
   expect(screen.getByRole("button", { name: "I've arrived" })).toBeDisabled();
 
-  server.respond(getCalendar, buildCalendar([buildBrief({ canCheckIn: true })]));
+  server.setResponse(getCalendar, buildCalendar([buildBrief({ canCheckIn: true })]));
 
   await waitFor(() => expect(screen.getByRole("button", { name: "I've arrived" })).toBeEnabled());
 });
@@ -53,7 +53,7 @@ it.each([
   ["on_time", "Right on time"],
   ["late", "Checked in, late"],
 ] as const)("shows the result of a check-in that is %s", async (checkInResult, expectedTitle) => {
-  server.respond(recordCheckIn, buildAttendeeReceipt({ checkInResult }));
+  server.setResponse(recordCheckIn, buildAttendeeReceipt({ checkInResult }));
   await renderBrief({ canCheckIn: true });
 
   await pressButton("I've arrived");
@@ -82,12 +82,12 @@ it("leads to the deliverable after the check-in", async () => {
 });
 
 it("sends the notice cannot_attend only after a confirmation", async () => {
-  server.respond(sendNotice, buildAttendeeReceipt());
+  server.setResponse(sendNotice, buildAttendeeReceipt());
   await renderBrief();
 
-  await userEvent.press(screen.getByRole("radio", { name: "I can't come" }));
+  await selectRadio("I can't come");
   expect(server.getRequests(sendNotice)).toEqual([]);
-  server.respond(getCalendar, buildCalendar([buildBrief({ notice: "cannot_attend" })]));
+  server.setResponse(getCalendar, buildCalendar([buildBrief({ notice: "cannot_attend" })]));
   await pressButton("Tell the host");
 
   expect(await screen.findByText(/Casa Lumen knows you can't come/)).toBeOnTheScreen();

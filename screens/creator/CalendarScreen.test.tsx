@@ -1,14 +1,14 @@
 import { screen } from "@testing-library/react-native";
 
 import { getCalendar } from "@/api/generated/briefs/briefs";
-import { buildBrief, buildCalendar } from "@/dev/fakeApi/fixtures/visits";
+import { buildBrief, buildCalendar } from "@/dev/fakeApi/fixtures/attendees";
 import { CalendarScreen } from "@/screens/creator/CalendarScreen";
 import { server } from "@/tests/support/fakeServer";
 import { pressButton } from "@/tests/support/interactions";
 import { renderScreen } from "@/tests/support/renderScreen";
 
 it("lists the next visit's day and opens its brief", async () => {
-  server.respond(getCalendar, buildCalendar([buildBrief()]));
+  server.setResponse(getCalendar, buildCalendar([buildBrief()]));
   const { onNavigate } = await renderScreen(CalendarScreen);
 
   await pressButton(/19:30–22:00/);
@@ -23,14 +23,14 @@ it("marks the day in the experience's time zone", async () => {
     localDate: "2027-06-11",
     timeZone: "America/New_York",
   });
-  server.respond(getCalendar, buildCalendar([brief]));
+  server.setResponse(getCalendar, buildCalendar([brief]));
   await renderScreen(CalendarScreen);
 
   expect(await screen.findByLabelText("Friday 11 June, you have a visit")).toBeOnTheScreen();
 });
 
 it("says so when the selected day has no visit", async () => {
-  server.respond(getCalendar, buildCalendar([buildBrief()]));
+  server.setResponse(getCalendar, buildCalendar([buildBrief()]));
   await renderScreen(CalendarScreen);
 
   await pressButton("Saturday 16 January");
@@ -40,7 +40,7 @@ it("says so when the selected day has no visit", async () => {
 
 it("fetches a month before firstMonth when it is opened", async () => {
   const olderBrief = buildBrief({ id: "2", title: "Harvest table", localDate: "2026-12-05" });
-  server.respond(getCalendar, ({ query }) =>
+  server.setResponse(getCalendar, ({ query }) =>
     buildCalendar([query.month === "2026-12" ? olderBrief : buildBrief()]),
   );
   await renderScreen(CalendarScreen);
@@ -51,7 +51,7 @@ it("fetches a month before firstMonth when it is opened", async () => {
 });
 
 it("opens the deliverable from the card for a rejection", async () => {
-  server.respond(getCalendar, buildCalendar([buildBrief({ nextStep: "fix_deliverable" })]));
+  server.setResponse(getCalendar, buildCalendar([buildBrief({ nextStep: "fix_deliverable" })]));
   const { onNavigate } = await renderScreen(CalendarScreen);
 
   await pressButton(/Fix your proof/);
@@ -60,7 +60,7 @@ it("opens the deliverable from the card for a rejection", async () => {
 });
 
 it("leads to the feed when nothing is confirmed", async () => {
-  server.respond(getCalendar, buildCalendar([]));
+  server.setResponse(getCalendar, buildCalendar([]));
   const { onNavigate } = await renderScreen(CalendarScreen);
 
   await pressButton(/Find your next experience/);

@@ -3,6 +3,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { blockMember, deletePost, listPosts } from "@/api/generated/community/community";
 import type { PostView } from "@/api/generated/model";
 import { buildPost } from "@/dev/fakeApi/fixtures/community";
+import { buildPage } from "@/dev/fakeApi/fixtures/pages";
 import { CommunityScreen } from "@/screens/creator/CommunityScreen";
 import { server } from "@/tests/support/fakeServer";
 import { pressButton } from "@/tests/support/interactions";
@@ -12,7 +13,7 @@ const OPTIONS = "Options for the post by Radu P.";
 const OWN_POST = buildPost({ canReport: false, canBlock: false, canDelete: true });
 
 function respondWithPosts(...items: PostView[]) {
-  server.respond(listPosts, { items, nextCursor: null });
+  server.setResponse(listPosts, buildPage(items));
 }
 
 it("pins the guidelines above an empty community", async () => {
@@ -53,7 +54,7 @@ it("offers only deletion for the viewer's own post", async () => {
 
 it("deletes a post only after a confirmation", async () => {
   respondWithPosts(OWN_POST);
-  server.respond(deletePost, undefined);
+  server.setResponse(deletePost, undefined);
   await renderScreen(CommunityScreen);
   await pressButton(OPTIONS);
   await pressButton(/Delete post/);
@@ -66,7 +67,7 @@ it("deletes a post only after a confirmation", async () => {
 
 it("blocks the author of a post", async () => {
   respondWithPosts(buildPost());
-  server.respond(blockMember, undefined);
+  server.setResponse(blockMember, undefined);
   await renderScreen(CommunityScreen);
   await pressButton(OPTIONS);
   await pressButton(/Block Radu P/);

@@ -9,12 +9,12 @@ import {
 } from "@/api/generated/deliverables/deliverables";
 import type { OwnDeliverable } from "@/api/generated/model";
 import { uploadImage } from "@/api/generated/uploads/uploads";
-import { buildImage } from "@/dev/fakeApi/fixtures/images";
 import {
   buildAttendeeReceipt,
   buildOwnDeliverable,
   buildStories,
-} from "@/dev/fakeApi/fixtures/visits";
+} from "@/dev/fakeApi/fixtures/attendees";
+import { buildImage } from "@/dev/fakeApi/fixtures/images";
 import { DeliverablesScreen } from "@/screens/creator/DeliverablesScreen";
 import { denyPhotoPermission, setAirplaneMode } from "@/tests/support/device";
 import { server } from "@/tests/support/fakeServer";
@@ -24,16 +24,16 @@ import { renderScreen } from "@/tests/support/renderScreen";
 const REVIEW_URL = "https://maps.app.goo.gl/AbC123";
 
 async function renderDeliverable(overrides: Partial<OwnDeliverable> = {}) {
-  server.respond(getDeliverable, buildOwnDeliverable(overrides));
+  server.setResponse(getDeliverable, buildOwnDeliverable(overrides));
   await renderScreen(DeliverablesScreen, { params: { requestId: "1" } });
   await screen.findByText("Winter tasting menu");
 }
 
 it("saves a screenshot as soon as it has uploaded", async () => {
-  server.respond(uploadImage, buildImage("screenshot"));
-  server.respond(addStory, undefined);
+  server.setResponse(uploadImage, buildImage("screenshot"));
+  server.setResponse(addStory, undefined);
   await renderDeliverable({ stories: buildStories(2) });
-  server.respond(getDeliverable, buildOwnDeliverable({ stories: buildStories(3) }));
+  server.setResponse(getDeliverable, buildOwnDeliverable({ stories: buildStories(3) }));
 
   await pressButton("Add");
 
@@ -42,12 +42,12 @@ it("saves a screenshot as soon as it has uploaded", async () => {
 });
 
 it("retries an unsaved screenshot with the same idempotencyKey", async () => {
-  server.respond(uploadImage, buildImage("screenshot"));
-  server.fail(addStory);
+  server.setResponse(uploadImage, buildImage("screenshot"));
+  server.setFailure(addStory);
   await renderDeliverable({ stories: buildStories(2) });
   await pressButton("Add");
   await screen.findByText("Your screenshot isn't saved yet");
-  server.respond(addStory, undefined);
+  server.setResponse(addStory, undefined);
 
   await pressButton("Try again");
 
@@ -67,7 +67,7 @@ it("offers the settings when photo access is denied", async () => {
 
 it("keeps a refused link in its field, beside the reason", async () => {
   const code = "duplicate_story";
-  server.fail(addStory, { code, fieldErrors: [{ field: "story", code, params: {} }] });
+  server.setFailure(addStory, { code, fieldErrors: [{ field: "story", code, params: {} }] });
   await renderDeliverable();
 
   await pressButton("Paste a Story link");
@@ -79,9 +79,9 @@ it("keeps a refused link in its field, beside the reason", async () => {
 });
 
 it("removes a Story after a confirmation", async () => {
-  server.respond(removeStory, undefined);
+  server.setResponse(removeStory, undefined);
   await renderDeliverable({ stories: buildStories(2) });
-  server.respond(getDeliverable, buildOwnDeliverable({ stories: buildStories(1) }));
+  server.setResponse(getDeliverable, buildOwnDeliverable({ stories: buildStories(1) }));
 
   await pressButton("Remove photo 2");
   await pressButton("Remove");
@@ -91,7 +91,7 @@ it("removes a Story after a confirmation", async () => {
 });
 
 it("saves the review link when its field loses focus", async () => {
-  server.respond(saveReviewUrl, undefined);
+  server.setResponse(saveReviewUrl, undefined);
   await renderDeliverable();
 
   await fillField("Review link", REVIEW_URL);
@@ -102,7 +102,7 @@ it("saves the review link when its field loses focus", async () => {
 });
 
 it("names the exact count when the brief requires 4 Stories", async () => {
-  server.fail(submitDeliverable, { code: "too_few_stories" });
+  server.setFailure(submitDeliverable, { code: "too_few_stories" });
   await renderDeliverable({ stories: buildStories(3), storiesRequired: 4 });
 
   await pressButton("Submit");
@@ -111,10 +111,10 @@ it("names the exact count when the brief requires 4 Stories", async () => {
 });
 
 it("shows the partner's reason and resubmits", async () => {
-  server.respond(submitDeliverable, buildAttendeeReceipt({ deliverableState: "submitted" }));
+  server.setResponse(submitDeliverable, buildAttendeeReceipt({ deliverableState: "submitted" }));
   await renderDeliverable({ state: "rejected", rejectReason: "missing_hashtag" });
   expect(screen.getByText("A hashtag is missing")).toBeOnTheScreen();
-  server.respond(getDeliverable, buildOwnDeliverable({ state: "submitted", canEdit: false }));
+  server.setResponse(getDeliverable, buildOwnDeliverable({ state: "submitted", canEdit: false }));
 
   await pressButton("Submit again");
 

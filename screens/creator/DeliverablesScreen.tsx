@@ -52,7 +52,7 @@ export function DeliverablesScreen({
                 <ActionBar>
                   <Button
                     label={t("visit.rating.open")}
-                    onPress={() => navigation.navigate("VisitRating", { requestId }, { pop: true })}
+                    onPress={() => navigation.navigate("Rating", { requestId }, { pop: true })}
                   />
                 </ActionBar>
               )}

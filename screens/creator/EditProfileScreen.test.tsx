@@ -20,8 +20,8 @@ it.each([
     rejectReason,
   } as const;
   const user = buildUser({ creator: buildCreatorProfile({ pendingChange }) });
-  server.respond(listCities, { items: CITIES });
-  server.respond(updateProfile, user);
+  server.setResponse(listCities, { items: CITIES });
+  server.setResponse(updateProfile, user);
   await renderScreen(EditProfileScreen, { user });
 
   await pressButton("Save");

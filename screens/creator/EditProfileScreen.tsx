@@ -17,7 +17,7 @@ export function EditProfileScreen(): ReactElement {
   const update = useUpdateProfile({
     mutation: { onSuccess: useSetCurrentUser(), onError: useServerFieldErrors(form) },
   });
-  const submit = form.handleSubmit((values) => update.mutate({ data: toProfileBody(values) }));
+  const submitForm = form.handleSubmit((values) => update.mutate({ data: toProfileBody(values) }));
   useCloseAfterSave(update.isSuccess, t("common.saved"));
 
   return (
@@ -26,7 +26,7 @@ export function EditProfileScreen(): ReactElement {
         control={form.control}
         isGuarded={!update.isSuccess}
         footer={
-          <Button label={t("common.actions.save")} isBusy={update.isPending} onPress={submit} />
+          <Button label={t("common.actions.save")} isBusy={update.isPending} onPress={submitForm} />
         }
       >
         <Notice icon="shield-checkmark" message={t("account.profile.reviewNotice")} />

@@ -17,7 +17,7 @@ import { renderScreen } from "@/tests/support/renderScreen";
 const CONFIRMED = buildOwnRequest({ state: "confirmed" });
 
 async function renderDetail(overrides: Partial<ExperienceDetail> = {}) {
-  server.respond(getExperienceDetail, buildExperienceDetail(overrides));
+  server.setResponse(getExperienceDetail, buildExperienceDetail(overrides));
   const result = await renderScreen(ExperienceDetailScreen, { params: { experienceId: "1" } });
   await screen.findByRole("heading", { name: "Winter tasting menu" });
   return result;
@@ -52,8 +52,8 @@ it.each([
 
 it("requests access and then shows the request's state", async () => {
   await renderDetail();
-  server.respond(requestAccess, buildRequestReceipt());
-  server.respond(getExperienceDetail, buildExperienceDetail({ request: buildOwnRequest() }));
+  server.setResponse(requestAccess, buildRequestReceipt());
+  server.setResponse(getExperienceDetail, buildExperienceDetail({ request: buildOwnRequest() }));
 
   await pressButton("Request access");
 
@@ -63,7 +63,7 @@ it("requests access and then shows the request's state", async () => {
 
 it("keeps the button after a failed request", async () => {
   await renderDetail();
-  server.fail(requestAccess);
+  server.setFailure(requestAccess);
 
   await pressButton("Request access");
 
@@ -104,7 +104,7 @@ it.each<[string, Partial<OwnRequest>, Partial<ExperienceDetail>]>([
 
 it("withdraws only after the sheet's confirmation", async () => {
   await renderDetail({ request: buildOwnRequest(), canWithdraw: true });
-  server.respond(withdrawRequest, buildRequestReceipt({ state: "withdrawn" }));
+  server.setResponse(withdrawRequest, buildRequestReceipt({ state: "withdrawn" }));
 
   await pressButton("Withdraw request");
   expect(server.getRequests(withdrawRequest)).toEqual([]);
@@ -135,7 +135,7 @@ it("opens the report form", async () => {
 });
 
 it("explains a 404", async () => {
-  server.fail(getExperienceDetail, { status: 404, code: "not_found" });
+  server.setFailure(getExperienceDetail, { status: 404, code: "not_found" });
 
   await renderScreen(ExperienceDetailScreen, { params: { experienceId: "1" } });
 

@@ -6,7 +6,7 @@ import { ConfirmationCelebration } from "@/components/discovery/ConfirmationCele
 import { CoverScreen } from "@/components/discovery/CoverScreen";
 import { DetailActionBar } from "@/components/discovery/DetailActionBar";
 import { DetailSections } from "@/components/discovery/DetailSections";
-import { HostRow } from "@/components/discovery/HostRow";
+import { PartnerRow } from "@/components/discovery/PartnerRow";
 import { RequestStatusPanel } from "@/components/discovery/RequestStatusPanel";
 import { WithdrawButton } from "@/components/discovery/WithdrawButton";
 import {
@@ -70,7 +70,7 @@ export function ExperienceDetailScreen({
           {detail.title}
         </Text>
       </Column>
-      <HostRow detail={detail} />
+      <PartnerRow detail={detail} />
       {request && <RequestStatusPanel detail={detail} request={request} />}
       {request && detail.canWithdraw && <WithdrawButton request={request} />}
       {detail.canRequest && detail.isConfirmationFinal && (

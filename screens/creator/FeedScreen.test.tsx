@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { getFeed, getFeedSummary, listFeedDetails } from "@/api/generated/discovery/discovery";
 import type { FeedCard } from "@/api/generated/model";
@@ -7,30 +7,26 @@ import {
   buildFeedCard,
   buildFeedSummary,
 } from "@/dev/fakeApi/fixtures/discovery";
+import { buildUser } from "@/dev/fakeApi/fixtures/users";
 import { FeedScreen } from "@/screens/creator/FeedScreen";
 import { pickDateTime, setAirplaneMode, waitUntilCached } from "@/tests/support/device";
-import { storeFakeSession } from "@/tests/support/fakeSession";
-import { buildUser } from "@/dev/fakeApi/fixtures/users";
 import { server } from "@/tests/support/fakeServer";
-import { pressButton, selectOption } from "@/tests/support/interactions";
+import { storeFakeSession } from "@/tests/support/fakeSession";
+import { pressButton, selectOption, toggleCheckbox } from "@/tests/support/interactions";
 import { renderApp } from "@/tests/support/renderApp";
 import { renderScreen } from "@/tests/support/renderScreen";
 
 const SPA_CARD = buildFeedCard({ id: "2", title: "Herbal ritual", type: "spa" });
 
 function respondWithCards(...cards: FeedCard[]) {
-  server.respond(getFeed, ({ query }) => ({
+  server.setResponse(getFeed, ({ query }) => ({
     items: cards.filter(({ type }) => !query.type || type === query.type),
     nextCursor: null,
   }));
-  server.respond(getFeedSummary, buildFeedSummary({ experienceCount: cards.length }));
-  server.respond(listFeedDetails, {
+  server.setResponse(getFeedSummary, buildFeedSummary({ experienceCount: cards.length }));
+  server.setResponse(listFeedDetails, {
     items: cards.map(({ id, title }) => buildExperienceDetail({ id, title })),
   });
-}
-
-async function pressChip(name: string) {
-  await userEvent.press(await screen.findByRole("checkbox", { name }));
 }
 
 it("shows each card's venue, type, city, time and spots", async () => {
@@ -78,7 +74,7 @@ it("filters by a type chip", async () => {
   await renderScreen(FeedScreen);
   await screen.findByText("Winter tasting menu");
 
-  await pressChip("Spa");
+  await toggleCheckbox("Spa");
 
   expect(await screen.findByText("Casa Lumen · Spa · București · 19:30")).toBeOnTheScreen();
   expect(screen.queryByText("Winter tasting menu")).not.toBeOnTheScreen();
@@ -87,7 +83,7 @@ it("filters by a type chip", async () => {
 it("clears a filter that matches nothing", async () => {
   respondWithCards(buildFeedCard());
   await renderScreen(FeedScreen);
-  await pressChip("Spa");
+  await toggleCheckbox("Spa");
 
   await pressButton("Clear filters");
 
@@ -113,7 +109,7 @@ it("sends the city and the date chosen in the sheet", async () => {
 
 it("retries after a failed load", async () => {
   respondWithCards();
-  server.fail(getFeed);
+  server.setFailure(getFeed);
   await renderScreen(FeedScreen);
   await screen.findByText("Couldn't load this");
 

@@ -8,18 +8,17 @@ import {
   listInvitations,
 } from "@/api/generated/invitations/invitations";
 import { buildInvitationCard, buildRequestReceipt } from "@/dev/fakeApi/fixtures/discovery";
+import { buildPage } from "@/dev/fakeApi/fixtures/pages";
 import { InvitationsScreen } from "@/screens/creator/InvitationsScreen";
 import { setAirplaneMode } from "@/tests/support/device";
 import { server } from "@/tests/support/fakeServer";
 import { pressButton } from "@/tests/support/interactions";
 import { renderScreen } from "@/tests/support/renderScreen";
 
-const NO_INVITATIONS = { items: [], nextCursor: null };
-
 async function renderInvitation(invitation = buildInvitationCard()) {
-  server.respond(listInvitations, { items: [invitation], nextCursor: null });
-  server.respond(getInvitationCount, { count: 1 });
-  server.respond(listFeedDetails, { items: [] });
+  server.setResponse(listInvitations, buildPage([invitation]));
+  server.setResponse(getInvitationCount, { count: 1 });
+  server.setResponse(listFeedDetails, { items: [] });
   const result = await renderScreen(InvitationsScreen);
   await screen.findByText("Casa Lumen invites you");
   await screen.findByText("1 waiting for you");
@@ -28,8 +27,8 @@ async function renderInvitation(invitation = buildInvitationCard()) {
 
 it("accepts an invitation, which leaves the list", async () => {
   await renderInvitation();
-  server.respond(acceptInvitation, buildRequestReceipt());
-  server.respond(listInvitations, NO_INVITATIONS);
+  server.setResponse(acceptInvitation, buildRequestReceipt());
+  server.setResponse(listInvitations, buildPage([]));
 
   await pressButton("Accept: Winter tasting menu");
 
@@ -39,7 +38,10 @@ it("accepts an invitation, which leaves the list", async () => {
 
 it("offers the waitlist of a full experience and reports the position", async () => {
   await renderInvitation(buildInvitationCard({ spotsLeft: 0, isWaitlistOnly: true }));
-  server.respond(acceptInvitation, buildRequestReceipt({ state: "waitlisted", waitlistPos: 2 }));
+  server.setResponse(
+    acceptInvitation,
+    buildRequestReceipt({ state: "waitlisted", waitlistPos: 2 }),
+  );
 
   await pressButton(/^Join waitlist/);
 
@@ -48,8 +50,8 @@ it("offers the waitlist of a full experience and reports the position", async ()
 
 it("dismisses an invitation", async () => {
   await renderInvitation();
-  server.respond(dismissInvitation, undefined);
-  server.respond(listInvitations, NO_INVITATIONS);
+  server.setResponse(dismissInvitation, undefined);
+  server.setResponse(listInvitations, buildPage([]));
 
   await pressButton(/^Not this time/);
 
@@ -59,7 +61,7 @@ it("dismisses an invitation", async () => {
 
 it("explains an expired invitation", async () => {
   await renderInvitation();
-  server.fail(acceptInvitation, { code: "invitation_expired" });
+  server.setFailure(acceptInvitation, { code: "invitation_expired" });
 
   await pressButton(/^Accept/);
 

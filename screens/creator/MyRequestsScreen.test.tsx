@@ -1,10 +1,10 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { listFeedDetails, listOwnRequests } from "@/api/generated/discovery/discovery";
 import { buildOwnRequestCard } from "@/dev/fakeApi/fixtures/discovery";
 import { MyRequestsScreen } from "@/screens/creator/MyRequestsScreen";
 import { server } from "@/tests/support/fakeServer";
-import { pressButton } from "@/tests/support/interactions";
+import { pressButton, selectRadio } from "@/tests/support/interactions";
 import { renderScreen } from "@/tests/support/renderScreen";
 
 const UPCOMING_REQUESTS = [
@@ -13,8 +13,8 @@ const UPCOMING_REQUESTS = [
 ];
 
 beforeEach(() => {
-  server.respond(listFeedDetails, { items: [] });
-  server.respond(listOwnRequests, ({ query }) => ({
+  server.setResponse(listFeedDetails, { items: [] });
+  server.setResponse(listOwnRequests, ({ query }) => ({
     items: query.period === "upcoming" ? UPCOMING_REQUESTS : [],
     nextCursor: null,
   }));
@@ -38,7 +38,7 @@ it("opens a request's experience", async () => {
 it("switches to past requests", async () => {
   await renderScreen(MyRequestsScreen);
 
-  await userEvent.press(screen.getByRole("radio", { name: "Past" }));
+  await selectRadio("Past");
 
   expect(await screen.findByText("No past requests")).toBeOnTheScreen();
 });

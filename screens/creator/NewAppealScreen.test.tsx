@@ -16,7 +16,7 @@ async function sendAppeal() {
 }
 
 it("sends the message and goes back", async () => {
-  server.respond(fileAppeal, undefined);
+  server.setResponse(fileAppeal, undefined);
 
   const { hasGoneBack } = await sendAppeal();
 
@@ -25,7 +25,7 @@ it("sends the message and goes back", async () => {
 });
 
 it("keeps the message when the server fails", async () => {
-  server.fail(fileAppeal);
+  server.setFailure(fileAppeal);
 
   await sendAppeal();
 

@@ -13,7 +13,7 @@ export function NewAppealScreen({ route }: RootScreenProps<"NewAppeal">): ReactE
   const { t } = useTranslation();
   const form = useForm<AppealBody>({ defaultValues: { message: "" } });
   const appeal = useFileAppeal({ mutation: { onError: useServerFieldErrors(form) } });
-  const submit = form.handleSubmit((data) => appeal.mutate({ ...route.params, data }));
+  const submitForm = form.handleSubmit((data) => appeal.mutate({ ...route.params, data }));
   useCloseAfterSave(appeal.isSuccess, t("appeals.form.sent"));
 
   return (
@@ -22,7 +22,7 @@ export function NewAppealScreen({ route }: RootScreenProps<"NewAppeal">): ReactE
         control={form.control}
         isGuarded={!appeal.isSuccess}
         footer={
-          <Button label={t("appeals.form.send")} isBusy={appeal.isPending} onPress={submit} />
+          <Button label={t("appeals.form.send")} isBusy={appeal.isPending} onPress={submitForm} />
         }
       >
         <Notice icon="flag" title={t("appeals.form.onceTitle")} message={t("appeals.form.once")} />

@@ -17,9 +17,9 @@ async function renderFilledComposer() {
 }
 
 it("waits for the photo's upload before it sends the post", async () => {
-  server.respond(uploadImage, buildImage("dinner"));
-  server.respond(createPost, { id: "1" });
-  const releaseUpload = server.hold(uploadImage);
+  server.setResponse(uploadImage, buildImage("dinner"));
+  server.setResponse(createPost, { id: "1" });
+  const releaseUpload = server.holdResponse(uploadImage);
   const { hasGoneBack } = await renderFilledComposer();
 
   await pressButton("Add photo");
@@ -34,7 +34,7 @@ it("waits for the photo's upload before it sends the post", async () => {
 
 it("names the refused phrase and keeps the text", async () => {
   const refusal = { code: "payment_offer", params: { phrase: "Plătim 200 lei" } } as const;
-  server.fail(createPost, { ...refusal, fieldErrors: [{ field: "text", ...refusal }] });
+  server.setFailure(createPost, { ...refusal, fieldErrors: [{ field: "text", ...refusal }] });
   await renderFilledComposer();
   await pressButton("Post");
   expect(await screen.findByText(/“Plătim 200 lei” reads as an offer/)).toBeOnTheScreen();
@@ -42,12 +42,12 @@ it("names the refused phrase and keeps the text", async () => {
 });
 
 it("retries a failed post with the same idempotencyKey", async () => {
-  server.fail(createPost, { status: 500 });
+  server.setFailure(createPost, { status: 500 });
   await renderFilledComposer();
   await pressButton("Post");
   await screen.findByText("Couldn't save — try again");
 
-  server.respond(createPost, { id: "1" });
+  server.setResponse(createPost, { id: "1" });
   await pressButton("Post");
   await screen.findByText("Posted");
 

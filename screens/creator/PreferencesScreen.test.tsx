@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { listCities } from "@/api/generated/cities/cities";
 import { updatePreferences } from "@/api/generated/profile/profile";
@@ -7,7 +7,7 @@ import { buildUser } from "@/dev/fakeApi/fixtures/users";
 import { PreferencesScreen } from "@/screens/creator/PreferencesScreen";
 import { pickDateTime } from "@/tests/support/device";
 import { server } from "@/tests/support/fakeServer";
-import { pressButton } from "@/tests/support/interactions";
+import { pressButton, toggleCheckbox } from "@/tests/support/interactions";
 import { renderScreen } from "@/tests/support/renderScreen";
 
 const MORE_CITIES = [
@@ -15,19 +15,15 @@ const MORE_CITIES = [
   buildCity({ slug: "brasov", name: "Brașov" }),
 ];
 
-async function toggleChip(name: string) {
-  await userEvent.press(await screen.findByRole("checkbox", { name }));
-}
-
 beforeEach(() => {
-  server.respond(listCities, { items: [...CITIES, ...MORE_CITIES] });
-  server.respond(updatePreferences, buildUser());
+  server.setResponse(listCities, { items: [...CITIES, ...MORE_CITIES] });
+  server.setResponse(updatePreferences, buildUser());
 });
 
 it("saves all-day availability and goes back without the discard question", async () => {
   const { hasGoneBack } = await renderScreen(PreferencesScreen);
-  await toggleChip("Mon");
-  await toggleChip("Cluj-Napoca");
+  await toggleCheckbox("Mon");
+  await toggleCheckbox("Cluj-Napoca");
 
   await pressButton("Save");
 
@@ -57,8 +53,8 @@ it("explains and saves a window that crosses midnight", async () => {
 it("allows two cities besides the home city", async () => {
   await renderScreen(PreferencesScreen);
 
-  await toggleChip("Cluj-Napoca");
-  await toggleChip("Iași");
+  await toggleCheckbox("Cluj-Napoca");
+  await toggleCheckbox("Iași");
 
   expect(screen.getByRole("checkbox", { name: "Brașov" })).toBeDisabled();
   expect(screen.queryByRole("checkbox", { name: "București" })).toBeNull();
@@ -66,7 +62,7 @@ it("allows two cities besides the home city", async () => {
 
 it("requires one interest", async () => {
   await renderScreen(PreferencesScreen);
-  await toggleChip("Dining");
+  await toggleCheckbox("Dining");
 
   await pressButton("Save");
 

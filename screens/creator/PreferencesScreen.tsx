@@ -91,7 +91,7 @@ export function PreferencesScreen(): ReactElement {
   const update = useUpdatePreferences({
     mutation: { onSuccess: useSetCurrentUser(), onError: useServerFieldErrors(form) },
   });
-  const submit = form.handleSubmit((values) =>
+  const submitForm = form.handleSubmit((values) =>
     update.mutate({
       data: {
         interests: values.interests,
@@ -110,7 +110,11 @@ export function PreferencesScreen(): ReactElement {
             control={control}
             isGuarded={!update.isSuccess}
             footer={
-              <Button label={t("common.actions.save")} isBusy={update.isPending} onPress={submit} />
+              <Button
+                label={t("common.actions.save")}
+                isBusy={update.isPending}
+                onPress={submitForm}
+              />
             }
           >
             <InterestsField control={control} name="interests" />

@@ -15,8 +15,8 @@ const SOCIAL_CHANGE = {
 } as const;
 
 function renderProfile(overrides: Partial<OwnCreatorProfile> = {}) {
-  server.hold(getScore);
-  server.hold(listRatings);
+  server.holdResponse(getScore);
+  server.holdResponse(listRatings);
   return renderScreen(ProfileScreen, {
     user: buildUser({ creator: buildCreatorProfile(overrides) }),
   });

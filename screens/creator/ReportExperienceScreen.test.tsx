@@ -1,22 +1,18 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { reportExperience } from "@/api/generated/reports/reports";
 import { ReportExperienceScreen } from "@/screens/creator/ReportExperienceScreen";
 import { server } from "@/tests/support/fakeServer";
-import { pressButton } from "@/tests/support/interactions";
+import { pressButton, selectRadio } from "@/tests/support/interactions";
 import { renderScreen } from "@/tests/support/renderScreen";
 
-async function chooseReason(name: RegExp) {
-  await userEvent.press(screen.getByRole("radio", { name }));
-}
-
 beforeEach(async () => {
-  server.respond(reportExperience, undefined);
+  server.setResponse(reportExperience, undefined);
   await renderScreen(ReportExperienceScreen, { params: { experienceId: "20" } });
 });
 
 it("sends the reason and acknowledges the report", async () => {
-  await chooseReason(/Offers payment for exposure/);
+  await selectRadio(/Offers payment for exposure/);
   await pressButton("Send report");
   expect(await screen.findByText("Thank you")).toBeOnTheScreen();
   expect(server.getRequests(reportExperience)).toMatchObject([
@@ -30,11 +26,11 @@ it("requires a reason", async () => {
 });
 
 it("requires details only for the reason other", async () => {
-  await chooseReason(/Something else/);
+  await selectRadio(/Something else/);
   await pressButton("Send report");
   expect(await screen.findByText("This can't be left empty.")).toBeOnTheScreen();
 
-  await chooseReason(/False or misleading/);
+  await selectRadio(/False or misleading/);
   await pressButton("Send report");
   expect(await screen.findByText("Thank you")).toBeOnTheScreen();
 });

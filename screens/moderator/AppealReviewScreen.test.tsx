@@ -1,16 +1,16 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { decideAppeal, getAppeal } from "@/api/generated/appeals/appeals";
 import type { AppealCase } from "@/api/generated/model";
+import { buildAppealCase } from "@/dev/fakeApi/fixtures/attendees";
 import { buildUser } from "@/dev/fakeApi/fixtures/users";
-import { buildAppealCase } from "@/dev/fakeApi/fixtures/visits";
 import { AppealReviewScreen } from "@/screens/moderator/AppealReviewScreen";
 import { server } from "@/tests/support/fakeServer";
-import { fillField, pressButton } from "@/tests/support/interactions";
+import { fillField, pressButton, selectRadio } from "@/tests/support/interactions";
 import { renderScreen } from "@/tests/support/renderScreen";
 
 async function renderAppeal(overrides: Partial<AppealCase> = {}) {
-  server.respond(getAppeal, buildAppealCase(overrides));
+  server.setResponse(getAppeal, buildAppealCase(overrides));
   const user = buildUser({ role: "moderator" });
   const result = await renderScreen(AppealReviewScreen, { user, params: { requestId: "1" } });
   await screen.findByText("The hashtag is in the second Story.");
@@ -18,8 +18,8 @@ async function renderAppeal(overrides: Partial<AppealCase> = {}) {
 }
 
 async function sendCorrection(starsLabel: string) {
-  await userEvent.press(screen.getByRole("radio", { name: /^Correct/ }));
-  await userEvent.press(screen.getByRole("radio", { name: starsLabel }));
+  await selectRadio(/^Correct/);
+  await selectRadio(starsLabel);
   await fillField("Reason", "It is there.");
   await pressButton("Send decision");
 }
@@ -33,7 +33,7 @@ it("shows the check-in, the Stories and the partner's reason together", async ()
 });
 
 it("sends a correction with its reason and goes back", async () => {
-  server.respond(decideAppeal, undefined);
+  server.setResponse(decideAppeal, undefined);
   const { hasGoneBack } = await renderAppeal();
 
   await sendCorrection("4 stars");
@@ -48,7 +48,10 @@ it("sends a correction with its reason and goes back", async () => {
 
 it("explains a correction that changes nothing", async () => {
   const code = "empty_correction";
-  server.fail(decideAppeal, { code, fieldErrors: [{ field: "correction", code, params: {} }] });
+  server.setFailure(decideAppeal, {
+    code,
+    fieldErrors: [{ field: "correction", code, params: {} }],
+  });
   await renderAppeal();
 
   await sendCorrection("2 stars");

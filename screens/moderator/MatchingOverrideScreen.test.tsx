@@ -17,8 +17,8 @@ import { renderScreen } from "@/tests/support/renderScreen";
 const UNMATCHED_CREATOR = buildMatchingCreator({ id: "6", displayName: "Radu", isMatch: false });
 
 beforeEach(async () => {
-  server.respond(getMatchingExperience, buildMatchingExperience());
-  server.respond(listMatchingCreators, ({ query }) => ({
+  server.setResponse(getMatchingExperience, buildMatchingExperience());
+  server.setResponse(listMatchingCreators, ({ query }) => ({
     items: [query.search ? UNMATCHED_CREATOR : buildMatchingCreator({ canInvite: false })],
     nextCursor: null,
   }));
@@ -35,7 +35,7 @@ it("offers no invitation that the server would refuse", async () => {
 });
 
 it("invites a creator found by search, with a reason", async () => {
-  server.respond(inviteCreator, undefined);
+  server.setResponse(inviteCreator, undefined);
   await fillField("Find any creator by name", "Ra");
 
   await pressButton("Invite: Radu");
@@ -49,7 +49,7 @@ it("invites a creator found by search, with a reason", async () => {
 });
 
 it("excludes a creator, with a reason", async () => {
-  server.respond(excludeCreator, undefined);
+  server.setResponse(excludeCreator, undefined);
 
   await pressButton("Exclude: Mara Ionescu");
   await fillField("Reason", "Works at the venue");
@@ -61,8 +61,8 @@ it("excludes a creator, with a reason", async () => {
 
 it("shows that matching is running after Run matching now", async () => {
   await screen.findByText("Mara Ionescu");
-  server.respond(runMatching, undefined);
-  server.respond(getMatchingExperience, buildMatchingExperience({ isMatchingPending: true }));
+  server.setResponse(runMatching, undefined);
+  server.setResponse(getMatchingExperience, buildMatchingExperience({ isMatchingPending: true }));
 
   await pressButton("Run matching now");
 

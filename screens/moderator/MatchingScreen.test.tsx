@@ -1,4 +1,4 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { listCities } from "@/api/generated/cities/cities";
 import { listMatchingExperiences } from "@/api/generated/matching/matching";
@@ -7,14 +7,14 @@ import { buildMatchingExperience } from "@/dev/fakeApi/fixtures/discovery";
 import { buildUser } from "@/dev/fakeApi/fixtures/users";
 import { MatchingScreen } from "@/screens/moderator/MatchingScreen";
 import { server } from "@/tests/support/fakeServer";
-import { pressButton } from "@/tests/support/interactions";
+import { pressButton, selectRadio } from "@/tests/support/interactions";
 import { renderScreen } from "@/tests/support/renderScreen";
 
 const user = buildUser({ role: "moderator" });
 
 beforeEach(() => {
-  server.respond(listCities, { items: CITIES });
-  server.respond(listMatchingExperiences, ({ query }) => ({
+  server.setResponse(listCities, { items: CITIES });
+  server.setResponse(listMatchingExperiences, ({ query }) => ({
     items: query.city ? [] : [buildMatchingExperience()],
     nextCursor: null,
   }));
@@ -31,7 +31,7 @@ it("opens the override of an open experience", async () => {
 it("filters by city", async () => {
   await renderScreen(MatchingScreen, { user });
 
-  await userEvent.press(await screen.findByRole("radio", { name: "Cluj-Napoca" }));
+  await selectRadio("Cluj-Napoca");
 
   expect(await screen.findByText("This city has no open experiences.")).toBeOnTheScreen();
 });

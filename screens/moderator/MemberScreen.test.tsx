@@ -7,6 +7,7 @@ import {
   reinstateMember,
 } from "@/api/generated/moderation/moderation";
 import { buildActionLogEntry, buildMemberDetail } from "@/dev/fakeApi/fixtures/community";
+import { buildPage } from "@/dev/fakeApi/fixtures/pages";
 import { buildUser } from "@/dev/fakeApi/fixtures/users";
 import { MemberScreen } from "@/screens/moderator/MemberScreen";
 import { server } from "@/tests/support/fakeServer";
@@ -14,8 +15,8 @@ import { fillField, pressButton } from "@/tests/support/interactions";
 import { renderScreen } from "@/tests/support/renderScreen";
 
 async function renderMember(overrides: Partial<MemberDetail>) {
-  server.respond(getMember, buildMemberDetail(overrides));
-  server.respond(listModeratorActions, { items: [buildActionLogEntry()], nextCursor: null });
+  server.setResponse(getMember, buildMemberDetail(overrides));
+  server.setResponse(listModeratorActions, buildPage([buildActionLogEntry()]));
   const user = buildUser({ role: "moderator" });
   await renderScreen(MemberScreen, { user, params: { memberId: "2" } });
 }
@@ -34,7 +35,7 @@ it.each([
 );
 
 it("reinstates a suspended member with a reason", async () => {
-  server.respond(reinstateMember, undefined);
+  server.setResponse(reinstateMember, undefined);
   await renderMember({ status: "suspended", canSuspend: false, canReinstate: true });
   await pressButton("Reinstate account");
   await fillField("Reason", "Appeal accepted.");

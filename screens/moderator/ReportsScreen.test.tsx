@@ -1,4 +1,4 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import type { ReportedExperience } from "@/api/generated/model";
 import { getQueueCounts } from "@/api/generated/moderation/moderation";
@@ -14,27 +14,28 @@ import {
   buildReportedExperience,
   buildReportedPost,
 } from "@/dev/fakeApi/fixtures/community";
+import { buildPage } from "@/dev/fakeApi/fixtures/pages";
 import { buildUser } from "@/dev/fakeApi/fixtures/users";
 import { ReportsScreen } from "@/screens/moderator/ReportsScreen";
 import { server } from "@/tests/support/fakeServer";
-import { fillField, pressButton } from "@/tests/support/interactions";
+import { fillField, pressButton, selectRadio } from "@/tests/support/interactions";
 import { renderScreen } from "@/tests/support/renderScreen";
 
 async function openExperienceQueue(experience: ReportedExperience) {
-  server.respond(listReportedExperiences, { items: [experience], nextCursor: null });
-  await userEvent.press(screen.getByRole("radio", { name: "Experiences 1" }));
+  server.setResponse(listReportedExperiences, buildPage([experience]));
+  await selectRadio("Experiences 1");
   await screen.findByText(experience.title);
 }
 
 beforeEach(async () => {
-  server.respond(getQueueCounts, buildQueueCounts({ posts: 1, experiences: 1 }));
-  server.respond(listReportedPosts, { items: [buildReportedPost()], nextCursor: null });
+  server.setResponse(getQueueCounts, buildQueueCounts({ posts: 1, experiences: 1 }));
+  server.setResponse(listReportedPosts, buildPage([buildReportedPost()]));
   await renderScreen(ReportsScreen, { user: buildUser({ role: "moderator" }) });
   await screen.findByText("Spam or advertising · 2");
 });
 
 it("restores a hidden post with the default reason", async () => {
-  server.respond(restorePost, undefined);
+  server.setResponse(restorePost, undefined);
   await pressButton("Restore");
   await pressButton("Keep post");
   await screen.findByText("Post kept");
@@ -50,7 +51,7 @@ it("requires a reason to remove a post", async () => {
 });
 
 it("keeps the reason when the removal fails", async () => {
-  server.fail(removePost, { status: 500 });
+  server.setFailure(removePost, { status: 500 });
   await pressButton("Remove");
   await fillField("Reason", "Advertising.");
   await pressButton("Remove post");
@@ -59,8 +60,8 @@ it("keeps the reason when the removal fails", async () => {
 });
 
 it("explains and refreshes the queue when another moderator decided first", async () => {
-  server.fail(restorePost, { status: 422, code: "already_handled" });
-  server.respond(listReportedPosts, { items: [], nextCursor: null });
+  server.setFailure(restorePost, { status: 422, code: "already_handled" });
+  server.setResponse(listReportedPosts, buildPage([]));
   await pressButton("Restore");
   await pressButton("Keep post");
   expect(await screen.findByText(/This was already decided/)).toBeOnTheScreen();
@@ -68,7 +69,7 @@ it("explains and refreshes the queue when another moderator decided first", asyn
 });
 
 it("removes an experience with the typed reason", async () => {
-  server.respond(removeExperience, undefined);
+  server.setResponse(removeExperience, undefined);
   await openExperienceQueue(buildReportedExperience());
   await pressButton("Remove");
   await fillField("Reason", "It offers money.");

@@ -10,23 +10,23 @@ import { fillField, pressButton } from "@/tests/support/interactions";
 import { renderScreen } from "@/tests/support/renderScreen";
 
 async function renderTicket(ticket: QueuedTicket) {
-  server.respond(getQueuedTicket, ticket);
+  server.setResponse(getQueuedTicket, ticket);
   const user = buildUser({ role: "moderator" });
   return renderScreen(TicketReviewScreen, { user, params: { ticketId: ticket.id } });
 }
 
 it("shows the answer that another moderator sent first", async () => {
-  server.fail(answerTicket, { status: 422, code: "already_handled" });
+  server.setFailure(answerTicket, { status: 422, code: "already_handled" });
   await renderTicket(buildQueuedTicket());
   await fillField("Your answer", "A later answer");
-  server.respond(getQueuedTicket, buildQueuedTicket(TICKET_ANSWER));
+  server.setResponse(getQueuedTicket, buildQueuedTicket(TICKET_ANSWER));
   await pressButton("Send answer");
   expect(await screen.findByText(/This was already decided/)).toBeOnTheScreen();
   expect(await screen.findByText(TICKET_ANSWER.answer)).toBeOnTheScreen();
 });
 
 it("asks for a reason to close an unanswered ticket", async () => {
-  server.respond(closeTicket, undefined);
+  server.setResponse(closeTicket, undefined);
   await renderTicket(buildQueuedTicket());
   await pressButton("Close without answering");
   await fillField("Reason", "A duplicate.");
@@ -36,7 +36,7 @@ it("asks for a reason to close an unanswered ticket", async () => {
 });
 
 it("closes an answered ticket with one tap", async () => {
-  server.respond(closeTicket, undefined);
+  server.setResponse(closeTicket, undefined);
   const { hasGoneBack } = await renderTicket(buildQueuedTicket(TICKET_ANSWER));
   await pressButton("Close ticket");
   await waitFor(() => expect(hasGoneBack()).toBe(true));

@@ -8,6 +8,7 @@ import {
 } from "@/dev/fakeApi/fixtures/verifications";
 import { VerificationQueueScreen } from "@/screens/moderator/VerificationQueueScreen";
 import { server } from "@/tests/support/fakeServer";
+import { pressButton } from "@/tests/support/interactions";
 import { renderScreen } from "@/tests/support/renderScreen";
 
 function renderQueue() {
@@ -15,7 +16,7 @@ function renderQueue() {
 }
 
 it("shows the count of each kind of submission", async () => {
-  server.respond(
+  server.setResponse(
     listVerifications,
     buildVerificationPage({ applicationCount: 3, profileChangeCount: 1 }),
   );
@@ -26,7 +27,7 @@ it("shows the count of each kind of submission", async () => {
 
 it("opens the review of a pressed row", async () => {
   const items = [buildVerificationSummary({ id: "7" })];
-  server.respond(listVerifications, buildVerificationPage({ items }));
+  server.setResponse(listVerifications, buildVerificationPage({ items }));
   const { onNavigate } = await renderQueue();
   await userEvent.press(await screen.findByText("Ana Pop"));
   expect(onNavigate).toHaveBeenCalledWith("VerificationReview", { verificationId: "7" });
@@ -34,28 +35,28 @@ it("opens the review of a pressed row", async () => {
 
 it("flags a duplicate handle", async () => {
   const items = [buildVerificationSummary({ hasDuplicateHandle: true })];
-  server.respond(listVerifications, buildVerificationPage({ items }));
+  server.setResponse(listVerifications, buildVerificationPage({ items }));
   await renderQueue();
   expect(await screen.findByText("Handle already in use")).toBeOnTheScreen();
 });
 
 it("leads from an empty queue to the kind that has submissions", async () => {
-  server.respond(listVerifications, ({ query }) =>
+  server.setResponse(listVerifications, ({ query }) =>
     buildVerificationPage({
       items: query.kind === "profile_change" ? [buildVerificationSummary()] : [],
       profileChangeCount: 1,
     }),
   );
   await renderQueue();
-  await userEvent.press(await screen.findByRole("button", { name: "See changes" }));
+  await pressButton("See changes");
   expect(await screen.findByText("Ana Pop")).toBeOnTheScreen();
 });
 
 it("loads the queue on retry after a server error", async () => {
-  server.fail(listVerifications, { status: 500 });
+  server.setFailure(listVerifications, { status: 500 });
   await renderQueue();
   const retryButton = await screen.findByRole("button", { name: "Try again" });
-  server.respond(listVerifications, buildVerificationPage());
+  server.setResponse(listVerifications, buildVerificationPage());
   await userEvent.press(retryButton);
   expect(await screen.findByText("All caught up")).toBeOnTheScreen();
 });

@@ -16,11 +16,11 @@ import {
 } from "@/dev/fakeApi/fixtures/verifications";
 import { VerificationReviewScreen } from "@/screens/moderator/VerificationReviewScreen";
 import { server } from "@/tests/support/fakeServer";
-import { pressButton } from "@/tests/support/interactions";
+import { fillField, pressButton } from "@/tests/support/interactions";
 import { renderScreen } from "@/tests/support/renderScreen";
 
 async function renderReview(overrides: Partial<VerificationDetail> = {}) {
-  server.respond(getVerification, buildVerification(overrides));
+  server.setResponse(getVerification, buildVerification(overrides));
   const result = await renderScreen(VerificationReviewScreen, {
     user: buildUser({ role: "moderator" }),
     params: { verificationId: "1" },
@@ -82,7 +82,7 @@ describe("evidence", () => {
 
 describe("approval", () => {
   it("sends the reviewed revision and returns to the queue", async () => {
-    server.respond(approveVerification, undefined);
+    server.setResponse(approveVerification, undefined);
     const { hasGoneBack } = await renderReview({ revision: 3 });
     await pressButton("Approve");
     expect(await screen.findByText("Application approved")).toBeOnTheScreen();
@@ -91,21 +91,24 @@ describe("approval", () => {
   });
 
   it("shows the outcome when another moderator decided first", async () => {
-    server.fail(approveVerification, { status: 422, code: "already_handled" });
+    server.setFailure(approveVerification, { status: 422, code: "already_handled" });
     await renderReview();
-    server.respond(getVerification, buildVerification({ state: "rejected", rejectReason: "No." }));
+    server.setResponse(
+      getVerification,
+      buildVerification({ state: "rejected", rejectReason: "No." }),
+    );
     await pressButton("Approve");
     expect(await screen.findByText("Rejected")).toBeOnTheScreen();
     expect(screen.queryByRole("button", { name: "Approve" })).not.toBeOnTheScreen();
   });
 
   it("sends a new revision only after the moderator acknowledges the edit", async () => {
-    server.fail(approveVerification, { status: 422, code: "submission_changed" });
+    server.setFailure(approveVerification, { status: 422, code: "submission_changed" });
     await renderReview();
-    server.respond(getVerification, buildVerification({ revision: 2 }));
+    server.setResponse(getVerification, buildVerification({ revision: 2 }));
     await pressButton("Approve");
     await pressButton("I've checked the new version");
-    server.respond(approveVerification, undefined);
+    server.setResponse(approveVerification, undefined);
     await pressButton("Approve");
     await screen.findByText("Application approved");
     expect(server.getRequests(approveVerification)).toMatchObject([
@@ -125,7 +128,7 @@ describe("rejection", () => {
   });
 
   it("sends a suggested reason and returns to the queue", async () => {
-    server.respond(rejectVerification, undefined);
+    server.setResponse(rejectVerification, undefined);
     const { hasGoneBack } = await renderReview();
     await pressButton("Reject");
     await pressButton("No bio code");
@@ -137,10 +140,10 @@ describe("rejection", () => {
   });
 
   it("keeps the typed reason when the server fails", async () => {
-    server.fail(rejectVerification, { status: 500 });
+    server.setFailure(rejectVerification, { status: 500 });
     await renderReview();
     await pressButton("Reject");
-    await userEvent.paste(screen.getByLabelText("Reason"), "The photos are unclear.");
+    await fillField("Reason", "The photos are unclear.");
     await pressButton("Reject application");
     expect(await screen.findByText("Couldn't save — try again")).toBeOnTheScreen();
     expect(screen.getByDisplayValue("The photos are unclear.")).toBeOnTheScreen();

@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import {
   getAttendanceSheet,
@@ -7,26 +7,22 @@ import {
 } from "@/api/generated/attendance/attendance";
 import { acceptDeliverable, rejectDeliverable } from "@/api/generated/deliverables/deliverables";
 import type { RatedAttendee } from "@/api/generated/model";
-import { buildUser } from "@/dev/fakeApi/fixtures/users";
 import {
   buildAttendanceSheet,
   buildAttendeeReceipt,
   buildRatedAttendee,
-} from "@/dev/fakeApi/fixtures/visits";
+} from "@/dev/fakeApi/fixtures/attendees";
+import { buildUser } from "@/dev/fakeApi/fixtures/users";
 import { AttendanceScreen } from "@/screens/partner/AttendanceScreen";
 import { server } from "@/tests/support/fakeServer";
-import { fillField, pressButton } from "@/tests/support/interactions";
+import { fillField, pressButton, selectRadio } from "@/tests/support/interactions";
 import { renderScreen } from "@/tests/support/renderScreen";
 
 async function renderAttendance(overrides: Partial<RatedAttendee> = {}) {
-  server.respond(getAttendanceSheet, buildAttendanceSheet([buildRatedAttendee(overrides)]));
+  server.setResponse(getAttendanceSheet, buildAttendanceSheet([buildRatedAttendee(overrides)]));
   const user = buildUser({ role: "partner" });
   await renderScreen(AttendanceScreen, { user, params: { experienceId: "10" } });
   await screen.findByText("Ioana M.");
-}
-
-async function selectRadio(name: string) {
-  await userEvent.press(await screen.findByRole("radio", { name }));
 }
 
 it("preselects the result of the check-in", async () => {
@@ -36,7 +32,7 @@ it("preselects the result of the check-in", async () => {
 });
 
 it("saves a no-show only after a confirmation", async () => {
-  server.respond(setAttendance, buildAttendeeReceipt({ attendance: "no_show" }));
+  server.setResponse(setAttendance, buildAttendeeReceipt({ attendance: "no_show" }));
   await renderAttendance();
 
   await selectRadio("No-show");
@@ -57,7 +53,7 @@ it("asks for a content rating before accepting", async () => {
 });
 
 it("rejects with the rating, a reason and a note", async () => {
-  server.respond(rejectDeliverable, buildAttendeeReceipt({ deliverableState: "rejected" }));
+  server.setResponse(rejectDeliverable, buildAttendeeReceipt({ deliverableState: "rejected" }));
   await renderAttendance();
 
   await selectRadio("2 stars");
@@ -89,10 +85,10 @@ it("disables the submission while an attendee needs attendance", async () => {
 });
 
 it("shows the correction deadline after the submission", async () => {
-  server.respond(submitAttendance, undefined);
+  server.setResponse(submitAttendance, undefined);
   await renderAttendance();
   const sheet = buildAttendanceSheet([buildRatedAttendee()]);
-  server.respond(getAttendanceSheet, { ...sheet, isCompleted: true });
+  server.setResponse(getAttendanceSheet, { ...sheet, isCompleted: true });
 
   await pressButton("Submit attendance for 1 guest");
 

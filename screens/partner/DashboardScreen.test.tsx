@@ -1,10 +1,12 @@
 import { screen, userEvent } from "@testing-library/react-native";
 
 import { getDashboardSummary, listDashboardExperiences } from "@/api/generated/dashboard/dashboard";
+import { buildPage } from "@/dev/fakeApi/fixtures/pages";
 import { buildDashboardSummary, buildManagedExperience } from "@/dev/fakeApi/fixtures/partner";
 import { buildUser } from "@/dev/fakeApi/fixtures/users";
 import { DashboardScreen } from "@/screens/partner/DashboardScreen";
 import { server } from "@/tests/support/fakeServer";
+import { pressButton, selectRadio } from "@/tests/support/interactions";
 import { renderScreen } from "@/tests/support/renderScreen";
 
 function renderDashboard() {
@@ -13,8 +15,11 @@ function renderDashboard() {
 
 beforeEach(() => {
   const draft = buildManagedExperience({ id: "8", state: "draft", title: "" });
-  server.respond(getDashboardSummary, buildDashboardSummary({ upcomingCount: 1, draftCount: 1 }));
-  server.respond(listDashboardExperiences, ({ query }) => ({
+  server.setResponse(
+    getDashboardSummary,
+    buildDashboardSummary({ upcomingCount: 1, draftCount: 1 }),
+  );
+  server.setResponse(listDashboardExperiences, ({ query }) => ({
     items: [query.group === "drafts" ? draft : buildManagedExperience()],
     nextCursor: null,
   }));
@@ -33,7 +38,7 @@ it("shows an experience with its counts, and opens it", async () => {
 it("opens a draft in the editor", async () => {
   const { onNavigate } = await renderDashboard();
 
-  await userEvent.press(await screen.findByRole("radio", { name: "Drafts 1" }));
+  await selectRadio("Drafts 1");
   await userEvent.press(await screen.findByText("Untitled draft"));
 
   expect(onNavigate).toHaveBeenCalledWith("ExperienceEditor", { experienceId: "8" });
@@ -46,33 +51,33 @@ it("leads from the unanswered requests to the oldest one's experience", async ()
     experienceId: "9",
     avatars: [],
   };
-  server.respond(getDashboardSummary, buildDashboardSummary({ unansweredRequests }));
+  server.setResponse(getDashboardSummary, buildDashboardSummary({ unansweredRequests }));
   const { onNavigate } = await renderDashboard();
 
-  await userEvent.press(await screen.findByRole("button", { name: "Review" }));
+  await pressButton("Review");
 
   expect(screen.getByText("5 requests waiting")).toBeOnTheScreen();
   expect(onNavigate).toHaveBeenCalledWith("Requests", { experienceId: "9" });
 });
 
 it("offers the editor when the list is empty", async () => {
-  server.respond(listDashboardExperiences, { items: [], nextCursor: null });
+  server.setResponse(listDashboardExperiences, buildPage([]));
   const { onNavigate } = await renderDashboard();
 
-  await userEvent.press(await screen.findByRole("button", { name: "Create an experience" }));
+  await pressButton("Create an experience");
 
   expect(onNavigate).toHaveBeenCalledWith("ExperienceEditor", undefined);
 });
 
 it("shows the list without waiting for the summary", async () => {
-  server.hold(getDashboardSummary);
+  server.holdResponse(getDashboardSummary);
   await renderDashboard();
 
   expect(await screen.findByText("Winter tasting menu")).toBeOnTheScreen();
 });
 
 it("offers a retry when the list fails", async () => {
-  server.fail(listDashboardExperiences, { status: 500 });
+  server.setFailure(listDashboardExperiences, { status: 500 });
   await renderDashboard();
 
   expect(await screen.findByRole("button", { name: "Try again" })).toBeOnTheScreen();

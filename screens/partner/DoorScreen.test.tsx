@@ -1,6 +1,6 @@
 import { listDoorExperiences } from "@/api/generated/attendance/attendance";
+import { buildBrief } from "@/dev/fakeApi/fixtures/attendees";
 import { buildUser } from "@/dev/fakeApi/fixtures/users";
-import { buildBrief } from "@/dev/fakeApi/fixtures/visits";
 import { DoorScreen } from "@/screens/partner/DoorScreen";
 import { server } from "@/tests/support/fakeServer";
 import { pressButton } from "@/tests/support/interactions";
@@ -8,7 +8,7 @@ import { renderScreen } from "@/tests/support/renderScreen";
 
 it("opens the guest list of one of the day's experiences", async () => {
   const { title, cover, startAt, endAt, timeZone } = buildBrief();
-  server.respond(listDoorExperiences, {
+  server.setResponse(listDoorExperiences, {
     items: [{ id: "10", title, cover, startAt, endAt, timeZone, confirmedCount: 5 }],
   });
   const user = buildUser({ role: "partner", memberRole: "door_staff" });
@@ -16,5 +16,5 @@ it("opens the guest list of one of the day's experiences", async () => {
 
   await pressButton(/5 guests/);
 
-  expect(onNavigate).toHaveBeenCalledWith("GuestList", { experienceId: "10" });
+  expect(onNavigate).toHaveBeenCalledWith("AttendeeList", { experienceId: "10" });
 });

@@ -33,7 +33,7 @@ export function DoorScreen(): ReactElement {
             title={title}
             metadata={[t("attendance.door.guests", { count: confirmedCount })]}
             trailing={<Icon name="chevron-forward" size={18} color="textSecondary" />}
-            onPress={() => navigation.navigate("GuestList", { experienceId: id })}
+            onPress={() => navigation.navigate("AttendeeList", { experienceId: id })}
           />
         )}
         empty={

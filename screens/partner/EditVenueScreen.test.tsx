@@ -10,7 +10,7 @@ import { renderScreen } from "@/tests/support/renderScreen";
 it("saves a new address and keeps the name that awaits review", async () => {
   const partner = buildOwnPartner({ pendingChange: { name: "Lumen", rejectReason: null } });
   const user = buildUser({ role: "partner", partner });
-  server.respond(updatePartner, user);
+  server.setResponse(updatePartner, user);
   await renderScreen(EditVenueScreen, { user });
   await fillField("Address", "Str. Icoanei 20");
 

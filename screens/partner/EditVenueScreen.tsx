@@ -17,7 +17,7 @@ export function EditVenueScreen(): ReactElement {
   const update = useUpdatePartner({
     mutation: { onSuccess: useSetCurrentUser(), onError: useServerFieldErrors(form) },
   });
-  const submit = form.handleSubmit((values) => update.mutate({ data: toPartnerBody(values) }));
+  const submitForm = form.handleSubmit((values) => update.mutate({ data: toPartnerBody(values) }));
   useCloseAfterSave(update.isSuccess, t("common.saved"));
 
   return (
@@ -26,7 +26,7 @@ export function EditVenueScreen(): ReactElement {
         control={form.control}
         isGuarded={!update.isSuccess}
         footer={
-          <Button label={t("common.actions.save")} isBusy={update.isPending} onPress={submit} />
+          <Button label={t("common.actions.save")} isBusy={update.isPending} onPress={submitForm} />
         }
       >
         <Notice icon="shield-checkmark" message={t("account.venue.reviewNotice")} />

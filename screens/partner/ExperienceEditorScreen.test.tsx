@@ -24,15 +24,17 @@ function renderEditor(params?: object) {
 }
 
 function renderExisting(overrides: Partial<ManagedExperience>, step?: string) {
-  server.respond(getManagedExperience, buildManagedExperience(overrides));
+  server.setResponse(getManagedExperience, buildManagedExperience(overrides));
   return renderEditor({ experienceId: "7", step });
 }
 
 beforeEach(() => {
-  server.respond(listCities, { items: CITIES });
-  server.respond(getReach, ({ query }) => ({ creatorCount: query.startTime === "06:00" ? 0 : 48 }));
-  server.respond(createExperience, { id: "7", state: "draft" });
-  server.respond(updateExperience, { id: "7", state: "published" });
+  server.setResponse(listCities, { items: CITIES });
+  server.setResponse(getReach, ({ query }) => ({
+    creatorCount: query.startTime === "06:00" ? 0 : 48,
+  }));
+  server.setResponse(createExperience, { id: "7", state: "draft" });
+  server.setResponse(updateExperience, { id: "7", state: "published" });
 });
 
 it("keeps the first step open until its required fields are filled", async () => {
@@ -57,7 +59,7 @@ it("saves an incomplete draft with the defaults, and closes", async () => {
 });
 
 it("keeps the input and the idempotency key after a failed save", async () => {
-  server.fail(createExperience, { status: 500 });
+  server.setFailure(createExperience, { status: 500 });
   await renderEditor();
   await fillField("Title", "Garden brunch");
 
@@ -106,7 +108,7 @@ it.each([
   ["brief.rules", "contact_details", { phrase: "0712 034 567" }, "Brief", /0712 034 567/],
   ["capacity", "capacity_below_confirmed", { count: 3 }, "When & where", /confirmed 3 guests/],
 ] as const)("opens the step of a refused %s", async (field, code, params, step, message) => {
-  server.fail(updateExperience, { code, params, fieldErrors: [{ field, code, params }] });
+  server.setFailure(updateExperience, { code, params, fieldErrors: [{ field, code, params }] });
   await renderExisting({});
 
   await pressButton("Save changes");
@@ -127,7 +129,7 @@ it("recounts the reach when the start changes", async () => {
 
 it("sends the picked wall-clock time for a city in another zone", async () => {
   const city = buildCity({ slug: "london", timeZone: "Europe/London" });
-  server.respond(listCities, { items: [city] });
+  server.setResponse(listCities, { items: [city] });
   await renderExisting({ city: city.slug, timeZone: city.timeZone }, "schedule");
   await pressButton(/Ends/);
   await pickDateTime(new Date(2027, 0, 15, 1, 0));
@@ -151,7 +153,7 @@ it("warns about rewarded reviews while a review is required", async () => {
 });
 
 it("deletes a draft after a question", async () => {
-  server.respond(deleteDraft, undefined);
+  server.setResponse(deleteDraft, undefined);
   const { hasGoneBack } = await renderExisting({ state: "draft" });
 
   await pressButton("Delete draft");

@@ -1,19 +1,20 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { inviteStaff } from "@/api/generated/staff/staff";
 import { buildUser } from "@/dev/fakeApi/fixtures/users";
 import { InviteStaffScreen } from "@/screens/partner/InviteStaffScreen";
 import { server } from "@/tests/support/fakeServer";
+import { fillField, pressButton } from "@/tests/support/interactions";
 import { renderScreen } from "@/tests/support/renderScreen";
 
 async function sendInvitation() {
   await renderScreen(InviteStaffScreen, { user: buildUser({ role: "partner" }) });
-  await userEvent.paste(await screen.findByLabelText("Their email"), "host@example.com");
-  await userEvent.press(screen.getByRole("button", { name: "Send invitation" }));
+  await fillField("Their email", "host@example.com");
+  await pressButton("Send invitation");
 }
 
 it("invites as door staff by default", async () => {
-  server.respond(inviteStaff, undefined);
+  server.setResponse(inviteStaff, undefined);
 
   await sendInvitation();
 
@@ -25,7 +26,7 @@ it("invites as door staff by default", async () => {
 
 it("shows already_staff beside the email and keeps the input", async () => {
   const code = "already_staff";
-  server.fail(inviteStaff, { code, fieldErrors: [{ field: "email", code, params: {} }] });
+  server.setFailure(inviteStaff, { code, fieldErrors: [{ field: "email", code, params: {} }] });
 
   await sendInvitation();
 

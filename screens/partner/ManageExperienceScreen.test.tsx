@@ -16,7 +16,7 @@ import { renderScreen } from "@/tests/support/renderScreen";
 const READ_ONLY = { canEdit: false, canCancel: false };
 
 function renderExperience(overrides: Partial<ManagedExperience> = {}) {
-  server.respond(getManagedExperience, buildManagedExperience(overrides));
+  server.setResponse(getManagedExperience, buildManagedExperience(overrides));
   return renderScreen(ManageExperienceScreen, {
     user: buildUser({ role: "partner" }),
     params: { experienceId: "7" },
@@ -25,7 +25,7 @@ function renderExperience(overrides: Partial<ManagedExperience> = {}) {
 
 it.each([
   [/^Requests/, "Requests"],
-  [/^Guest list/, "GuestList"],
+  [/^Guest list/, "AttendeeList"],
   [/^Edit/, "ExperienceEditor"],
 ])("links %s to %s", async (name, route) => {
   const { onNavigate } = await renderExperience();
@@ -49,8 +49,8 @@ it("cancels only after a question that counts the creators affected", async () =
   await pressButton("Cancel experience");
   expect(await screen.findByText(/tell the 11 creators/)).toBeOnTheScreen();
   expect(server.getRequests(cancelExperience)).toHaveLength(0);
-  server.respond(cancelExperience, { id: "7", state: "cancelled" });
-  server.respond(
+  server.setResponse(cancelExperience, { id: "7", state: "cancelled" });
+  server.setResponse(
     getManagedExperience,
     buildManagedExperience({ state: "cancelled", ...READ_ONLY }),
   );
@@ -61,11 +61,11 @@ it("cancels only after a question that counts the creators affected", async () =
 });
 
 it("retries Repeat with the same idempotency key, and opens the draft", async () => {
-  server.fail(repeatExperience, { status: 500 });
+  server.setFailure(repeatExperience, { status: 500 });
   const { onNavigate } = await renderExperience();
   await pressButton("Repeat");
   await screen.findByText("Couldn't save — try again");
-  server.respond(repeatExperience, { id: "8", state: "draft" });
+  server.setResponse(repeatExperience, { id: "8", state: "draft" });
 
   await pressButton("Repeat");
 

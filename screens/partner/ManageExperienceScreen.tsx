@@ -4,12 +4,12 @@ import { useTranslation } from "react-i18next";
 
 import type { ManagedExperience } from "@/api/generated/model";
 import { useGetManagedExperience } from "@/api/generated/partner-experiences/partner-experiences";
+import { AttendeeLinks } from "@/components/partner/AttendeeLinks";
 import { BriefSummary } from "@/components/partner/BriefSummary";
 import { CancelExperienceButton } from "@/components/partner/CancelExperienceButton";
 import { CoverCard } from "@/components/partner/CoverCard";
 import { ExperienceCounts } from "@/components/partner/ExperienceCounts";
 import { ExperienceStateTag } from "@/components/partner/ExperienceStateTag";
-import { GuestLinks } from "@/components/partner/GuestLinks";
 import { RepeatExperienceButton } from "@/components/partner/RepeatExperienceButton";
 import {
   Button,
@@ -53,7 +53,7 @@ function ExperienceOverview({ experience }: { experience: ManagedExperience }): 
       {isCancelled ? (
         <Notice tone="neutral" message={t("partner.manage.cancelled")} />
       ) : (
-        <GuestLinks experience={experience} />
+        <AttendeeLinks experience={experience} />
       )}
       <ButtonRow>
         {experience.canEdit && (

@@ -13,19 +13,20 @@ import {
   reopenRequest,
 } from "@/api/generated/requests/requests";
 import { buildImage } from "@/dev/fakeApi/fixtures/images";
+import { buildPage } from "@/dev/fakeApi/fixtures/pages";
 import { buildManagedExperience, buildPartnerRequest } from "@/dev/fakeApi/fixtures/partner";
 import { buildUser } from "@/dev/fakeApi/fixtures/users";
 import { RequestsScreen } from "@/screens/partner/RequestsScreen";
 import { setAirplaneMode } from "@/tests/support/device";
 import { server } from "@/tests/support/fakeServer";
-import { pressButton } from "@/tests/support/interactions";
+import { pressButton, selectRadio } from "@/tests/support/interactions";
 import { renderScreen } from "@/tests/support/renderScreen";
 
 const RECEIPT = { id: "21", experienceId: "7", state: "confirmed", waitlistPos: null } as const;
 
 function respondWith(items: PartnerRequest[], experience: Partial<ManagedExperience> = {}) {
-  server.respond(getManagedExperience, buildManagedExperience(experience));
-  server.respond(listExperienceRequests, { items, nextCursor: null });
+  server.setResponse(getManagedExperience, buildManagedExperience(experience));
+  server.setResponse(listExperienceRequests, buildPage(items));
 }
 
 async function renderRequest(overrides: Partial<PartnerRequest> = {}) {
@@ -61,7 +62,7 @@ it("shows a new creator without scores or deliveries", async () => {
 it("loads the group of the selected chip", async () => {
   await renderRequest();
 
-  await userEvent.press(screen.getByRole("radio", { name: "Waitlist" }));
+  await selectRadio("Waitlist");
 
   expect(server.getRequests(listExperienceRequests).at(-1)?.query.group).toBe("waitlisted");
 });
@@ -73,7 +74,7 @@ it.each([
   ["reopen", "Undo", reopenRequest],
 ] as const)("sends %s and refreshes the list", async (action, label, operation) => {
   await renderRequest({ allowedActions: [action] });
-  server.respond(operation, RECEIPT);
+  server.setResponse(operation, RECEIPT);
   respondWith([]);
 
   await pressButton(`${label}: Mara D.`);
@@ -84,7 +85,7 @@ it.each([
 
 it("asks before releasing a spot", async () => {
   await renderRequest({ allowedActions: ["release"] });
-  server.respond(releaseRequest, { ...RECEIPT, state: "declined" });
+  server.setResponse(releaseRequest, { ...RECEIPT, state: "declined" });
   await pressButton("Release spot: Mara D.");
   expect(server.getRequests(releaseRequest)).toHaveLength(0);
 
@@ -97,7 +98,7 @@ it("asks before releasing a spot", async () => {
 
 it("says that the experience is full on 409, and offers more spots", async () => {
   const { onNavigate } = await renderRequest();
-  server.fail(confirmRequest, { status: 409, code: "experience_full" });
+  server.setFailure(confirmRequest, { status: 409, code: "experience_full" });
   respondWith([buildPartnerRequest({ allowedActions: ["decline"] })], { state: "full" });
 
   await pressButton("Confirm: Mara D.");
@@ -112,7 +113,7 @@ it("says that the experience is full on 409, and offers more spots", async () =>
 
 it("disables a card's buttons while its decision is pending", async () => {
   await renderRequest();
-  server.hold(confirmRequest);
+  server.holdResponse(confirmRequest);
 
   await pressButton("Confirm: Mara D.");
 

@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { differenceInCalendarDays } from "date-fns";
 
 import { exportResults, getResults } from "@/api/generated/results/results";
@@ -7,11 +7,12 @@ import { buildUser } from "@/dev/fakeApi/fixtures/users";
 import { ResultsScreen } from "@/screens/partner/ResultsScreen";
 import { pickDateTime } from "@/tests/support/device";
 import { server } from "@/tests/support/fakeServer";
+import { pressButton, selectRadio } from "@/tests/support/interactions";
 import { renderScreen } from "@/tests/support/renderScreen";
 import { testServices } from "@/tests/support/testServices";
 
 function renderResults(results = buildResults()) {
-  server.respond(getResults, results);
+  server.setResponse(getResults, results);
   return renderScreen(ResultsScreen, { user: buildUser({ role: "partner" }) });
 }
 
@@ -36,7 +37,7 @@ it("shows no rate while no attendance is marked", async () => {
 it("loads the 90 days that end today", async () => {
   await renderResults();
 
-  await userEvent.press(await screen.findByRole("radio", { name: "90 days" }));
+  await selectRadio("90 days");
 
   const { from, to } = getLastPeriod();
   expect(differenceInCalendarDays(String(to), String(from))).toBe(89);
@@ -44,11 +45,11 @@ it("loads the 90 days that end today", async () => {
 
 it("explains a refused custom period", async () => {
   await renderResults();
-  await userEvent.press(await screen.findByRole("radio", { name: "Custom" }));
+  await selectRadio("Custom");
   const code = "invalid_period";
-  server.fail(getResults, { code, fieldErrors: [{ field: "to", code, params: {} }] });
+  server.setFailure(getResults, { code, fieldErrors: [{ field: "to", code, params: {} }] });
 
-  await userEvent.press(screen.getByRole("button", { name: /^To/ }));
+  await pressButton(/^To/);
   await pickDateTime(new Date(2020, 0, 1));
 
   expect(await screen.findByText(/Choose an end date between/)).toBeOnTheScreen();
@@ -57,10 +58,10 @@ it("explains a refused custom period", async () => {
 
 it("hands the period's CSV to the share sheet", async () => {
   const file = { name: "serata.csv", mimeType: "text/csv", content: "\uFEFFDate" };
-  server.respond(exportResults, file);
+  server.setResponse(exportResults, file);
   await renderResults();
 
-  await userEvent.press(await screen.findByRole("button", { name: "Export as CSV" }));
+  await pressButton("Export as CSV");
 
   await waitFor(() => expect(testServices.shareFile).toHaveBeenCalledWith(file));
   expect(server.getRequests(exportResults)[0]?.query).toEqual({
@@ -70,10 +71,10 @@ it("hands the period's CSV to the share sheet", async () => {
 });
 
 it("says when the export fails", async () => {
-  server.fail(exportResults, { status: 500 });
+  server.setFailure(exportResults, { status: 500 });
   await renderResults();
 
-  await userEvent.press(await screen.findByRole("button", { name: "Export as CSV" }));
+  await pressButton("Export as CSV");
 
   expect(await screen.findByText("Couldn't export — try again")).toBeOnTheScreen();
 });

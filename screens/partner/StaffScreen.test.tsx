@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import {
   changeStaffRole,
@@ -11,16 +11,17 @@ import { buildStaffList } from "@/dev/fakeApi/fixtures/staff";
 import { buildUser } from "@/dev/fakeApi/fixtures/users";
 import { StaffScreen } from "@/screens/partner/StaffScreen";
 import { server } from "@/tests/support/fakeServer";
+import { pressButton, selectRadio } from "@/tests/support/interactions";
 import { renderScreen } from "@/tests/support/renderScreen";
 
 function renderStaff(staff = buildStaffList()) {
-  server.respond(listStaff, staff);
+  server.setResponse(listStaff, staff);
   return renderScreen(StaffScreen, { user: buildUser({ role: "partner" }) });
 }
 
 async function pressButtons(...names: (string | RegExp)[]) {
   for (const name of names) {
-    await userEvent.press(await screen.findByRole("button", { name }));
+    await pressButton(name);
   }
 }
 
@@ -38,18 +39,18 @@ it("offers no actions on the owner's row", async () => {
 });
 
 it("changes a member's role", async () => {
-  server.respond(changeStaffRole, undefined);
+  server.setResponse(changeStaffRole, undefined);
   await renderStaff();
 
   await pressButtons(/manager@/);
-  await userEvent.press(await screen.findByRole("radio", { name: /Door staff/ }));
+  await selectRadio(/Door staff/);
 
   expect(await screen.findByText("Role changed")).toBeOnTheScreen();
   expect(server.getRequests(changeStaffRole)).toMatchObject([{ body: { role: "door_staff" } }]);
 });
 
 it("removes a member after a confirmation", async () => {
-  server.respond(removeStaff, undefined);
+  server.setResponse(removeStaff, undefined);
   await renderStaff();
 
   await pressButtons(/manager@/, /Remove from the team/, "Remove");
@@ -58,7 +59,7 @@ it("removes a member after a confirmation", async () => {
 });
 
 it("leaves the screen after transferring ownership", async () => {
-  server.respond(transferOwnership, undefined);
+  server.setResponse(transferOwnership, undefined);
   const { hasGoneBack } = await renderStaff();
 
   await pressButtons(/manager@/, /Make owner/, "Hand over");
@@ -67,7 +68,7 @@ it("leaves the screen after transferring ownership", async () => {
 });
 
 it("revokes an invitation after a confirmation", async () => {
-  server.respond(revokeStaffInvitation, undefined);
+  server.setResponse(revokeStaffInvitation, undefined);
   await renderStaff();
 
   await pressButtons(/host@/, "Cancel invitation");

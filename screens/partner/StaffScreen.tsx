@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useListStaff } from "@/api/generated/staff/staff";
-import { InvitationRow } from "@/components/staff/InvitationRow";
-import { MemberRow } from "@/components/staff/MemberRow";
+import { StaffInvitationRow } from "@/components/staff/StaffInvitationRow";
+import { StaffMemberRow } from "@/components/staff/StaffMemberRow";
 import {
   ActionBar,
   Button,
@@ -34,7 +34,7 @@ export function StaffScreen({ navigation }: RootScreenProps<"Staff">): ReactElem
               <Section title={t("staff.members")}>
                 <ListGroup>
                   {members.map((member) => (
-                    <MemberRow
+                    <StaffMemberRow
                       key={member.userId}
                       member={member}
                       onOwnershipTransferred={navigation.goBack}
@@ -46,7 +46,7 @@ export function StaffScreen({ navigation }: RootScreenProps<"Staff">): ReactElem
                 <Section title={t("staff.invitations")}>
                   <ListGroup>
                     {invitations.map((invitation) => (
-                      <InvitationRow key={invitation.id} invitation={invitation} />
+                      <StaffInvitationRow key={invitation.id} invitation={invitation} />
                     ))}
                   </ListGroup>
                 </Section>

@@ -1,7 +1,8 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { buildOwnPartner, buildUser } from "@/dev/fakeApi/fixtures/users";
 import { VenueScreen } from "@/screens/partner/VenueScreen";
+import { pressButton } from "@/tests/support/interactions";
 import { renderScreen } from "@/tests/support/renderScreen";
 
 it.each([
@@ -13,7 +14,7 @@ it.each([
 ])("links %s to %s", async (name, route) => {
   const { onNavigate } = await renderScreen(VenueScreen, { user: buildUser({ role: "partner" }) });
 
-  await userEvent.press(await screen.findByRole("button", { name }));
+  await pressButton(name);
 
   expect(onNavigate).toHaveBeenCalledWith(route, undefined);
 });

@@ -1,15 +1,11 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { getMe } from "@/api/generated/account/account";
 import { openAppAs } from "@/tests/acceptance/openApp";
 import { authorizeAs, createModerator } from "@/tests/arrange/accounts";
 import { addPostReports, openTicket, publishPost } from "@/tests/arrange/community";
 import { createVerifiedCreator } from "@/tests/arrange/members";
-import { fillField, pressButton } from "@/tests/support/interactions";
-
-async function openTab(name: string) {
-  await userEvent.press(await screen.findByLabelText(name));
-}
+import { fillField, openTab, pressButton, selectRadio } from "@/tests/support/interactions";
 
 it("acceptance check 10: a third member's report removes the post from the feed", async () => {
   const text = "10,000 followers in a week, guaranteed.";
@@ -21,7 +17,7 @@ it("acceptance check 10: a third member's report removes the post from the feed"
 
   await pressButton("Options for the post by Radu P.");
   await pressButton(/Report post/);
-  await userEvent.press(await screen.findByRole("radio", { name: /Spam or advertising/ }));
+  await selectRadio(/Spam or advertising/);
   await pressButton("Send report");
   await pressButton("Done");
 

@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { getMe } from "@/api/generated/account/account";
 import { logIn } from "@/api/generated/auth/auth";
@@ -7,7 +7,7 @@ import { openAppAs } from "@/tests/acceptance/openApp";
 import { authorizeAs, TEST_PASSWORD } from "@/tests/arrange/accounts";
 import { readMailbox, runJob } from "@/tests/arrange/control";
 import { createPendingCreator } from "@/tests/arrange/members";
-import { fillField, pressButton } from "@/tests/support/interactions";
+import { fillField, pressButton, selectRadio } from "@/tests/support/interactions";
 import { renderApp } from "@/tests/support/renderApp";
 
 const NEW_PASSWORD = "another long password";
@@ -72,7 +72,7 @@ it("stores the chosen language as the account's email language", async () => {
   await pressButton("Settings");
   await pressButton(/Language/);
 
-  await userEvent.press(await screen.findByRole("radio", { name: "Română" }));
+  await selectRadio("Română");
 
   await waitFor(async () => expect((await getMe(authorizeAs(session))).language).toBe("ro"));
 });

@@ -1,15 +1,15 @@
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
 import { subHours } from "date-fns";
 
-import { updatePreferences } from "@/api/generated/profile/profile";
 import { getExperienceDetail } from "@/api/generated/discovery/discovery";
+import { updatePreferences } from "@/api/generated/profile/profile";
 import { openAppAs } from "@/tests/acceptance/openApp";
 import { authorizeAs } from "@/tests/arrange/accounts";
 import { runJob, setServerTime } from "@/tests/arrange/control";
 import { publishExperience } from "@/tests/arrange/experiences";
 import { createVerifiedCreator, createVerifiedPartner } from "@/tests/arrange/members";
 import { createConfirmedRequest } from "@/tests/arrange/requests";
-import { fillField, pressButton, selectOption } from "@/tests/support/interactions";
+import { fillField, pressButton, selectOption, selectRadio } from "@/tests/support/interactions";
 
 it("acceptance check 3: a published dinner invites a matching creator and is in their feed", async () => {
   const creator = await createVerifiedCreator({ interests: ["dining"] });
@@ -17,7 +17,7 @@ it("acceptance check 3: a published dinner invites a matching creator and is in 
 
   await pressButton("Create an experience");
   await fillField("Title", "Winter tasting menu");
-  await userEvent.press(screen.getByRole("radio", { name: "Dining" }));
+  await selectRadio("Dining");
   await fillField("Description", "Seven courses at the chef's table.");
   await pressButton("Continue");
   await pressButton(/^Decrease/);

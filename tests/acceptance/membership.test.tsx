@@ -1,4 +1,4 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { getSession } from "@/api/sessionStore";
 import { navigationRef } from "@/navigation/navigationRef";
@@ -10,7 +10,7 @@ import {
   decideApplication,
 } from "@/tests/arrange/members";
 import { fillApplication } from "@/tests/support/application";
-import { fillField, pressButton } from "@/tests/support/interactions";
+import { fillField, openTab, pressButton } from "@/tests/support/interactions";
 import { renderApp } from "@/tests/support/renderApp";
 
 it("acceptance check 1: a new creator's application is pending, and the Feed is not reachable", async () => {
@@ -48,7 +48,7 @@ it("acceptance check 11: deletion signs out, and sign-in shows the account as de
   const creator = await createVerifiedCreator();
   await openAppAs(creator);
 
-  await userEvent.press(await screen.findByLabelText("Profile"));
+  await openTab("Profile");
   await pressButton("Settings");
   await pressButton("Delete account");
   await fillField("Type DELETE to confirm", "DELETE");

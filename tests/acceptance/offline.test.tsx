@@ -9,7 +9,7 @@ import { publishExperience } from "@/tests/arrange/experiences";
 import { createVerifiedCreator, createVerifiedPartner } from "@/tests/arrange/members";
 import { createConfirmedRequest } from "@/tests/arrange/requests";
 import { setAirplaneMode, waitUntilCached } from "@/tests/support/device";
-import { pressButton } from "@/tests/support/interactions";
+import { openTab, pressButton } from "@/tests/support/interactions";
 import { renderApp } from "@/tests/support/renderApp";
 import { toDateKey } from "@/utils/dateFormatters";
 
@@ -17,10 +17,6 @@ const OPEN_EXPERIENCE = { title: "Sunday brunch", description: "Pancakes on the 
 
 let creator: Session;
 let openExperienceId: string;
-
-async function openTab(name: string) {
-  await userEvent.press(await screen.findByLabelText(new RegExp(`^${name}(,|$)`)));
-}
 
 // The creator has opened only the feed before the cold start in airplane mode.
 beforeEach(async () => {
@@ -56,9 +52,9 @@ it("acceptance check 12: shows cached events offline and blocks a request with a
 
 it("opens an upcoming brief that was never opened online", async () => {
   await openTab("Calendar");
-  const [visitButton] = await screen.findAllByRole("button", { name: /Winter tasting menu/ });
-  if (!visitButton) throw new Error("the calendar lists no visit");
-  await userEvent.press(visitButton);
+  const [briefButton] = await screen.findAllByRole("button", { name: /Winter tasting menu/ });
+  if (!briefButton) throw new Error("the calendar lists no visit");
+  await userEvent.press(briefButton);
 
   expect(await screen.findByText("#CasaLumen")).toBeOnTheScreen();
 });

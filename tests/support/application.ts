@@ -1,6 +1,4 @@
-import { screen, userEvent } from "@testing-library/react-native";
-
-import { fillField, selectOption } from "@/tests/support/interactions";
+import { fillField, selectOption, toggleCheckbox } from "@/tests/support/interactions";
 
 /** Complete the required fields of the creator's application, as people type them. */
 export async function fillApplication() {
@@ -9,6 +7,6 @@ export async function fillApplication() {
   await fillField("Handle or profile link", " @Ana.Pop ");
   await fillField("Followers", "12,5k");
   for (const name of ["Dining", "I'm 18 or older", "I accept the community guidelines"]) {
-    await userEvent.press(screen.getByRole("checkbox", { name }));
+    await toggleCheckbox(name);
   }
 }

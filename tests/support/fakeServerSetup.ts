@@ -8,6 +8,6 @@ httpClient.defaults.adapter = server.adapter;
 beforeEach(() => {
   server.reset();
   // The badges are part of most screens.
-  server.respond(getInvitationCount, { count: 0 });
-  server.respond(getUnreadCount, { count: 0 });
+  server.setResponse(getInvitationCount, { count: 0 });
+  server.setResponse(getUnreadCount, { count: 0 });
 });

@@ -5,6 +5,6 @@ import { server } from "@/tests/support/fakeServer";
 
 /** Store a session of `user` on the device, and have the fake server recognize it. */
 export async function storeFakeSession(user: Me) {
-  server.respond(getMe, user);
+  server.setResponse(getMe, user);
   await saveSession({ token: `token-${user.id}`, user });
 }

@@ -5,6 +5,19 @@ export async function pressButton(name: string | RegExp) {
   await userEvent.press(await screen.findByRole("button", { name }));
 }
 
+export async function selectRadio(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole("radio", { name }));
+}
+
+export async function toggleCheckbox(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole("checkbox", { name }));
+}
+
+/** Open the tab titled `title`, whose label starts with its badge count if it has one. */
+export async function openTab(title: string) {
+  await userEvent.press(await screen.findByLabelText(new RegExp(`^(\\d+ )?${title}$`)));
+}
+
 /** Replace the text of the input named `label`. */
 export async function fillField(label: string, text: string) {
   await userEvent.paste(await screen.findByLabelText(label), text);

@@ -3,26 +3,26 @@ import { screen } from "@testing-library/react-native";
 import { listAttendees, markPresent, undoPresence } from "@/api/generated/attendance/attendance";
 import type { ListedAttendee, MemberRole } from "@/api/generated/model";
 import { releaseRequest } from "@/api/generated/requests/requests";
-import { buildUser } from "@/dev/fakeApi/fixtures/users";
 import {
   buildAttendeeList,
   buildAttendeeReceipt,
   buildListedAttendee,
-} from "@/dev/fakeApi/fixtures/visits";
-import { GuestListScreen } from "@/screens/partner/GuestListScreen";
+} from "@/dev/fakeApi/fixtures/attendees";
+import { buildUser } from "@/dev/fakeApi/fixtures/users";
+import { AttendeeListScreen } from "@/screens/partner/AttendeeListScreen";
 import { server } from "@/tests/support/fakeServer";
 import { fillField, pressButton } from "@/tests/support/interactions";
 import { renderScreen } from "@/tests/support/renderScreen";
 
-async function renderGuestList(items: ListedAttendee[], memberRole: MemberRole = "owner") {
-  server.respond(listAttendees, buildAttendeeList(items));
+async function renderAttendeeList(items: ListedAttendee[], memberRole: MemberRole = "owner") {
+  server.setResponse(listAttendees, buildAttendeeList(items));
   const user = buildUser({ role: "partner", memberRole });
-  await renderScreen(GuestListScreen, { user, params: { experienceId: "10" } });
+  await renderScreen(AttendeeListScreen, { user, params: { experienceId: "10" } });
   await screen.findByText("Winter tasting menu");
 }
 
 it("shows who has checked in and who sent a notice", async () => {
-  await renderGuestList([
+  await renderAttendeeList([
     buildListedAttendee(),
     buildListedAttendee({ id: "2", checkInAt: null, notice: "running_late" }),
   ]);
@@ -34,12 +34,12 @@ it("shows who has checked in and who sent a notice", async () => {
 
 it("marks an attendee present in one tap, and undoes it", async () => {
   function saveAttendance(attendance: ListedAttendee["attendance"]) {
-    server.respond(listAttendees, buildAttendeeList([buildListedAttendee({ attendance })]));
+    server.setResponse(listAttendees, buildAttendeeList([buildListedAttendee({ attendance })]));
     return buildAttendeeReceipt({ attendance });
   }
-  server.respond(markPresent, () => saveAttendance("on_time"));
-  server.respond(undoPresence, () => saveAttendance(null));
-  await renderGuestList([buildListedAttendee()]);
+  server.setResponse(markPresent, () => saveAttendance("on_time"));
+  server.setResponse(undoPresence, () => saveAttendance(null));
+  await renderAttendeeList([buildListedAttendee()]);
 
   await pressButton("Mark present: Ioana M.");
   expect(await screen.findByText("On time")).toBeOnTheScreen();
@@ -50,7 +50,9 @@ it("marks an attendee present in one tap, and undoes it", async () => {
 
 it("searches names without diacritics", async () => {
   const names = ["Ștefan", "Ana", "Daria", "Mara", "Radu", "Victor"];
-  await renderGuestList(names.map((name) => buildListedAttendee({ id: name, displayName: name })));
+  await renderAttendeeList(
+    names.map((name) => buildListedAttendee({ id: name, displayName: name })),
+  );
 
   await fillField("Search by name", "stefan");
 
@@ -59,8 +61,8 @@ it("searches names without diacritics", async () => {
 });
 
 it("asks before releasing a spot, and reports a refusal", async () => {
-  server.fail(releaseRequest, { code: "not_found", status: 404 });
-  await renderGuestList([buildListedAttendee({ canRelease: true })]);
+  server.setFailure(releaseRequest, { code: "not_found", status: 404 });
+  await renderAttendeeList([buildListedAttendee({ canRelease: true })]);
 
   await pressButton("Release the spot");
   await pressButton("Release");
@@ -73,7 +75,7 @@ it.each([
   ["manager", 1],
   ["door_staff", 0],
 ] as const)("gives the role %s %d links to the ratings", async (memberRole, expectedCount) => {
-  await renderGuestList([buildListedAttendee()], memberRole);
+  await renderAttendeeList([buildListedAttendee()], memberRole);
 
   expect(screen.queryAllByRole("button", { name: "Attendance & rating" })).toHaveLength(
     expectedCount,

@@ -7,7 +7,7 @@ import { ConfirmSheet, ListRow } from "@/components/ui";
 import { useFormatters } from "@/hooks/useFormatters";
 import { joinMetadata } from "@/utils/text";
 
-export function InvitationRow({
+export function StaffInvitationRow({
   invitation,
 }: {
   invitation: PendingStaffInvitation;

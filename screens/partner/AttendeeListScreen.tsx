@@ -51,7 +51,10 @@ function ArrivalSummary({ list }: { list: AttendeeList }): ReactElement {
   );
 }
 
-export function GuestListScreen({ navigation, route }: RootScreenProps<"GuestList">): ReactElement {
+export function AttendeeListScreen({
+  navigation,
+  route,
+}: RootScreenProps<"AttendeeList">): ReactElement {
   const { t } = useTranslation();
   const { memberRole } = useCurrentUser();
   const { experienceId } = route.params;

@@ -73,10 +73,7 @@ function RatingContent({ rating }: { rating: RatingDetail }): ReactElement {
   );
 }
 
-export function VisitRatingScreen({
-  navigation,
-  route,
-}: RootScreenProps<"VisitRating">): ReactElement {
+export function RatingScreen({ navigation, route }: RootScreenProps<"Rating">): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const query = useGetRating(route.params.requestId);

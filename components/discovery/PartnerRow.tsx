@@ -18,7 +18,7 @@ function formatAnswerTime(minutes: number, t: TFunction): string {
 }
 
 /** The partner behind an experience, with its track record once it has one. */
-export function HostRow({ detail }: { detail: ExperienceDetail }): ReactElement {
+export function PartnerRow({ detail }: { detail: ExperienceDetail }): ReactElement {
   const { t } = useTranslation();
   const { cover, type, hostedCount, medianAnswerMinutes } = detail.host;
   return (

@@ -6,7 +6,7 @@ import type { ManagedExperience } from "@/api/generated/model";
 import { ListGroup, ListRow, Tag } from "@/components/ui";
 
 /** Links to the screens about the guests of a published experience. */
-export function GuestLinks({ experience }: { experience: ManagedExperience }): ReactElement {
+export function AttendeeLinks({ experience }: { experience: ManagedExperience }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { state, requestedCount } = experience;
@@ -30,7 +30,7 @@ export function GuestLinks({ experience }: { experience: ManagedExperience }): R
         icon="clipboard"
         title={t("partner.manage.guestList")}
         subtitle={t("partner.manage.guestListHint")}
-        onPress={() => navigation.navigate("GuestList", params)}
+        onPress={() => navigation.navigate("AttendeeList", params)}
       />
       {hasStarted && (
         <ListRow

@@ -98,7 +98,7 @@ function DeliverableCard({ deliverable }: { deliverable: AcceptedDeliverable }):
 }
 
 /** Every accepted Story and review of the partner, by experience. */
-export function ProofScreen(): ReactElement {
+export function AcceptedDeliverablesScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useListAcceptedDeliverablesInfinite();

@@ -1,4 +1,4 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { addMinutes } from "date-fns";
 
 import { getBrief } from "@/api/generated/briefs/briefs";
@@ -9,7 +9,7 @@ import { setServerTime } from "@/tests/arrange/control";
 import { publishExperience } from "@/tests/arrange/experiences";
 import { createVerifiedCreator, createVerifiedPartner } from "@/tests/arrange/members";
 import { createConfirmedRequest } from "@/tests/arrange/requests";
-import { fillField, pressButton } from "@/tests/support/interactions";
+import { fillField, openTab, pressButton, selectRadio } from "@/tests/support/interactions";
 
 const STORY_URLS = [1, 2, 3].map((index) => `https://www.instagram.com/stories/ana.pop/${index}`);
 
@@ -24,11 +24,7 @@ async function createAttendee(minutes: number) {
   return { creator, partner, requestId };
 }
 
-async function openTab(name: string) {
-  await userEvent.press(await screen.findByLabelText(new RegExp(`^${name}`)));
-}
-
-it("check 7: a check-in 5 minutes after the start, marked present, is on_time", async () => {
+it("acceptance check 7: a check-in 5 minutes after the start, marked present, is on_time", async () => {
   const { creator, partner, requestId } = await createAttendee(5);
 
   await openAppAs(creator);
@@ -47,7 +43,7 @@ it("check 7: a check-in 5 minutes after the start, marked present, is on_time", 
   expect((await getBrief(requestId, authorizeAs(creator))).attendance).toBe("on_time");
 });
 
-it("check 8: submitting 2 Stories shows an error that requires 3–4", async () => {
+it("acceptance check 8: submitting 2 Stories shows an error that requires 3–4", async () => {
   const { creator, requestId } = await createAttendee(180);
   await openAppAs(creator);
   await openTab("Calendar");
@@ -66,7 +62,7 @@ it("check 8: submitting 2 Stories shows an error that requires 3–4", async () 
   expect([state, stories.length]).toEqual(["due", 2]);
 });
 
-it("check 9: on_time, present and content 4 give an unrated creator 4.6", async () => {
+it("acceptance check 9: on_time, present and content 4 give an unrated creator 4.6", async () => {
   const { creator, partner, requestId } = await createAttendee(180);
   const submission = { stories: STORY_URLS, reviewUrl: "https://maps.app.goo.gl/AbC123" };
   await submitDeliverable(requestId, submission, authorizeAs(creator));
@@ -75,11 +71,11 @@ it("check 9: on_time, present and content 4 give an unrated creator 4.6", async 
   await screen.findByText("Not yet rated");
 
   await openAppAs(partner);
-  await userEvent.press(await screen.findByRole("radio", { name: /To rate/ }));
+  await selectRadio(/To rate/);
   await pressButton(/Winter tasting menu/);
   await pressButton(/Attendance/);
-  await userEvent.press(await screen.findByRole("radio", { name: "On time" }));
-  await userEvent.press(screen.getByRole("radio", { name: "4 stars" }));
+  await selectRadio("On time");
+  await selectRadio("4 stars");
   await pressButton("Accept proof from Ana Pop");
   await screen.findByText("Accepted");
 

@@ -2,15 +2,15 @@ import { screen } from "@testing-library/react-native";
 
 import type { RatingDetail } from "@/api/generated/model";
 import { getRating } from "@/api/generated/scores/scores";
-import { buildRating } from "@/dev/fakeApi/fixtures/visits";
-import { VisitRatingScreen } from "@/screens/creator/VisitRatingScreen";
+import { buildRating } from "@/dev/fakeApi/fixtures/attendees";
+import { RatingScreen } from "@/screens/creator/RatingScreen";
 import { server } from "@/tests/support/fakeServer";
 import { pressButton } from "@/tests/support/interactions";
 import { renderScreen } from "@/tests/support/renderScreen";
 
 async function renderRating(overrides: Partial<RatingDetail> = {}) {
-  server.respond(getRating, buildRating(overrides));
-  const result = await renderScreen(VisitRatingScreen, { params: { requestId: "1" } });
+  server.setResponse(getRating, buildRating(overrides));
+  const result = await renderScreen(RatingScreen, { params: { requestId: "1" } });
   await screen.findByText("Winter tasting menu");
   return result;
 }

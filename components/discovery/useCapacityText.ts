@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import type { FeedCard } from "@/api/generated/model";
 
 /** Return "2 spots left", or that only the waitlist is open. */
-export function useSpotsText({
+export function useCapacityText({
   spotsLeft,
   isWaitlistOnly,
 }: Pick<FeedCard, "spotsLeft" | "isWaitlistOnly">): string {

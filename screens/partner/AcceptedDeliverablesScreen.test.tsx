@@ -5,9 +5,10 @@ import {
   getDeliverableTotals,
   listAcceptedDeliverables,
 } from "@/api/generated/deliverables/deliverables";
+import { buildBrief, buildStories } from "@/dev/fakeApi/fixtures/attendees";
+import { buildPage } from "@/dev/fakeApi/fixtures/pages";
 import { buildUser } from "@/dev/fakeApi/fixtures/users";
-import { buildBrief, buildStories } from "@/dev/fakeApi/fixtures/visits";
-import { ProofScreen } from "@/screens/partner/ProofScreen";
+import { AcceptedDeliverablesScreen } from "@/screens/partner/AcceptedDeliverablesScreen";
 import { server } from "@/tests/support/fakeServer";
 import { pressButton } from "@/tests/support/interactions";
 import { renderScreen } from "@/tests/support/renderScreen";
@@ -16,7 +17,7 @@ const user = buildUser({ role: "partner" });
 
 beforeEach(() => {
   const totals = { creatorCount: 1, followerCount: 12_500, storyCount: 3, reviewCount: 1 };
-  server.respond(getDeliverableTotals, totals);
+  server.setResponse(getDeliverableTotals, totals);
 });
 
 it("shows the totals and opens a review link", async () => {
@@ -29,11 +30,11 @@ it("shows the totals and opens a review link", async () => {
     stories: buildStories(3),
     reviewUrl: "https://example.com/review",
   };
-  server.respond(listAcceptedDeliverables, {
+  server.setResponse(listAcceptedDeliverables, {
     items: [{ id: "1", title, startAt, timeZone, deliverables: [deliverable] }],
     nextCursor: null,
   });
-  await renderScreen(ProofScreen, { user });
+  await renderScreen(AcceptedDeliverablesScreen, { user });
 
   await userEvent.press(await screen.findByRole("link", { name: "Open the review" }));
 
@@ -42,8 +43,8 @@ it("shows the totals and opens a review link", async () => {
 });
 
 it("leads to the dashboard while nothing is accepted", async () => {
-  server.respond(listAcceptedDeliverables, { items: [], nextCursor: null });
-  const { onNavigate } = await renderScreen(ProofScreen, { user });
+  server.setResponse(listAcceptedDeliverables, buildPage([]));
+  const { onNavigate } = await renderScreen(AcceptedDeliverablesScreen, { user });
 
   await pressButton("Open the dashboard");
 

@@ -13,13 +13,16 @@ import { useToast } from "@/context/ToastContext";
 import { useFormatters } from "@/hooks/useFormatters";
 import { joinMetadata } from "@/utils/text";
 
-interface MemberRowProps {
+interface StaffMemberRowProps {
   member: StaffMember;
   onOwnershipTransferred: () => void;
 }
 
 /** A member of the team. Pressing a colleague opens what the owner can do about them. */
-export function MemberRow({ member, onOwnershipTransferred }: MemberRowProps): ReactElement {
+export function StaffMemberRow({
+  member,
+  onOwnershipTransferred,
+}: StaffMemberRowProps): ReactElement {
   const { t } = useTranslation();
   const { showToast } = useToast();
   const { formatDateWithYear } = useFormatters();

@@ -20,7 +20,7 @@ const REJECTION = {
 
 async function openCalendar(app: AppDriver, login: "creator" | "newCreator" = "creator") {
   await app.open(await logInAs(login));
-  await app.navigate("CreatorTabs", { screen: "Calendar" });
+  await app.openRoute("CreatorTabs", { screen: "Calendar" });
 }
 
 async function openBrief(app: AppDriver, title: string, overrides: Partial<AttendeeBrief> = {}) {
@@ -29,9 +29,9 @@ async function openBrief(app: AppDriver, title: string, overrides: Partial<Atten
   const items = calendar.items
     .filter((brief) => brief.title === title)
     .map((brief) => ({ ...brief, ...overrides }));
-  await app.respond(getCalendar, { ...calendar, items });
+  await app.setResponse(getCalendar, { ...calendar, items });
   await app.open(session);
-  await app.navigate("Brief", { requestId: items[0]?.id });
+  await app.openRoute("Brief", { requestId: items[0]?.id });
 }
 
 async function findPastRequest(title: string) {
@@ -40,20 +40,24 @@ async function findPastRequest(title: string) {
   return { session, requestId: items.find((item) => item.title === title)?.id ?? "" };
 }
 
-async function openProof(app: AppDriver, title: string, overrides: Partial<OwnDeliverable> = {}) {
+async function openDeliverable(
+  app: AppDriver,
+  title: string,
+  overrides: Partial<OwnDeliverable> = {},
+) {
   const { session, requestId } = await findPastRequest(title);
   const deliverable = await getDeliverable(requestId, authorizeAs(session));
-  await app.respond(getDeliverable, { ...deliverable, ...overrides });
+  await app.setResponse(getDeliverable, { ...deliverable, ...overrides });
   await app.open(session);
-  await app.navigate("Deliverables", { requestId });
+  await app.openRoute("Deliverables", { requestId });
 }
 
 async function openRating(app: AppDriver, title: string, overrides: Partial<RatingDetail> = {}) {
   const { session, requestId } = await findPastRequest(title);
   const rating = await getRating(requestId, authorizeAs(session));
-  await app.respond(getRating, { ...rating, ...overrides });
+  await app.setResponse(getRating, { ...rating, ...overrides });
   await app.open(session);
-  await app.navigate("VisitRating", { requestId });
+  await app.openRoute("Rating", { requestId });
 }
 
 scenario("calendar", MAIN_STATE, async ({ app }) => {
@@ -68,11 +72,11 @@ scenario("calendar empty", async ({ app }) => {
 
 scenario("calendar previous month", async ({ app }) => {
   await openCalendar(app);
-  await app.press("Previous month");
+  await app.pressControl("Previous month");
 });
 
 scenario("calendar loading", async ({ app }) => {
-  await app.hold(getCalendar);
+  await app.holdResponse(getCalendar);
   await openCalendar(app);
 });
 
@@ -83,7 +87,7 @@ scenario("brief before check-in", async ({ app }) => {
 
 scenario("brief cannot attend", async ({ app }) => {
   await openBrief(app, UPCOMING_TITLE);
-  await app.press("I can't come");
+  await app.pressControl("I can't come");
   await app.expectText("Can't make it?");
 });
 
@@ -100,7 +104,7 @@ scenario("brief offline", async ({ app }) => {
 
 for (const checkInResult of ["on_time", "late"] as const) {
   scenario(`brief check-in ${checkInResult}`, async ({ app }) => {
-    await app.respond(recordCheckIn, {
+    await app.setResponse(recordCheckIn, {
       id: "1",
       notice: null,
       checkInAt: new Date().toISOString(),
@@ -109,7 +113,7 @@ for (const checkInResult of ["on_time", "late"] as const) {
       deliverableState: "due",
     });
     await openBrief(app, STARTED_TITLE);
-    await app.press("I've arrived");
+    await app.pressControl("I've arrived");
     await app.expectText(/You checked in at/);
   });
 }
@@ -125,66 +129,70 @@ scenario("brief check-in closed", async ({ app }) => {
 });
 
 scenario("proof too few Stories", MAIN_STATE, async ({ app }) => {
-  await app.fail(submitDeliverable, { code: "too_few_stories" });
-  await openProof(app, DUE_TITLE);
-  await app.press(app.t("visit.proof.submit"));
+  await app.setFailure(submitDeliverable, { code: "too_few_stories" });
+  await openDeliverable(app, DUE_TITLE);
+  await app.pressControl(app.t("visit.proof.submit"));
   await app.expectText(/3–4/);
 });
 
 scenario("proof empty", async ({ app }) => {
-  await openProof(app, DUE_TITLE, { stories: [], reviewUrl: null });
+  await openDeliverable(app, DUE_TITLE, { stories: [], reviewUrl: null });
   await app.expectText("3 Stories to go");
 });
 
 scenario("proof link sheet", async ({ app }) => {
-  await openProof(app, DUE_TITLE);
-  await app.press("Paste a Story link");
+  await openDeliverable(app, DUE_TITLE);
+  await app.pressControl("Paste a Story link");
   await app.expectText("Save link");
 });
 
 scenario("proof rejected", async ({ app }) => {
   const stories = [{ id: "1", image: null, url: "https://www.instagram.com/stories/a/1" }];
-  await openProof(app, DUE_TITLE, { ...REJECTION, stories });
+  await openDeliverable(app, DUE_TITLE, { ...REJECTION, stories });
   await app.expectText("A hashtag is missing");
 });
 
 scenario("proof submitted", async ({ app }) => {
-  await openProof(app, RATED_TITLE, { state: "submitted", contentRating: null, isRated: false });
+  await openDeliverable(app, RATED_TITLE, {
+    state: "submitted",
+    contentRating: null,
+    isRated: false,
+  });
   await app.expectText("It's with the host");
 });
 
 scenario("proof accepted", async ({ app }) => {
-  await openProof(app, "Sunday family lunch");
+  await openDeliverable(app, "Sunday family lunch");
   await app.expectText("Nicely done");
 });
 
 scenario("proof missed", async ({ app }) => {
   const missed = { state: "rejected", isMissed: true, contentRating: 1, canEdit: false } as const;
-  await openProof(app, DUE_TITLE, { ...missed, isRated: true });
+  await openDeliverable(app, DUE_TITLE, { ...missed, isRated: true });
   await app.expectText("The deadline has passed");
 });
 
 scenario("score", MAIN_STATE, async ({ app }) => {
   await app.open(await logInAs("creator"));
-  await app.navigate("CreatorTabs", { screen: "Profile" });
+  await app.openRoute("CreatorTabs", { screen: "Profile" });
   await app.expectText(app.t("common.score.punctuality"));
 });
 
 scenario("score history", async ({ app }) => {
   await app.open(await logInAs("creator"));
-  await app.navigate("CreatorTabs", { screen: "Profile" });
+  await app.openRoute("CreatorTabs", { screen: "Profile" });
   await app.page.getByText("Harvest table").last().scrollIntoViewIfNeeded();
 });
 
 scenario("score not yet rated", async ({ app }) => {
   await app.open(await logInAs("newCreator"));
-  await app.navigate("CreatorTabs", { screen: "Profile" });
+  await app.openRoute("CreatorTabs", { screen: "Profile" });
   await app.expectText("Not yet rated");
 });
 
 scenario("score guide", MAIN_STATE, async ({ app }) => {
   await app.open(await logInAs("creator"));
-  await app.navigate("ScoreGuide");
+  await app.openRoute("ScoreGuide");
 });
 
 scenario("rating", MAIN_STATE, async ({ app }) => {
@@ -199,7 +207,7 @@ scenario("rating unrated", async ({ app }) => {
 
 scenario("rating appeal form", async ({ app }) => {
   await openRating(app, RATED_TITLE);
-  await app.press("Appeal this rating");
+  await app.pressControl("Appeal this rating");
   await app.fillField(
     "What happened?",
     "I was at the door on time, but the lift was out of order.",
