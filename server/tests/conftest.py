@@ -5,9 +5,8 @@ import os
 import pytest
 
 from dev.server import databases
-from dev.server.dev_app import create_dev_app
 from dev.server.fakes import FakeClock, FakeMailer
-from serata.database import db
+from tests.support.apps import open_test_app
 from tests.support.client import ApiClient
 from tests.support.factories import NOW
 
@@ -24,22 +23,13 @@ def session_mailer():
 
 @pytest.fixture(scope="session")
 def session_app(session_clock, session_mailer, tmp_path_factory):
-    database_url = databases.get_database_url(f"serata_{os.getpid()}_test")
-    databases.drop_database(database_url)
-    databases.create_database(database_url)
-    app = create_dev_app(
-        database_url,
+    with open_test_app(
+        databases.get_database_url(f"serata_{os.getpid()}_test"),
         clock=session_clock,
         mailer=session_mailer,
         upload_directory=tmp_path_factory.mktemp("uploads"),
-        public_url="https://serata.example.com",
-    )
-    app.testing = True
-    databases.migrate_database(app)
-    yield app
-    with app.app_context():
-        db.engine.dispose()
-    databases.drop_database(database_url)
+    ) as app:
+        yield app
 
 
 @pytest.fixture
