@@ -1,10 +1,17 @@
 import { useMutation, useQueryClient } from "@tanstack/react-query";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { ApiError } from "@/api/ApiError";
-import { Chip, ChipRow, ConfirmSheet, TextField, type Option } from "@/components/ui";
+import {
+  Chip,
+  ChipRow,
+  ConfirmSheet,
+  DiscardChangesSheet,
+  TextField,
+  type Option,
+} from "@/components/ui";
 import { useToast } from "@/context/ToastContext";
 import { useServerFieldErrors } from "@/hooks/useServerFieldErrors";
 
@@ -31,7 +38,7 @@ const MAX_REASON_LENGTH = 500;
 
 /**
  * Asks for the reason and sends `decision`; mount it to open it. It closes after a success, and
- * when another moderator decided first.
+ * when another moderator decided first. Dismissing it with a typed reason asks first.
  */
 export function ReasonSheet({ decision, onClose }: ReasonSheetProps): ReactElement {
   const { successText, defaultReason = "", suggestions, send, ...sheetProps } = decision;
@@ -39,6 +46,8 @@ export function ReasonSheet({ decision, onClose }: ReasonSheetProps): ReactEleme
   const { showToast } = useToast();
   const queryClient = useQueryClient();
   const form = useForm({ defaultValues: { reason: defaultReason } });
+  const { isDirty } = form.formState;
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const showFieldErrors = useServerFieldErrors(form);
   const mutation = useMutation({
     mutationFn: send,
@@ -55,12 +64,22 @@ export function ReasonSheet({ decision, onClose }: ReasonSheetProps): ReactEleme
     },
   });
 
+  if (isConfirmingDiscard) {
+    return (
+      <DiscardChangesSheet
+        isOpen
+        onDiscard={onClose}
+        onKeepEditing={() => setIsConfirmingDiscard(false)}
+      />
+    );
+  }
+
   return (
     <ConfirmSheet
       {...sheetProps}
       isOpen
       isBusy={mutation.isPending}
-      onClose={onClose}
+      onClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose}
       onConfirm={form.handleSubmit((body) => mutation.mutate(body))}
     >
       {suggestions && (

@@ -14,6 +14,7 @@ export {
 } from "./form/ChoiceFields";
 export { CityField } from "./form/CityField";
 export { DateField, TimeField } from "./form/DateTimeFields";
+export { DiscardChangesSheet } from "./form/DiscardChangesSheet";
 export { FieldError, FieldFrame } from "./form/Field";
 export { FormBody } from "./form/FormBody";
 export { PhotoField, PhotosField } from "./form/PhotoFields";

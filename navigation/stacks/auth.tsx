@@ -1,4 +1,5 @@
 import { Stack } from "@/navigation/Stack";
+import { GuidelinesScreen } from "@/screens/account/GuidelinesScreen";
 import { ApplicationScreen } from "@/screens/auth/ApplicationScreen";
 import { CreateAccountScreen } from "@/screens/auth/CreateAccountScreen";
 import { ForgotPasswordScreen } from "@/screens/auth/ForgotPasswordScreen";
@@ -26,6 +27,7 @@ export const authScreens = (
     <Stack.Screen name="SignIn" component={SignInScreen} />
     <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
     <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+    <Stack.Screen name="Guidelines" component={GuidelinesScreen} />
   </Stack.Group>
 );
 

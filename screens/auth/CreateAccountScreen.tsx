@@ -5,12 +5,12 @@ import { useTranslation } from "react-i18next";
 import { useRegisterAccount } from "@/api/generated/auth/auth";
 import { EmailField, NewPasswordField } from "@/components/auth/CredentialFields";
 import { FormIntro } from "@/components/auth/FormIntro";
-import { Button, FormBody, RadioField, Row, StackScreen, TextLink } from "@/components/ui";
+import { PolicyLinks } from "@/components/auth/PolicyLinks";
+import { Button, FormBody, RadioField, StackScreen } from "@/components/ui";
 import { useSession } from "@/context/SessionContext";
 import { useLanguage } from "@/hooks/useLanguage";
 import { useServerFieldErrors } from "@/hooks/useServerFieldErrors";
 import type { RootScreenProps } from "@/navigation/types";
-import { openPrivacyPolicy } from "@/utils/privacyPolicy";
 
 export function CreateAccountScreen({ route }: RootScreenProps<"CreateAccount">): ReactElement {
   const { t } = useTranslation();
@@ -75,12 +75,7 @@ export function CreateAccountScreen({ route }: RootScreenProps<"CreateAccount">)
           returnKeyType="go"
           onSubmitEditing={() => void submitForm()}
         />
-        <Row>
-          <TextLink
-            label={t("auth.createAccount.privacy")}
-            onPress={() => openPrivacyPolicy(language)}
-          />
-        </Row>
+        <PolicyLinks />
       </FormBody>
     </StackScreen>
   );

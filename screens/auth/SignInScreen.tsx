@@ -7,6 +7,7 @@ import { useLogIn } from "@/api/generated/auth/auth";
 import type { LoginBody } from "@/api/generated/model";
 import { EmailField } from "@/components/auth/CredentialFields";
 import { FormIntro } from "@/components/auth/FormIntro";
+import { PolicyLinks } from "@/components/auth/PolicyLinks";
 import { Button, FormBody, PasswordField, Row, StackScreen, TextLink } from "@/components/ui";
 import { useSession } from "@/context/SessionContext";
 import { useServerFieldErrors } from "@/hooks/useServerFieldErrors";
@@ -65,6 +66,7 @@ export function SignInScreen({ navigation }: RootScreenProps<"SignIn">): ReactEl
             }
           />
         </Row>
+        <PolicyLinks />
       </FormBody>
     </StackScreen>
   );
