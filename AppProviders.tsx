@@ -1,3 +1,4 @@
+import { hide as hideSplashScreen } from "expo-splash-screen";
 import { type PropsWithChildren, type ReactElement, useLayoutEffect } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -25,6 +26,7 @@ export function AppProviders({
   }, [services.apiUrl]);
 
   function handleRenderError(error: unknown): void {
+    hideSplashScreen();
     services.crashReporter.recordError(error);
     // Cached data that caused the error would cause it again after each restart.
     void clearPersistedQueries();

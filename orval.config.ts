@@ -12,7 +12,11 @@ export default defineConfig({
       clean: true,
       override: {
         mutator: { path: "api/client.ts", name: "sendRequest" },
-        query: { useInfinite: true, useInfiniteQueryParam: "cursor" },
+        query: {
+          useInfinite: true,
+          useInfiniteQueryParam: "cursor",
+          queryOptions: { path: "api/useScreenQueryOptions.ts", name: "useScreenQueryOptions" },
+        },
       },
     },
   },

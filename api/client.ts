@@ -4,7 +4,7 @@ import { type AxiosRequestConfig, create, HttpStatusCode, isAxiosError, isCancel
 import { ApiError, toApiError } from "@/api/ApiError";
 import { clearSession, getSession } from "@/api/sessionStore";
 
-const REQUEST_TIMEOUT_MS = 15_000;
+export const REQUEST_TIMEOUT_MS = 15_000;
 
 export const httpClient = create({
   timeout: REQUEST_TIMEOUT_MS,

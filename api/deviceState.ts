@@ -10,8 +10,9 @@ export function trackDeviceState(): void {
     NetInfo.addEventListener(({ isConnected }) => setOnline(isConnected !== false)),
   );
   focusManager.setEventListener((setFocused) => {
+    // iOS is "inactive" under a system dialog or Control Centre, where the socket stays open.
     const subscription = AppState.addEventListener("change", (state) =>
-      setFocused(state === "active"),
+      setFocused(state !== "background"),
     );
     return () => subscription.remove();
   });

@@ -1,30 +1,14 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
-import type {
-  PersistedClient,
-  PersistQueryClientOptions,
-} from "@tanstack/react-query-persist-client";
+import type { PersistQueryClientOptions } from "@tanstack/react-query-persist-client";
 import Constants from "expo-constants";
 import { Image } from "expo-image";
 
 import type { Me } from "@/api/generated/model";
+import { serializeCache } from "@/api/serializeCache";
 
 const STORAGE_KEY = "queryCache";
 const MAX_AGE_MS = 30 * 24 * 60 * 60 * 1000;
-// Android's AsyncStorage cannot read a value above 2 MB.
-const MAX_PERSISTED_QUERIES = 200;
-
-/** Keep the most recently fetched queries, without the error of a failed refetch. */
-function serializeCache(client: PersistedClient): string {
-  const queries = [...client.clientState.queries]
-    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
-    .slice(0, MAX_PERSISTED_QUERIES)
-    .map((query) => ({
-      ...query,
-      state: { ...query.state, status: "success", error: null, fetchFailureReason: null },
-    }));
-  return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
-}
 
 interface CachePersistence {
   options: Omit<PersistQueryClientOptions, "queryClient">;

@@ -1,5 +1,6 @@
 import type { QueryKey } from "@tanstack/react-query";
 
+import { parseQueryKey } from "@/api/parseQueryKey";
 import type { Topic } from "@/services/LiveUpdates";
 
 /** The API paths that each topic affects. A broad topic excludes paths, so a new one is included. */
@@ -14,6 +15,6 @@ const PATH_PATTERNS: Record<Topic, RegExp> = {
 
 /** Return whether a change of `topics` makes the generated query with `queryKey` stale. */
 export function isQueryAffected(queryKey: QueryKey, topics: Topic[]): boolean {
-  const path = String(queryKey[0] === "infinite" ? queryKey[1] : queryKey[0]);
+  const { path } = parseQueryKey(queryKey);
   return topics.some((topic) => PATH_PATTERNS[topic].test(path));
 }

@@ -2,12 +2,14 @@ import { Fraunces_600SemiBold } from "@expo-google-fonts/fraunces/600SemiBold";
 import Ionicons from "@expo/vector-icons/Ionicons";
 import { useFonts } from "expo-font";
 import { StatusBar } from "expo-status-bar";
+import { setBackgroundColorAsync } from "expo-system-ui";
 import { createContext, use, useEffect, useMemo, type ReactElement, type ReactNode } from "react";
 import { useColorScheme } from "react-native";
 import { PaperProvider } from "react-native-paper";
 
 import { createPaperTheme } from "@/constants/libraryThemes";
 import { darkTheme, lightTheme, SERIF_FONT_FAMILY } from "@/constants/theme";
+import { useServices } from "@/context/ServicesContext";
 import { useStoredChoice } from "@/hooks/useStoredChoice";
 import { ActiveThemeContext } from "@/hooks/useTheme";
 import i18n, { getDeviceLanguage, LANGUAGES } from "@/locales/i18n";
@@ -40,6 +42,7 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactEleme
   );
   const [language, setLanguage] = useStoredChoice("language", LANGUAGE_PREFERENCES, "system");
   const systemScheme = useColorScheme();
+  const { setColorScheme } = useServices();
 
   const theme =
     (appearance === "system" ? systemScheme : appearance) === "dark" ? darkTheme : lightTheme;
@@ -54,6 +57,15 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactEleme
       void i18n.changeLanguage(language === "system" ? getDeviceLanguage() : language);
     }
   }, [language]);
+
+  useEffect(() => {
+    if (appearance) {
+      setColorScheme(appearance === "system" ? "auto" : appearance);
+    }
+  }, [appearance, setColorScheme]);
+
+  // The root view shows behind screen transitions and the keyboard's rounded corners.
+  useEffect(() => void setBackgroundColorAsync(theme.colors.background), [theme]);
 
   if (!preferences || !(areFontsLoaded || fontError)) {
     return null;

@@ -1,11 +1,13 @@
 import Constants from "expo-constants";
-import { Platform } from "react-native";
+import { Appearance, Platform } from "react-native";
 
 import { NativeDateTimePicker } from "@/components/platform/NativeDateTimePicker";
 import { BrowserDateTimePicker } from "@/dev/services/BrowserDateTimePicker";
+import { browserScreenReader, setDocumentColorScheme } from "@/dev/services/browserDisplay";
 import { downloadFile, readUploadPart } from "@/dev/services/browserFiles";
 import { FakePushGateway } from "@/dev/services/FakePushGateway";
 import { createUploadPart, shareFile } from "@/services/deviceFiles";
+import { deviceScreenReader } from "@/services/deviceScreenReader";
 import { noOpCrashReporter } from "@/services/noOpCrashReporter";
 import type { Services } from "@/services/Services";
 import { createSocketLiveUpdates } from "@/services/socketLiveUpdates";
@@ -28,6 +30,8 @@ export function createDevServices(): Services {
     liveUpdates,
     pushGateway: new FakePushGateway(createSocketPushGateway(liveUpdates), console.info),
     crashReporter: noOpCrashReporter,
+    screenReader: isBrowser ? browserScreenReader : deviceScreenReader,
+    setColorScheme: isBrowser ? setDocumentColorScheme : Appearance.setColorScheme,
     DateTimePicker: isBrowser ? BrowserDateTimePicker : NativeDateTimePicker,
     shareFile: isBrowser ? downloadFile : shareFile,
     createUploadPart: isBrowser ? readUploadPart : createUploadPart,

@@ -59,6 +59,12 @@ it("uploads nothing when the user cancels", async () => {
   expect(server.getRequests(uploadImage)).toEqual([]);
 });
 
+it("explains a photo that the library cannot open", async () => {
+  jest.mocked(launchImageLibraryAsync).mockRejectedValue(new Error("Cannot load the asset"));
+  await pressButton("Pick");
+  expect(await screen.findByText(/^Couldn't open this photo/)).toBeOnTheScreen();
+});
+
 it("reports a denied permission without opening the library", async () => {
   denyPhotoPermission();
   await pressButton("Pick");

@@ -2,10 +2,12 @@ import { useMutation } from "@tanstack/react-query";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from "expo-image-picker";
 import { useState } from "react";
+import { useTranslation } from "react-i18next";
 
 import type { Image } from "@/api/generated/model";
-import { uploadImage } from "@/api/generated/uploads/uploads";
+import { uploadWithProgress } from "@/api/uploadWithProgress";
 import { useServices } from "@/context/ServicesContext";
+import { useToast } from "@/context/ToastContext";
 
 const MAX_DIMENSION_PX = 2048;
 const JPEG_QUALITY = 0.8;
@@ -26,13 +28,19 @@ interface PhotoUpload {
 
 async function resizePhoto(uri: string): Promise<string> {
   const bounds = { maxWidth: MAX_DIMENSION_PX, maxHeight: MAX_DIMENSION_PX };
-  const image = await ImageManipulator.manipulate(uri, bounds).renderAsync();
+  const context = ImageManipulator.manipulate(uri, bounds);
+  const image = await context.renderAsync();
   const file = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  // Each holds a native bitmap of up to 16 MB until the garbage collector runs.
+  context.release();
+  image.release();
   return file.uri;
 }
 
 /** Pick a photo from the library, resize it and upload it. A failure shows the toast. */
 export function usePhotoUpload(): PhotoUpload {
+  const { t } = useTranslation();
+  const { showToast } = useToast();
   const { createUploadPart } = useServices();
   const [progress, setProgress] = useState(0);
   const [isPermissionDenied, setIsPermissionDenied] = useState(false);
@@ -40,10 +48,7 @@ export function usePhotoUpload(): PhotoUpload {
     mutationFn: async (uri: string) => {
       setProgress(0);
       const file = await createUploadPart(await resizePhoto(uri));
-      return uploadImage(
-        { file },
-        { onUploadProgress: (event) => setProgress(event.progress ?? 0) },
-      );
+      return uploadWithProgress(file, setProgress);
     },
   });
 
@@ -55,8 +60,10 @@ export function usePhotoUpload(): PhotoUpload {
     const { granted } = await requestMediaLibraryPermissionsAsync();
     setIsPermissionDenied(!granted);
     if (!granted) return null;
-    const { assets } = await launchImageLibraryAsync({ mediaTypes: "images" });
-    return uploadPhoto(assets?.[0]?.uri);
+    // The picker rejects a photo that it cannot download from the phone's cloud library.
+    const result = await launchImageLibraryAsync({ mediaTypes: "images" }).catch(() => null);
+    if (!result) showToast(t("common.photos.unavailable"), "error");
+    return uploadPhoto(result?.assets?.[0]?.uri);
   }
 
   return {

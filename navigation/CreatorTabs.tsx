@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { useGetCalendar } from "@/api/generated/briefs/briefs";
 import { useGetInvitationCount } from "@/api/generated/invitations/invitations";
+import { renderScreenLayout } from "@/navigation/screenLayout";
 import { getTabOptions, useTabBarOptions } from "@/navigation/tabOptions";
 import type { CreatorTabParamList } from "@/navigation/types";
 import { CalendarScreen } from "@/screens/creator/CalendarScreen";
@@ -19,9 +20,9 @@ export function CreatorTabs(): ReactElement {
   const tabBarOptions = useTabBarOptions();
   const invitationCount = useGetInvitationCount().data?.count;
   // Keeps the calendar and its briefs cached for offline use, even if its tab is never opened.
-  useGetCalendar(undefined, { query: { notifyOnChangeProps: [] } });
+  useGetCalendar(undefined, { query: { subscribed: true, notifyOnChangeProps: [] } });
   return (
-    <Tab.Navigator screenOptions={tabBarOptions}>
+    <Tab.Navigator screenOptions={tabBarOptions} screenLayout={renderScreenLayout}>
       <Tab.Screen
         name="Feed"
         component={FeedScreen}

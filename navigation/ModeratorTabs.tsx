@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useTabCounts } from "@/components/moderation/queueCounts";
+import { renderScreenLayout } from "@/navigation/screenLayout";
 import { getTabOptions, useTabBarOptions } from "@/navigation/tabOptions";
 import type { ModeratorTabParamList } from "@/navigation/types";
 import { MatchingScreen } from "@/screens/moderator/MatchingScreen";
@@ -18,7 +19,7 @@ export function ModeratorTabs(): ReactElement {
   const tabBarOptions = useTabBarOptions();
   const counts = useTabCounts();
   return (
-    <Tab.Navigator screenOptions={tabBarOptions}>
+    <Tab.Navigator screenOptions={tabBarOptions} screenLayout={renderScreenLayout}>
       <Tab.Screen
         name="Verification"
         component={VerificationQueueScreen}

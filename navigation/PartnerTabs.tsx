@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { useUnreadCount } from "@/hooks/useUnreadCount";
 import { NewExperienceButton } from "@/navigation/NewExperienceButton";
+import { renderScreenLayout } from "@/navigation/screenLayout";
 import { getTabOptions, useTabBarOptions } from "@/navigation/tabOptions";
 import type { PartnerTabParamList } from "@/navigation/types";
 import { PartnerActivityScreen } from "@/screens/account/ActivityScreen";
@@ -18,7 +19,7 @@ export function PartnerTabs(): ReactElement {
   const tabBarOptions = useTabBarOptions();
   const unreadCount = useUnreadCount();
   return (
-    <Tab.Navigator screenOptions={tabBarOptions}>
+    <Tab.Navigator screenOptions={tabBarOptions} screenLayout={renderScreenLayout}>
       <Tab.Screen
         name="Dashboard"
         component={DashboardScreen}

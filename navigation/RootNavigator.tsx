@@ -1,7 +1,8 @@
 import { NavigationContainer } from "@react-navigation/native";
+import { hide as hideSplashScreen } from "expo-splash-screen";
 import { useMemo, type ReactElement } from "react";
-import { Portal } from "react-native-paper";
 
+import { OverlayHost } from "@/components/ui/Overlay";
 import { createNavigationTheme } from "@/constants/libraryThemes";
 import { useSession } from "@/context/SessionContext";
 import { useAccountLanguageSync } from "@/hooks/useAccountLanguageSync";
@@ -11,6 +12,7 @@ import { ModeratorTabs } from "@/navigation/ModeratorTabs";
 import { navigationRef } from "@/navigation/navigationRef";
 import { getNavigatorKind, type NavigatorKind } from "@/navigation/navigatorKind";
 import { PartnerTabs } from "@/navigation/PartnerTabs";
+import { renderScreenLayout } from "@/navigation/screenLayout";
 import { Stack } from "@/navigation/Stack";
 import { accountScreens } from "@/navigation/stacks/account";
 import { activityScreens } from "@/navigation/stacks/activity";
@@ -82,14 +84,19 @@ export function RootNavigator(): ReactElement {
 
   return (
     // The key discards the history when the role or status changes.
-    <NavigationContainer key={navigatorKind} ref={navigationRef} theme={navigationTheme}>
-      <Portal.Host>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <NavigationContainer
+      key={navigatorKind}
+      ref={navigationRef}
+      theme={navigationTheme}
+      onReady={hideSplashScreen}
+    >
+      <OverlayHost>
+        <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
           {SCREENS[navigatorKind]}
           {user && accountScreens}
           {user && helpScreens}
         </Stack.Navigator>
-      </Portal.Host>
+      </OverlayHost>
     </NavigationContainer>
   );
 }

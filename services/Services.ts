@@ -1,4 +1,5 @@
 import type { ComponentType } from "react";
+import type { HostInstance } from "react-native";
 
 import type { Me } from "@/api/generated/model";
 import type { LiveUpdates } from "@/services/LiveUpdates";
@@ -27,12 +28,21 @@ export interface TextFile {
   content: string;
 }
 
+export interface ScreenReader {
+  /** Speak `text` after the current speech. */
+  announce(text: string): void;
+  moveFocus(view: HostInstance): void;
+}
+
 /** What the entry point hands to the app. */
 export interface Services {
   apiUrl: string;
   crashReporter: CrashReporter;
   liveUpdates: LiveUpdates;
   pushGateway: PushGateway;
+  screenReader: ScreenReader;
+  /** Set the appearance of native dialogs, pickers and bars. `auto` follows the system. */
+  setColorScheme(colorScheme: "light" | "dark" | "auto"): void;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   shareFile(file: TextFile): Promise<void>;
   /** Return the multipart value that uploads the local JPEG file at `uri`. */

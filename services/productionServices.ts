@@ -1,6 +1,9 @@
+import { Appearance } from "react-native";
+
 import { NativeDateTimePicker } from "@/components/platform/NativeDateTimePicker";
 import { createCrashlyticsReporter } from "@/services/crashlyticsReporter";
 import { createUploadPart, shareFile } from "@/services/deviceFiles";
+import { deviceScreenReader } from "@/services/deviceScreenReader";
 import type { Services } from "@/services/Services";
 import { createSocketLiveUpdates } from "@/services/socketLiveUpdates";
 import { createSocketPushGateway } from "@/services/socketPushGateway";
@@ -15,6 +18,8 @@ export function createProductionServices(): Services {
     apiUrl,
     liveUpdates,
     pushGateway: createSocketPushGateway(liveUpdates),
+    screenReader: deviceScreenReader,
+    setColorScheme: Appearance.setColorScheme,
     DateTimePicker: NativeDateTimePicker,
     shareFile,
     createUploadPart,

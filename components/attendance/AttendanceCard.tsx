@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { memo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import {
@@ -23,7 +23,7 @@ interface AttendanceCardProps {
 }
 
 /** One attendee's attendance and deliverable. Each choice is saved as it is made. */
-export function AttendanceCard({
+export const AttendanceCard = memo(function AttendanceCard({
   attendee,
   experienceId,
   timeZone,
@@ -88,4 +88,4 @@ export function AttendanceCard({
       />
     </Card>
   );
-}
+});

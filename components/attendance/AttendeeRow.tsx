@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { memo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -23,7 +23,11 @@ interface AttendeeRowProps {
 }
 
 /** One line of the guest list, with its one-tap presence and its undo. */
-export function AttendeeRow({ attendee, experienceId, timeZone }: AttendeeRowProps): ReactElement {
+export const AttendeeRow = memo(function AttendeeRow({
+  attendee,
+  experienceId,
+  timeZone,
+}: AttendeeRowProps): ReactElement {
   const { t } = useTranslation();
   const mutation = { onSuccess: useAwaitedRefetch(getListAttendeesQueryKey(experienceId)) };
   const markPresent = useMarkPresent({ mutation });
@@ -80,6 +84,6 @@ export function AttendeeRow({ attendee, experienceId, timeZone }: AttendeeRowPro
       />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({ card: { padding: spacing.md } });

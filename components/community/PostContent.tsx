@@ -1,5 +1,6 @@
+import { useRecyclingState } from "@shopify/flash-list";
 import type { TFunction } from "i18next";
-import { useState, type ReactElement, type ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -24,7 +25,7 @@ interface PostContentProps {
 /** A post's author, text and photo, to be placed in a `Card`. */
 export function PostContent({ post, trailing }: PostContentProps): ReactElement {
   const { t } = useTranslation();
-  const [viewerIndex, setViewerIndex] = useState<number | null>(null);
+  const [viewerIndex, setViewerIndex] = useRecyclingState<number | null>(null, [post.photo?.id]);
   const name = getAuthorName(post, t);
 
   return (

@@ -1,4 +1,5 @@
-import { Children, useState, type ReactElement, type ReactNode } from "react";
+import { useRecyclingState } from "@shopify/flash-list";
+import { Children, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Linking, StyleSheet, View } from "react-native";
 
@@ -70,7 +71,7 @@ export function StoryTiles({
 }: StoryTilesProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [viewerIndex, setViewerIndex] = useState<number | null>(null);
+  const [viewerIndex, setViewerIndex] = useRecyclingState<number | null>(null, [stories[0]?.id]);
   const images = stories.flatMap((story) => story.image ?? []);
   const hasReviewTile = Boolean(reviewUrl) && stories.length < COLUMN_COUNT;
   const tileCount = stories.length + Number(hasReviewTile) + Children.toArray(children).length;

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { excludeCreator, inviteCreator } from "@/api/generated/matching/matching";
@@ -31,7 +31,7 @@ interface MatchingCreatorCardProps {
   onDecide: (decision: Decision) => void;
 }
 
-export function MatchingCreatorCard({
+export const MatchingCreatorCard = memo(function MatchingCreatorCard({
   experienceId,
   creator,
   onDecide,
@@ -91,4 +91,4 @@ export function MatchingCreatorCard({
       {isNarrow && actions}
     </Card>
   );
-}
+});

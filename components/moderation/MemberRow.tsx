@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { MemberSummary, UserStatus } from "@/api/generated/model";
@@ -26,7 +26,11 @@ export function MemberStatusTag({ status }: { status: UserStatus }): ReactElemen
 }
 
 /** A member's card, which opens their account. */
-export function MemberRow({ member }: { member: MemberSummary }): ReactElement {
+export const MemberRow = memo(function MemberRow({
+  member,
+}: {
+  member: MemberSummary;
+}): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const name = getMemberName(member);
@@ -47,4 +51,4 @@ export function MemberRow({ member }: { member: MemberSummary }): ReactElement {
       </Row>
     </Card>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -11,7 +11,11 @@ import { radii } from "@/constants/theme";
 import { useFormatters } from "@/hooks/useFormatters";
 import { useIsNarrowScreen } from "@/hooks/useIsNarrowScreen";
 
-export function DashboardCard({ experience }: { experience: DashboardExperience }): ReactElement {
+export const DashboardCard = memo(function DashboardCard({
+  experience,
+}: {
+  experience: DashboardExperience;
+}): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const navigation = useNavigation();
@@ -44,7 +48,7 @@ export function DashboardCard({ experience }: { experience: DashboardExperience 
       {!isDraft && experience.state !== "cancelled" && <ExperienceCounts experience={experience} />}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   date: { flexShrink: 1 },

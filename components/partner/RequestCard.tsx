@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { Image, PartnerRequest, RequestAction } from "@/api/generated/model";
@@ -22,7 +22,7 @@ interface RequestCardProps {
   request: PartnerRequest;
   /** The action on this request that is being sent. */
   pendingAction: RequestAction | undefined;
-  onAction: (action: RequestAction) => void;
+  onAction: (request: PartnerRequest, action: RequestAction) => void;
   onOpenPhotos: (photos: Image[]) => void;
 }
 
@@ -68,7 +68,7 @@ function RequestTags({ request }: { request: PartnerRequest }): ReactElement | n
   );
 }
 
-export function RequestCard({
+export const RequestCard = memo(function RequestCard({
   request,
   pendingAction,
   onAction,
@@ -122,11 +122,11 @@ export function RequestCard({
               size="medium"
               isBusy={pendingAction === action}
               isDisabled={pendingAction !== undefined && pendingAction !== action}
-              onPress={() => onAction(action)}
+              onPress={() => onAction(request, action)}
             />
           ))}
         </ButtonRow>
       )}
     </Card>
   );
-}
+});

@@ -1,10 +1,10 @@
 import type { PropsWithChildren, ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, Pressable, View } from "react-native";
-
+import { Pressable, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Button } from "@/components/ui";
+import { Overlay } from "@/components/ui/Overlay";
 import { radii, spacing } from "@/constants/theme";
 import { createThemedStyles } from "@/hooks/useTheme";
 
@@ -13,7 +13,7 @@ interface PickerSheetProps {
   onDismiss: () => void;
 }
 
-/** Frame an inline picker. It is a native modal, so that it also opens above a bottom sheet. */
+/** Frame an inline picker. It has no drag gesture, which would compete with the picker's. */
 export function PickerSheet({
   onConfirm,
   onDismiss,
@@ -24,7 +24,7 @@ export function PickerSheet({
   const insets = useSafeAreaInsets();
 
   return (
-    <Modal transparent animationType="fade" onRequestClose={onDismiss}>
+    <Overlay label={t("common.form.choose")} onClose={onDismiss}>
       <View style={styles.scrim}>
         <Pressable
           role="button"
@@ -37,7 +37,7 @@ export function PickerSheet({
           <Button label={t("common.actions.done")} onPress={onConfirm} />
         </View>
       </View>
-    </Modal>
+    </Overlay>
   );
 }
 

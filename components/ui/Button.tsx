@@ -1,10 +1,20 @@
 import { Children, type ReactElement, type ReactNode } from "react";
-import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import {
+  ActivityIndicator,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
+import { TouchableRipple } from "react-native-paper";
+import Animated from "react-native-reanimated";
 
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Layout";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
+import { usePressSpring } from "@/components/ui/usePressSpring";
 import { radii, sizes, spacing, type ColorName } from "@/constants/theme";
 import { useTheme } from "@/hooks/useTheme";
 
@@ -23,6 +33,8 @@ const VARIANT_COLORS = {
   text: { label: "accent" },
   dangerText: { label: "error" },
 } satisfies Record<string, ButtonColors>;
+
+const MIN_ROW_CELL_WIDTH = 120;
 
 export interface ButtonProps {
   label: string;
@@ -49,6 +61,7 @@ function getButtonColors(variantColors: ButtonColors, isDisabled: boolean): Butt
   };
 }
 
+/** Built on Paper's ripple, because Paper's `Button` cuts its label to one line and has no busy state. */
 export function Button({
   label,
   onPress,
@@ -61,6 +74,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
+  const { pressStyle, pressHandlers } = usePressSpring();
   const buttonColors = getButtonColors(VARIANT_COLORS[variant], isDisabled);
   const colorStyle = {
     backgroundColor: colors[buttonColors.fill ?? "transparent"],
@@ -68,32 +82,43 @@ export function Button({
   };
 
   return (
-    <Touchable
-      aria-label={accessibilityLabel ?? label}
-      aria-busy={isBusy}
-      disabled={isDisabled || isBusy}
-      onPress={() => onPress()}
-      style={[styles.button, styles[size], colorStyle, style]}
-    >
-      {isBusy && <ActivityIndicator aria-hidden color={colors[buttonColors.label]} />}
-      {icon && !isBusy && <Icon name={icon} size={18} color={buttonColors.label} />}
-      <Text
-        variant={size === "large" ? "button" : "bodyStrong"}
-        color={buttonColors.label}
-        align="center"
-        style={styles.label}
+    <Animated.View style={[style, pressStyle]}>
+      <TouchableRipple
+        {...pressHandlers}
+        borderless
+        role="button"
+        aria-label={accessibilityLabel ?? label}
+        aria-busy={isBusy}
+        disabled={isDisabled || isBusy}
+        onPress={() => onPress()}
+        style={[styles.button, styles[size], colorStyle]}
       >
-        {label}
-      </Text>
-    </Touchable>
+        <Row gap="sm" justify="center">
+          {isBusy && <ActivityIndicator aria-hidden color={colors[buttonColors.label]} />}
+          {icon && !isBusy && <Icon name={icon} size={18} color={buttonColors.label} />}
+          <Text
+            variant={size === "large" ? "button" : "bodyStrong"}
+            color={buttonColors.label}
+            align="center"
+            style={styles.label}
+          >
+            {label}
+          </Text>
+        </Row>
+      </TouchableRipple>
+    </Animated.View>
   );
 }
 
-/** Buttons of equal width side by side. They stack when the screen is too narrow. */
+/** Buttons of equal width side by side. They stack when their labels would not fit. */
 export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
+  const cellStyle = [
+    styles.rowCell,
+    { flexBasis: MIN_ROW_CELL_WIDTH * useWindowDimensions().fontScale },
+  ];
   return (
     <Row gap="sm" align="stretch" isWrapping>
-      {Children.map(children, (child) => child && <View style={styles.rowCell}>{child}</View>)}
+      {Children.map(children, (child) => child && <View style={cellStyle}>{child}</View>)}
     </Row>
   );
 }
@@ -115,10 +140,7 @@ export function TextLink({
 
 const styles = StyleSheet.create({
   button: {
-    flexDirection: "row",
-    alignItems: "center",
     justifyContent: "center",
-    gap: spacing.sm,
     paddingVertical: spacing.xs,
     borderRadius: radii.pill,
     borderWidth: 1,
@@ -126,7 +148,7 @@ const styles = StyleSheet.create({
   large: { minHeight: sizes.button, paddingHorizontal: spacing.xl },
   medium: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg },
   label: { flexShrink: 1 },
-  rowCell: { flexGrow: 1, flexBasis: 120, justifyContent: "center" },
+  rowCell: { flexGrow: 1, flexShrink: 1, justifyContent: "center" },
   // The negative margin keeps a 44-point touch target out of the surrounding layout.
   link: {
     minHeight: sizes.touchTarget,

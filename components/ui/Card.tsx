@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { Card as PaperCard } from "react-native-paper";
 
 import { Icon } from "@/components/ui/Icon";
 import { Column, Row } from "@/components/ui/Layout";
@@ -16,6 +17,7 @@ interface CardProps {
   /** Makes the whole card one button. Such a card must not contain other controls. */
   onPress?: () => void;
   accessibilityLabel?: string;
+  /** Padding and borders. */
   style?: StyleProp<ViewStyle>;
   testID?: string;
 }
@@ -24,21 +26,24 @@ export function Card({
   variant = "surface",
   isPadded = true,
   onPress,
+  accessibilityLabel,
   style,
   ...viewProps
 }: CardProps): ReactElement {
   const { colors } = useTheme();
-  const cardStyle = [
-    styles.card,
-    variant === "ticket" && styles.ticket,
-    isPadded && styles.padded,
-    { backgroundColor: colors[variant] },
-    style,
-  ];
+  const shape = { borderRadius: variant === "ticket" ? radii.sheet : radii.card };
+  const card = (
+    <PaperCard mode="contained" style={[shape, { backgroundColor: colors[variant] }]}>
+      <View {...viewProps} style={[shape, styles.content, isPadded && styles.padded, style]} />
+    </PaperCard>
+  );
+  // The `onPress` of Paper's card has no accessible role or name.
   return onPress ? (
-    <Touchable {...viewProps} onPress={() => onPress()} style={cardStyle} />
+    <Touchable accessibilityLabel={accessibilityLabel} onPress={() => onPress()}>
+      {card}
+    </Touchable>
   ) : (
-    <View {...viewProps} style={cardStyle} />
+    card
   );
 }
 
@@ -90,7 +95,6 @@ export function BrandCard({
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: radii.card, overflow: "hidden" },
-  ticket: { borderRadius: radii.sheet },
+  content: { overflow: "hidden" },
   padded: { padding: spacing.lg, gap: spacing.md },
 });

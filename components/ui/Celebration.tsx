@@ -1,7 +1,7 @@
 import { StatusBar } from "expo-status-bar";
 import { useEffect, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, ScrollView, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -13,7 +13,9 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Button } from "@/components/ui/Button";
 import { Icon, type IconName } from "@/components/ui/Icon";
+import { InitialFocus } from "@/components/ui/InitialFocus";
 import { Column } from "@/components/ui/Layout";
+import { Overlay } from "@/components/ui/Overlay";
 import type { Action } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
 import { radii, spacing } from "@/constants/theme";
@@ -82,27 +84,23 @@ export function Celebration({
   icon = "checkmark",
   action,
   children,
-}: CelebrationProps): ReactElement {
+}: CelebrationProps): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const insetStyle = { paddingTop: insets.top, paddingBottom: insets.bottom + spacing.lg };
+  if (!isOpen) return null;
   return (
-    <Modal
-      visible={isOpen}
-      aria-label={title}
-      animationType="fade"
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} onClose={onClose}>
       <StatusBar style="light" />
       <ScrollView style={styles.screen} contentContainerStyle={[styles.content, insetStyle]}>
         <Column justify="center" style={styles.body}>
           <Burst icon={icon} />
-          <Text variant="display" role="heading" color="onBrand" align="center">
-            {title}
-          </Text>
+          <InitialFocus role="heading">
+            <Text variant="display" color="onBrand" align="center">
+              {title}
+            </Text>
+          </InitialFocus>
           {message ? (
             <Text color="onBrandSecondary" align="center">
               {message}
@@ -117,7 +115,7 @@ export function Celebration({
           onPress={onClose}
         />
       </ScrollView>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -1,10 +1,21 @@
 import type { ReactElement, ReactNode } from "react";
-import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
+import { TouchableRipple } from "react-native-paper";
+import Animated from "react-native-reanimated";
 
 import { Icon, type IconName } from "@/components/ui/Icon";
+import { Row } from "@/components/ui/Layout";
 import { Text } from "@/components/ui/Text";
-import { Touchable } from "@/components/ui/Touchable";
+import { usePressSpring } from "@/components/ui/usePressSpring";
 import { opacities, radii, sizes, spacing } from "@/constants/theme";
+import { useIsNarrowScreen } from "@/hooks/useIsNarrowScreen";
 import { useTheme } from "@/hooks/useTheme";
 import { playSelectionHaptic } from "@/utils/haptics";
 
@@ -20,12 +31,17 @@ interface ChipProps {
   isSelected?: boolean;
   isDisabled?: boolean;
   icon?: IconName;
-  /** Shares one line equally with its siblings. For short labels, such as weekdays. */
+  /** For a short label, such as a weekday, in a compact `ChipGroup`. */
   isCompact?: boolean;
   role?: "button" | "radio" | "checkbox";
   style?: StyleProp<ViewStyle>;
 }
 
+const MIN_SEGMENT_WIDTH = 76;
+// Compact chips keep their gap inside the touch target, so that seven fit on a 360-point screen.
+const COMPACT_INSET = 3;
+
+/** Built on Paper's ripple, because Paper's `Chip` has no checked state and cuts its label. */
 export function Chip({
   label,
   onPress,
@@ -37,43 +53,49 @@ export function Chip({
   style,
 }: ChipProps): ReactElement {
   const { colors } = useTheme();
+  const { pressStyle, pressHandlers } = usePressSpring();
+  const compactStyle = useIsNarrowScreen() ? styles.narrowCompactTarget : styles.compactTarget;
   const labelColor = isSelected ? "onInverse" : "text";
-  const pill = (
-    <View
-      style={[
-        styles.pill,
-        { backgroundColor: isSelected ? colors.inverse : colors.surfaceVariant },
-        isCompact && styles.compactPill,
-        isDisabled && styles.disabled,
-      ]}
-    >
+  const pillStyle = [
+    styles.pill,
+    { backgroundColor: isSelected ? colors.inverse : colors.surfaceVariant },
+    isCompact && styles.compactPill,
+    isDisabled && styles.disabled,
+  ];
+  const content = (
+    <Row justify="center" style={styles.content}>
       {icon && <Icon name={icon} size={15} color={labelColor} />}
       <Text variant="chip" color={labelColor} align="center" style={styles.label}>
         {label}
       </Text>
-    </View>
+    </Row>
   );
 
-  if (!onPress) {
-    return <View style={[styles.target, style]}>{pill}</View>;
-  }
   return (
-    <Touchable
-      role={role}
-      aria-label={label}
-      {...(role === "button"
-        ? { accessibilityState: { selected: isSelected } }
-        : { "aria-checked": isSelected })}
-      disabled={isDisabled}
-      onPress={() => {
-        playSelectionHaptic();
-        onPress();
-      }}
-      hitSlop={spacing.xs}
-      style={[styles.target, isCompact && styles.compactTarget, style]}
-    >
-      {pill}
-    </Touchable>
+    <Animated.View style={[styles.target, isCompact && compactStyle, style, pressStyle]}>
+      {onPress ? (
+        <TouchableRipple
+          {...pressHandlers}
+          {...(role === "button"
+            ? { accessibilityState: { selected: isSelected } }
+            : { "aria-checked": isSelected })}
+          borderless
+          role={role}
+          aria-label={label}
+          disabled={isDisabled}
+          hitSlop={spacing.xs}
+          onPress={() => {
+            playSelectionHaptic();
+            onPress();
+          }}
+          style={pillStyle}
+        >
+          {content}
+        </TouchableRipple>
+      ) : (
+        <View style={pillStyle}>{content}</View>
+      )}
+    </Animated.View>
   );
 }
 
@@ -93,8 +115,14 @@ export function ChipRow({ children }: { children: ReactNode }): ReactElement {
 }
 
 /** Chips that wrap onto further lines. */
-export function ChipGroup({ children }: { children: ReactNode }): ReactElement {
-  return <View style={styles.group}>{children}</View>;
+export function ChipGroup({
+  children,
+  isCompact = false,
+}: {
+  children: ReactNode;
+  isCompact?: boolean;
+}): ReactElement {
+  return <View style={[styles.group, isCompact && styles.compactGroup]}>{children}</View>;
 }
 
 interface ChipSelectProps<TValue> {
@@ -114,6 +142,10 @@ export function ChipSelect<TValue extends string | number>({
   layout = "scroll",
   isDisabled,
 }: ChipSelectProps<TValue>): ReactElement {
+  const segmentStyle = {
+    flexGrow: 1,
+    flexBasis: MIN_SEGMENT_WIDTH * useWindowDimensions().fontScale,
+  };
   const Container = layout === "scroll" ? ChipRow : ChipGroup;
   return (
     <Container>
@@ -125,7 +157,7 @@ export function ChipSelect<TValue extends string | number>({
           isSelected={option.value === value}
           isDisabled={isDisabled}
           onPress={() => onChange(option.value)}
-          style={layout === "fill" && styles.segment}
+          style={layout === "fill" && segmentStyle}
         />
       ))}
     </Container>
@@ -140,20 +172,19 @@ const styles = StyleSheet.create({
     justifyContent: "center",
   },
   pill: {
-    flexDirection: "row",
-    alignItems: "center",
     justifyContent: "center",
-    gap: 6,
     minHeight: sizes.chip,
     paddingHorizontal: 14,
     paddingVertical: spacing.xs,
     borderRadius: radii.pill,
   },
-  compactTarget: { flexGrow: 1, flexBasis: 32 },
+  content: { gap: 6 },
+  compactGroup: { columnGap: 0, marginHorizontal: -COMPACT_INSET },
+  compactTarget: { flex: 1, paddingHorizontal: COMPACT_INSET },
+  narrowCompactTarget: { width: "25%", paddingHorizontal: COMPACT_INSET },
   compactPill: { paddingHorizontal: 0 },
   label: { flexShrink: 1 },
   disabled: { opacity: opacities.disabled },
-  segment: { flexGrow: 1, flexBasis: 76 },
   row: {
     flexGrow: 0,
     flexShrink: 0,

@@ -1,9 +1,10 @@
 import type { ReactElement } from "react";
 import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
-import { Badge } from "react-native-paper";
+import { Badge, IconButton as PaperIconButton } from "react-native-paper";
+import Animated from "react-native-reanimated";
 
 import { Icon, type IconName } from "@/components/ui/Icon";
-import { Touchable } from "@/components/ui/Touchable";
+import { usePressSpring } from "@/components/ui/usePressSpring";
 import { radii, sizes, type ColorName } from "@/constants/theme";
 import { useTheme } from "@/hooks/useTheme";
 
@@ -16,6 +17,7 @@ const VARIANT_COLORS = {
 } satisfies Record<string, { icon: ColorName; fill: ColorName }>;
 
 const MAX_BADGE_COUNT = 99;
+const BADGE_SIZE = 18;
 
 interface IconButtonProps {
   icon: IconName;
@@ -23,6 +25,7 @@ interface IconButtonProps {
   label: string;
   onPress: () => void;
   variant?: keyof typeof VARIANT_COLORS;
+  /** Hidden from screen readers, so `label` must state it. */
   badgeCount?: number;
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -39,37 +42,44 @@ export function IconButton({
 }: IconButtonProps): ReactElement {
   const { colors } = useTheme();
   const variantColors = VARIANT_COLORS[variant];
+  const { pressStyle, pressHandlers } = usePressSpring();
+  const iconColor = isDisabled ? "inputOutline" : variantColors.icon;
   return (
-    <Touchable
-      aria-label={label}
-      disabled={isDisabled}
-      onPress={() => onPress()}
-      style={[styles.button, { backgroundColor: colors[variantColors.fill] }, style]}
-    >
-      <Icon
-        name={icon}
+    <Animated.View style={[styles.frame, style, pressStyle]}>
+      <PaperIconButton
+        {...pressHandlers}
+        icon={({ size }) => <Icon name={icon} size={size} color={iconColor} />}
         size={variant === "plain" ? 24 : 20}
-        color={isDisabled ? "inputOutline" : variantColors.icon}
+        accessibilityLabel={label}
+        disabled={isDisabled}
+        hitSlop={0}
+        onPress={() => onPress()}
+        style={[styles.frame, styles.button, { backgroundColor: colors[variantColors.fill] }]}
       />
       {badgeCount > 0 && (
         <Badge
-          size={18}
+          aria-hidden
+          size={BADGE_SIZE}
+          allowFontScaling={false}
           style={[styles.badge, { backgroundColor: colors.primary, color: colors.onPrimary }]}
         >
           {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
         </Badge>
       )}
-    </Touchable>
+    </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  button: {
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
-    borderRadius: radii.pill,
-    alignItems: "center",
-    justifyContent: "center",
+  frame: { width: sizes.touchTarget, height: sizes.touchTarget },
+  button: { margin: 0, borderRadius: radii.pill },
+  badge: {
+    position: "absolute",
+    top: -2,
+    right: -2,
+    fontSize: 11,
+    lineHeight: BADGE_SIZE,
+    fontWeight: "700",
+    pointerEvents: "none",
   },
-  badge: { position: "absolute", top: -2, right: -2, fontSize: 11, fontWeight: "700" },
 });

@@ -1,10 +1,9 @@
 import { StatusBar } from "expo-status-bar";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal } from "react-native";
+import { View } from "react-native";
 import {
   GestureDetector,
-  GestureHandlerRootView,
   usePanGesture,
   usePinchGesture,
   useSimultaneousGestures,
@@ -15,7 +14,9 @@ import { scheduleOnRN } from "react-native-worklets";
 
 import type { Image } from "@/api/generated/model";
 import { IconButton } from "@/components/ui/IconButton";
+import { InitialFocus } from "@/components/ui/InitialFocus";
 import { Row } from "@/components/ui/Layout";
+import { Overlay } from "@/components/ui/Overlay";
 import { RemoteImage } from "@/components/ui/RemoteImage";
 import { Text } from "@/components/ui/Text";
 import { spacing } from "@/constants/theme";
@@ -70,12 +71,9 @@ function ZoomableImage({ image, accessibilityLabel, onSwipe }: ZoomableImageProp
   return (
     <GestureDetector gesture={gesture}>
       <Animated.View style={[styles.fill, zoomStyle]}>
-        <RemoteImage
-          image={image}
-          contentFit="contain"
-          accessibilityLabel={accessibilityLabel}
-          style={styles.fill}
-        />
+        <InitialFocus role="img" aria-label={accessibilityLabel} style={styles.fill}>
+          <RemoteImage image={image} contentFit="contain" style={styles.fill} />
+        </InitialFocus>
       </Animated.View>
     </GestureDetector>
   );
@@ -106,15 +104,9 @@ function OpenImageViewer({
   }
 
   return (
-    <Modal
-      aria-label={positionText}
-      animationType="fade"
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-    >
+    <Overlay label={positionText} onClose={onClose}>
       <StatusBar style="light" />
-      <GestureHandlerRootView style={styles.fill}>
+      <View style={styles.fill}>
         {image && (
           <ZoomableImage
             key={image.id}
@@ -151,8 +143,8 @@ function OpenImageViewer({
             />
           </Row>
         )}
-      </GestureHandlerRootView>
-    </Modal>
+      </View>
+    </Overlay>
   );
 }
 

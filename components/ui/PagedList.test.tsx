@@ -1,5 +1,6 @@
 import { useInfiniteQuery } from "@tanstack/react-query";
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
+import { LayoutAnimation } from "react-native";
 
 import { ApiError } from "@/api/ApiError";
 import { EmptyState, PagedList, StackScreen, Text } from "@/components/ui";
@@ -71,6 +72,21 @@ it("keeps its rows when the next page fails, and loads that page on retry", asyn
 
   expect(await screen.findByText("second")).toBeOnTheScreen();
   expect(screen.getByText("first")).toBeOnTheScreen();
+});
+
+it("animates a row out when a refetch removes it", async () => {
+  const configureNext = jest.spyOn(LayoutAnimation, "configureNext");
+  fetchPage.mockResolvedValue(buildPage(["first", "second"]));
+  await renderScreen(ListScreen);
+  await screen.findByText("first");
+  expect(configureNext).not.toHaveBeenCalled();
+
+  fetchPage.mockResolvedValue(buildPage(["second"]));
+  await setAirplaneMode(true);
+  await setAirplaneMode(false);
+
+  await waitFor(() => expect(screen.queryByText("first")).toBeNull());
+  expect(configureNext).toHaveBeenCalledTimes(1);
 });
 
 it("keeps its rows under the banner while offline", async () => {

@@ -1,5 +1,5 @@
-import { FlashList } from "@shopify/flash-list";
-import { useMemo, type ReactElement, type ReactNode } from "react";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { useMemo, useRef, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
@@ -7,6 +7,7 @@ import Animated, { FadeIn } from "react-native-reanimated";
 import { Column } from "@/components/ui/Layout";
 import { Notice } from "@/components/ui/Notice";
 import { QueryFallback, type QueryState } from "@/components/ui/QueryView";
+import { useRowRemovalAnimation } from "@/components/ui/useRowRemovalAnimation";
 import { useScrollProps } from "@/components/ui/useScrollProps";
 import { spacing } from "@/constants/theme";
 import { useTheme } from "@/hooks/useTheme";
@@ -83,6 +84,8 @@ export function QueryList<TItem>({
   onRefresh = query.refetch,
 }: QueryListProps<TItem>): ReactElement {
   const scrollProps = useScrollProps(onRefresh);
+  const listRef = useRef<FlashListRef<TItem>>(null);
+  const visibleItems = useRowRemovalAnimation(listRef, items, getKey);
 
   function loadNextPage(): void {
     if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) {
@@ -93,7 +96,8 @@ export function QueryList<TItem>({
   return (
     <FlashList
       {...scrollProps}
-      data={items}
+      ref={listRef}
+      data={visibleItems}
       keyExtractor={(item) => String(getKey(item))}
       renderItem={({ item, index }) => (
         <Animated.View entering={ROW_ENTRANCE}>{renderItem(item, index)}</Animated.View>

@@ -47,6 +47,7 @@ export function RemoteImage({
           }
           placeholderContentFit={contentFit}
           recyclingKey={String(image.id)}
+          cachePolicy="memory-disk"
           contentFit={contentFit}
           transition={FADE_IN_MS}
           accessible={accessibilityLabel !== ""}

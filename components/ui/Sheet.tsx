@@ -1,17 +1,18 @@
 import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackgroundProps,
+  type BottomSheetScrollViewMethods,
 } from "@gorhom/bottom-sheet";
-import { useEffect, type ReactElement, type ReactNode } from "react";
+import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from "react-native";
+import { Keyboard, Pressable, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
-import { Portal } from "react-native-paper";
-import Animated, { FadeIn, FadeOut } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Button } from "@/components/ui/Button";
+import { InitialFocus } from "@/components/ui/InitialFocus";
 import { Column } from "@/components/ui/Layout";
+import { Overlay } from "@/components/ui/Overlay";
 import { Text } from "@/components/ui/Text";
 import { radii, spacing } from "@/constants/theme";
 import { createThemedStyles } from "@/hooks/useTheme";
@@ -25,8 +26,6 @@ interface SheetProps {
   isContentDraggable?: boolean;
   children?: ReactNode;
 }
-
-const FADE_MS = 150;
 
 // The library's own background and handle announce themselves in English only.
 function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
@@ -47,29 +46,18 @@ function OpenSheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
 
-  useEffect(() => Keyboard.dismiss(), []);
-
+  // A sheet's text field is its last control above the buttons, which the keyboard would hide.
   useEffect(() => {
-    if (Platform.OS !== "android") {
-      return;
-    }
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      onClose();
-      return true;
-    });
+    const subscription = Keyboard.addListener("keyboardDidShow", () =>
+      scrollRef.current?.scrollToEnd(),
+    );
     return () => subscription.remove();
-  }, [onClose]);
+  }, []);
 
   return (
-    <Animated.View
-      role="dialog"
-      aria-modal
-      aria-label={title}
-      entering={FadeIn.duration(FADE_MS)}
-      exiting={FadeOut.duration(FADE_MS)}
-      style={StyleSheet.absoluteFill}
-    >
+    <>
       <Pressable
         role="button"
         aria-label={t("common.actions.close")}
@@ -88,15 +76,15 @@ function OpenSheet({
             backgroundComponent={SheetBackground}
             handleComponent={SheetHandle}
           >
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
               <Column
                 gap="lg"
                 style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
               >
                 <Column gap="sm">
-                  <Text variant="headline" role="heading">
-                    {title}
-                  </Text>
+                  <InitialFocus role="heading">
+                    <Text variant="headline">{title}</Text>
+                  </InitialFocus>
                   {message ? <Text color="textSecondary">{message}</Text> : null}
                 </Column>
                 {children}
@@ -105,16 +93,16 @@ function OpenSheet({
           </BottomSheet>
         </View>
       </KeyboardAvoidingView>
-    </Animated.View>
+    </>
   );
 }
 
 /** A bottom sheet as tall as its content. `children` are mounted only while it is open. */
 export function Sheet({ isOpen, ...sheetProps }: SheetProps): ReactElement | null {
   return isOpen ? (
-    <Portal>
+    <Overlay label={sheetProps.title} onClose={sheetProps.onClose}>
       <OpenSheet {...sheetProps} />
-    </Portal>
+    </Overlay>
   ) : null;
 }
 

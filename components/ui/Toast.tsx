@@ -1,11 +1,12 @@
 import { useEffect, type ReactElement, type ReactNode } from "react";
-import { AccessibilityInfo, Pressable } from "react-native";
+import { Pressable } from "react-native";
 import Animated, { FadeInUp, FadeOut } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { radii, sizes, spacing } from "@/constants/theme";
+import { useServices } from "@/context/ServicesContext";
 import { createThemedStyles } from "@/hooks/useTheme";
 
 export type ToastTone = "info" | "success" | "error";
@@ -39,12 +40,13 @@ const TONE_ICONS: Record<ToastTone, IconName> = {
 export function ToastFrame({ message, onDismiss, children }: ToastFrameProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { screenReader } = useServices();
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message.text);
+    screenReader.announce(message.text);
     const timeoutId = setTimeout(onDismiss, TOAST_DURATION_MS);
     return () => clearTimeout(timeoutId);
-  }, [message, onDismiss]);
+  }, [message, onDismiss, screenReader]);
 
   return (
     <Animated.View

@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated";
+import Animated from "react-native-reanimated";
+
+import { usePressSpring } from "@/components/ui/usePressSpring";
 
 export interface TouchableProps extends Omit<
   PressableProps,
@@ -12,24 +14,14 @@ export interface TouchableProps extends Omit<
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
-const PRESS_SPRING = { duration: 150, dampingRatio: 1 };
-const PRESSED_SCALE_REDUCTION = 0.02;
-const PRESSED_OPACITY_REDUCTION = 0.2;
-
-/** A button that springs to 98% and dims while it is pressed. */
+/** A button of any shape, with the press spring. */
 export function Touchable({ style, ...pressableProps }: TouchableProps): ReactElement {
-  const pressProgress = useSharedValue(0);
-  const pressStyle = useAnimatedStyle(() => ({
-    opacity: 1 - PRESSED_OPACITY_REDUCTION * pressProgress.get(),
-    transform: [{ scale: 1 - PRESSED_SCALE_REDUCTION * pressProgress.get() }],
-  }));
-
+  const { pressStyle, pressHandlers } = usePressSpring();
   return (
     <AnimatedPressable
       role="button"
       {...pressableProps}
-      onPressIn={() => pressProgress.set(withSpring(1, PRESS_SPRING))}
-      onPressOut={() => pressProgress.set(withSpring(0, PRESS_SPRING))}
+      {...pressHandlers}
       style={[style, pressStyle]}
     />
   );

@@ -8,7 +8,7 @@ import { useTheme } from "@/hooks/useTheme";
 
 interface ScrollProps extends Pick<
   ScrollViewProps,
-  "refreshControl" | "keyboardShouldPersistTaps"
+  "refreshControl" | "keyboardShouldPersistTaps" | "keyboardDismissMode"
 > {
   contentContainerStyle: {
     flexGrow: number;
@@ -27,6 +27,8 @@ export function useScrollProps(onRefresh?: () => Promise<unknown>): ScrollProps 
 
   return {
     keyboardShouldPersistTaps: "handled",
+    // The window does not resize, so a search field's keyboard covers the last rows.
+    keyboardDismissMode: "on-drag",
     contentContainerStyle: {
       flexGrow: 1,
       paddingHorizontal: spacing.gutter,

@@ -58,6 +58,16 @@ it("applies the dark appearance", async () => {
   expect(screen.getByText("Settings")).toHaveStyle({ color: darkTheme.colors.text });
 });
 
+it("applies the chosen appearance to native dialogs", async () => {
+  await renderScreen(SettingsScreen);
+  expect(testServices.setColorScheme).toHaveBeenLastCalledWith("auto");
+
+  await pressButton(/Appearance/);
+  await selectRadio("Dark");
+
+  expect(testServices.setColorScheme).toHaveBeenLastCalledWith("dark");
+});
+
 it("keeps the chosen language after a restart", async () => {
   await renderScreen(SettingsScreen);
   await pressButton(/Language/);

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { useCallback, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { Image, PartnerRequest, RequestAction, RequestGroup } from "@/api/generated/model";
@@ -38,7 +38,7 @@ export function RequestsScreen({ route, navigation }: RootScreenProps<"Requests"
   const [requestToRelease, setRequestToRelease] = useState<PartnerRequest | null>(null);
   const experienceQuery = useGetManagedExperience(experienceId);
   const requests = useListExperienceRequestsInfinite(experienceId, { group });
-  const decision = useRequestDecision(refetchAll);
+  const { mutate: sendDecision, ...decision } = useRequestDecision(refetchAll);
   const experience = experienceQuery.data;
   useScheduledRefetch({
     data: experience,
@@ -52,16 +52,19 @@ export function RequestsScreen({ route, navigation }: RootScreenProps<"Requests"
     return Promise.all([experienceQuery.refetch(options), requests.refetch(options)]);
   }
 
-  function startAction(request: PartnerRequest, action: RequestAction): void {
-    if (action === "release") {
-      setRequestToRelease(request);
-    } else {
-      decision.mutate({ request, action });
-    }
-  }
+  const startAction = useCallback(
+    (request: PartnerRequest, action: RequestAction) => {
+      if (action === "release") {
+        setRequestToRelease(request);
+      } else {
+        sendDecision({ request, action });
+      }
+    },
+    [sendDecision],
+  );
 
   function confirmRelease(): void {
-    if (requestToRelease) decision.mutate({ request: requestToRelease, action: "release" });
+    if (requestToRelease) sendDecision({ request: requestToRelease, action: "release" });
     setRequestToRelease(null);
   }
 
@@ -106,7 +109,7 @@ export function RequestsScreen({ route, navigation }: RootScreenProps<"Requests"
             pendingAction={
               pendingDecision?.request.id === request.id ? pendingDecision.action : undefined
             }
-            onAction={(action) => startAction(request, action)}
+            onAction={startAction}
             onOpenPhotos={setOpenPhotos}
           />
         )}

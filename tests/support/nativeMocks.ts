@@ -28,7 +28,8 @@ jest.mock("expo-image-manipulator", () => ({
   SaveFormat: { JPEG: "jpeg" },
   ImageManipulator: {
     manipulate: (uri: string) => ({
-      renderAsync: async () => ({ saveAsync: async () => ({ uri }) }),
+      renderAsync: async () => ({ saveAsync: async () => ({ uri }), release: jest.fn() }),
+      release: jest.fn(),
     }),
   },
 }));

@@ -8,10 +8,10 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { render, screen } from "@testing-library/react-native";
 import type { ComponentType } from "react";
 import { View } from "react-native";
-import { Portal } from "react-native-paper";
 
 import type { Me } from "@/api/generated/model";
 import { AppProviders } from "@/AppProviders";
+import { OverlayHost } from "@/components/ui/Overlay";
 import { useSession } from "@/context/SessionContext";
 import { buildUser } from "@/dev/fakeApi/fixtures/users";
 import { storeFakeSession } from "@/tests/support/fakeSession";
@@ -56,12 +56,12 @@ export async function renderScreen(
         initialState={{ routes: [{ name: "Previous" }, { name: "Tested", params }] }}
         onUnhandledAction={recordNavigation}
       >
-        <Portal.Host>
+        <OverlayHost>
           <Stack.Navigator screenOptions={{ headerShown: false }}>
             <Stack.Screen name="Previous" component={PreviousScreen} />
             <Stack.Screen name="Tested" component={Screen as ComponentType} />
           </Stack.Navigator>
-        </Portal.Host>
+        </OverlayHost>
       </NavigationContainer>
     );
   }

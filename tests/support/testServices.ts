@@ -19,6 +19,8 @@ export const testServices = {
   liveUpdates,
   pushGateway: new FakePushGateway(createSocketPushGateway(liveUpdates), jest.fn()),
   crashReporter: { setUser: jest.fn(), recordError: jest.fn() },
+  screenReader: { announce: jest.fn(), moveFocus: jest.fn() },
+  setColorScheme: jest.fn(),
   DateTimePicker: FakeDateTimePicker,
   shareFile: jest.fn(async () => undefined),
   createUploadPart: async () => new File([await readFile("assets/splash-icon.png")], "photo.png"),

@@ -56,7 +56,7 @@ export function MultiChipField<TValues extends FieldValues>(
 
   return (
     <FieldFrame {...props} errorMessage={fieldState.error?.message}>
-      <ChipGroup>
+      <ChipGroup isCompact={props.isCompact}>
         {options.map(({ value, label }) => {
           const isSelected = selectedValues.includes(value);
           return (
@@ -101,7 +101,7 @@ export function SwitchField<TValues extends FieldValues>(
           onChange={field.onChange}
         />
       </ListGroup>
-      <FieldError message={fieldState.error?.message} />
+      <FieldError message={fieldState.error?.message} fieldLabel={props.label} />
     </Column>
   );
 }
@@ -130,7 +130,7 @@ export function CheckboxField<TValues extends FieldValues>(
           {props.hint ? <Text variant="metadata">{props.hint}</Text> : null}
         </Column>
       </Touchable>
-      <FieldError message={fieldState.error?.message} />
+      <FieldError message={fieldState.error?.message} fieldLabel={props.label} />
     </Column>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import { useEffect, type ReactElement, type ReactNode } from "react";
 import type { Control, FieldPath, FieldValues, UseControllerProps } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -6,6 +6,7 @@ import { StyleSheet } from "react-native";
 import { Icon } from "@/components/ui/Icon";
 import { Column, Row } from "@/components/ui/Layout";
 import { Text } from "@/components/ui/Text";
+import { useServices } from "@/context/ServicesContext";
 
 interface FieldLabelProps {
   label: string;
@@ -20,14 +21,26 @@ export interface FieldProps<TValues extends FieldValues> extends FieldLabelProps
   rules?: UseControllerProps<TValues>["rules"];
 }
 
-/** An error message with its icon. Renders nothing without `message`. */
+interface FieldErrorProps {
+  message: string | undefined;
+  /** Precedes `message` in the announcement. */
+  fieldLabel?: string;
+  isCentered?: boolean;
+}
+
+/** An error message with its icon, announced when it appears. Renders nothing without `message`. */
 export function FieldError({
   message,
+  fieldLabel,
   isCentered = false,
-}: {
-  message: string | undefined;
-  isCentered?: boolean;
-}): ReactElement | null {
+}: FieldErrorProps): ReactElement | null {
+  const { screenReader } = useServices();
+
+  // Neither iOS nor Android announces `role="alert"` by itself.
+  useEffect(() => {
+    if (message) screenReader.announce(fieldLabel ? `${fieldLabel}: ${message}` : message);
+  }, [message, fieldLabel, screenReader]);
+
   if (!message) {
     return null;
   }
@@ -73,7 +86,7 @@ export function FieldFrame({
         {counter ? <Text variant="metadata">{counter}</Text> : null}
       </Row>
       {children}
-      <FieldError message={errorMessage} />
+      <FieldError message={errorMessage} fieldLabel={label} />
       {hint && !errorMessage ? <Text variant="metadata">{hint}</Text> : null}
     </Column>
   );

@@ -5,6 +5,7 @@ import { useForm } from "react-hook-form";
 import { Button, FormBody, StackScreen, StepperField, TextField } from "@/components/ui";
 import { fillField, pressButton } from "@/tests/support/interactions";
 import { renderScreen } from "@/tests/support/renderScreen";
+import { testServices } from "@/tests/support/testServices";
 
 const onSubmit = jest.fn();
 const onNoteRender = jest.fn();
@@ -37,6 +38,18 @@ it("refuses whitespace in a required field", async () => {
 
   expect(await screen.findByText("This can't be left empty.")).toBeOnTheScreen();
   expect(onSubmit).not.toHaveBeenCalled();
+});
+
+it("announces an error with the label of its field", async () => {
+  await renderScreen(FormScreen);
+
+  await pressButton("Save");
+
+  await waitFor(() =>
+    expect(testServices.screenReader.announce).toHaveBeenCalledWith(
+      "Title: This can't be left empty.",
+    ),
+  );
 });
 
 it("counts an emoji as one character", async () => {

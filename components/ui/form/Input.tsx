@@ -1,71 +1,59 @@
-import { useState, type ComponentRef, type ReactElement, type ReactNode, type Ref } from "react";
-import { Pressable, TextInput, View, type TextInputProps } from "react-native";
+import type { ComponentProps, ReactElement, ReactNode } from "react";
+import { Pressable, View, type TextInputProps } from "react-native";
+import { TextInput } from "react-native-paper";
 
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { opacities, radii, sizes, spacing } from "@/constants/theme";
 import { createThemedStyles, useTheme } from "@/hooks/useTheme";
 
-interface InputBoxProps {
-  isFocused?: boolean;
-  isInvalid?: boolean;
-  children: ReactNode;
-}
-
-/** The outlined box that all inputs share. */
+/** The outline of `Input`, around a control that is not typed into. */
 export function InputBox({
-  isFocused = false,
-  isInvalid = false,
+  isInvalid,
   children,
-}: InputBoxProps): ReactElement {
+}: {
+  isInvalid: boolean;
+  children: ReactNode;
+}): ReactElement {
   const styles = useStyles();
-  return (
-    <View style={[styles.box, isFocused && styles.focused, isInvalid && styles.invalid]}>
-      {children}
-    </View>
-  );
+  return <View style={[styles.box, isInvalid && styles.invalid]}>{children}</View>;
 }
 
-export interface InputProps extends Omit<TextInputProps, "style"> {
-  ref?: Ref<ComponentRef<typeof TextInput>>;
+export interface InputProps extends Omit<
+  TextInputProps,
+  "style" | "selectionColor" | "cursorColor"
+> {
+  ref?: ComponentProps<typeof TextInput>["ref"];
   isInvalid?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
 }
 
 /** A text input outside react-hook-form. Forms use `TextField`. */
-export function Input({
-  isInvalid,
-  leading,
-  trailing,
-  onFocus,
-  onBlur,
-  ...inputProps
-}: InputProps): ReactElement {
+export function Input({ isInvalid, leading, trailing, ...inputProps }: InputProps): ReactElement {
   const styles = useStyles();
-  const { colors, isDark } = useTheme();
-  const [isFocused, setIsFocused] = useState(false);
+  const { isDark } = useTheme();
   return (
-    <InputBox isFocused={isFocused} isInvalid={isInvalid}>
-      {leading ? <View style={styles.leading}>{leading}</View> : null}
+    <View>
       <TextInput
-        placeholderTextColor={colors.textSecondary}
-        cursorColor={colors.accent}
+        mode="outlined"
+        dense
+        error={isInvalid}
         keyboardAppearance={isDark ? "dark" : "light"}
         maxFontSizeMultiplier={2}
         {...inputProps}
-        onFocus={(event) => {
-          setIsFocused(true);
-          onFocus?.(event);
-        }}
-        onBlur={(event) => {
-          setIsFocused(false);
-          onBlur?.(event);
-        }}
-        style={[styles.input, inputProps.multiline && styles.multiline]}
+        style={styles.field}
+        outlineStyle={styles.outline}
+        contentStyle={[
+          styles.input,
+          inputProps.multiline && styles.multiline,
+          Boolean(leading) && styles.afterLeading,
+          Boolean(trailing) && styles.beforeTrailing,
+        ]}
       />
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
-    </InputBox>
+      {leading ? <View style={[styles.adornment, styles.leading]}>{leading}</View> : null}
+      {trailing ? <View style={[styles.adornment, styles.trailing]}>{trailing}</View> : null}
+    </View>
   );
 }
 
@@ -120,27 +108,32 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.inputOutline,
     backgroundColor: colors.surface,
   },
-  focused: {
-    borderColor: colors.accent,
-    outlineWidth: 1,
-    outlineStyle: "solid",
-    outlineColor: colors.accent,
-  },
-  invalid: { borderColor: colors.error, outlineColor: colors.error },
+  invalid: { borderWidth: 2, borderColor: colors.error },
+  field: { backgroundColor: colors.surface },
+  outline: { borderRadius: radii.input },
+  // Paper's fixed height would clip enlarged text.
   input: {
-    flex: 1,
-    minWidth: 0,
-    alignSelf: "stretch",
-    paddingHorizontal: 14,
-    paddingVertical: spacing.md,
-    fontSize: 16,
-    color: colors.text,
-    outlineWidth: 0,
-    outlineStyle: "solid",
+    height: "auto",
+    minHeight: sizes.input,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.md,
+    paddingLeft: 15,
+    paddingRight: 15,
+    letterSpacing: 0,
   },
-  multiline: { minHeight: 120, maxHeight: 240, textAlignVertical: "top" },
-  leading: { marginLeft: 14, marginRight: -6 },
-  trailing: { minWidth: sizes.touchTarget, alignItems: "center" },
+  multiline: { minHeight: 120, maxHeight: 240 },
+  afterLeading: { paddingLeft: sizes.touchTarget },
+  beforeTrailing: { paddingRight: sizes.touchTarget + spacing.xs },
+  adornment: {
+    position: "absolute",
+    top: 0,
+    bottom: 0,
+    width: sizes.touchTarget,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+  leading: { left: 2, pointerEvents: "none" },
+  trailing: { right: 2 },
   picker: {
     flex: 1,
     alignSelf: "stretch",

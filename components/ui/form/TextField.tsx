@@ -71,6 +71,7 @@ export function TextField<TValues extends FieldValues>({
     >
       <Input
         aria-label={label}
+        accessibilityHint={error?.message ?? hint}
         submitBehavior={inputProps.returnKeyType === "next" ? "submit" : undefined}
         {...inputProps}
         ref={ref}
