@@ -7,8 +7,8 @@ it.each([
   ["en", en.errors],
   ["ro", ro.errors],
 ])("has %s text for every ErrorCode", (_language, texts) => {
-  const translatedCodes = Object.keys(texts).map((key) => key.replace(/_(one|few|other)$/, ""));
-  expect(Object.values(ErrorCode).filter((code) => !translatedCodes.includes(code))).toEqual([]);
+  const hasText = (code: string) => code in texts || `${code}_other` in texts;
+  expect(Object.values(ErrorCode).filter((code) => !hasText(code))).toEqual([]);
 });
 
 it("falls back to a general text for a code that only a newer server sends", () => {
