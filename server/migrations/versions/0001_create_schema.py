@@ -817,7 +817,10 @@ def upgrade() -> None:
         sa.Column("median_answer_minutes", sa.Integer(), nullable=True),
         sa.Column("computed_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.ForeignKeyConstraint(
-            ["partner_id"], ["partners.id"], name=op.f("fk_trust_figures_partner_id")
+            ["partner_id"],
+            ["partners.id"],
+            name=op.f("fk_trust_figures_partner_id"),
+            ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("partner_id", name=op.f("pk_trust_figures")),
     )

@@ -11,7 +11,9 @@ class TrustFigures(Base):
 
     __tablename__ = "trust_figures"
 
-    partner_id: Mapped[int] = mapped_column(BigInteger, ForeignKey("partners.id"), primary_key=True)
+    partner_id: Mapped[int] = mapped_column(
+        BigInteger, ForeignKey("partners.id", ondelete="CASCADE"), primary_key=True
+    )
     hosted_count: Mapped[int | None]
     median_answer_minutes: Mapped[int | None]
     computed_at: Mapped[datetime]

@@ -40,6 +40,7 @@ _REQUESTS = (
         AccessRequest.state,
         AccessRequest.waitlist_position,
         AccessRequest.decline_cause,
+        AccessRequest.check_in_at,
         CreatorProfile.display_name,
         *PHOTO_COLUMNS,
         CreatorProfile.follower_count,
@@ -127,7 +128,9 @@ def _list_allowed_actions(row: AnyRow, now: datetime) -> list[RequestAction]:
         case AccessRequestState.WAITLISTED if has_capacity and row.waitlist_position == 1:
             return [RequestAction.PROMOTE, RequestAction.DECLINE]
         case AccessRequestState.CONFIRMED:
-            return [RequestAction.RELEASE]
+            return [] if row.check_in_at else [RequestAction.RELEASE]
+        case AccessRequestState.ATTENDED:
+            return []
         case AccessRequestState.DECLINED:
             return [RequestAction.REOPEN] if row.decline_cause in REVERSIBLE_DECLINE_CAUSES else []
         case _:

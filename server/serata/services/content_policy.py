@@ -91,6 +91,14 @@ def refuse_payment_offer(text: str, *, field: str) -> None:
         )
 
 
+def refuse_messaging_link(url: str, *, field: str) -> None:
+    """Raise `ContactDetailsError` for `field` if `url` opens a chat."""
+    if match := re.search(_MESSAGING_LINK, url, re.IGNORECASE):
+        raise ContactDetailsError(
+            f"{field} is a messaging link", field=field, params={"phrase": match[0]}
+        )
+
+
 def find_payment_offer(text: str) -> str | None:
     """Return the first phrase of `text` that offers money for exposure, as it was typed."""
     folded = _fold_text(text)

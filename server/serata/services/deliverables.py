@@ -13,6 +13,7 @@ from serata.models.notification import NotificationKind
 from serata.services.attendee import Attendee, DeliverableValues
 from serata.services.attendee_events import notify_attendee_partner
 from serata.services.attendee_store import save_deliverable
+from serata.services.content_policy import refuse_messaging_link
 from serata.services.links import compute_story_key, normalize_review_url, normalize_story_url
 from serata.services.scoring import update_scores
 from serata.services.uploads import require_own_uploads
@@ -86,7 +87,7 @@ def remove_story(attendee: Attendee, story_id: int) -> None:
 
 def save_review_url(attendee: Attendee, text: str) -> None:
     """Save the link in `text`. An empty `text` removes the saved one."""
-    review_url = normalize_review_url(text) if text else None
+    review_url = _parse_review_url(text) if text else None
     if review_url != attendee.deliverable.review_url:
         _require_editable(attendee)
         save_deliverable(attendee, replace(attendee.deliverable, review_url=review_url))
@@ -106,7 +107,7 @@ def submit_deliverable(
     if story_texts:
         _merge_stories(attendee, story_texts)
     if review_text:
-        review_url = normalize_review_url(review_text)
+        review_url = _parse_review_url(review_text)
         attendee.deliverable = replace(attendee.deliverable, review_url=review_url)
     _require_complete(attendee)
 
@@ -129,6 +130,12 @@ def _parse_story(text: str, field: str) -> _NewStory:
         return _NewStory(content_key=match[1], upload_name=match[1])
     url = normalize_story_url(text, field=field)
     return _NewStory(content_key=compute_story_key(url), url=url)
+
+
+def _parse_review_url(text: str) -> str:
+    url = normalize_review_url(text)
+    refuse_messaging_link(url, field="reviewUrl")
+    return url
 
 
 def _fetch_story_keys(attendee: Attendee) -> dict[str, str | None]:

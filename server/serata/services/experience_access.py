@@ -7,9 +7,9 @@ from sqlalchemy import select
 from serata.database import db, execute_statement, get_record, lock_record
 from serata.errors import NotFoundError
 from serata.models.access_request import (
+    ATTENDEE_REQUEST_STATES,
     UNANSWERED_REQUEST_STATES,
     AccessRequest,
-    AccessRequestState,
 )
 from serata.models.experience import OPEN_EXPERIENCE_STATES, Experience
 from serata.runtime import get_now
@@ -41,10 +41,10 @@ def lock_upcoming_experiences(partner_id: int) -> Sequence[Experience]:
 
 
 def list_open_requester_ids(experience_id: int) -> Sequence[int]:
-    """Return the creators whose request is requested, waitlisted or confirmed."""
+    """Return the creators whose request is requested, waitlisted or holds a spot."""
     statement = select(AccessRequest.creator_id).where(
         AccessRequest.experience_id == experience_id,
-        AccessRequest.state.in_([*UNANSWERED_REQUEST_STATES, AccessRequestState.CONFIRMED]),
+        AccessRequest.state.in_([*UNANSWERED_REQUEST_STATES, *ATTENDEE_REQUEST_STATES]),
     )
     return execute_statement(statement).scalars().all()
 

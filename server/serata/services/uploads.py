@@ -4,6 +4,7 @@ import hashlib
 import os
 import secrets
 from collections.abc import Collection, Iterable
+from contextlib import suppress
 from datetime import timedelta
 from pathlib import Path
 from typing import IO
@@ -36,10 +37,11 @@ def store_upload(owner_id: int, source: IO[bytes]) -> str:
     image = get_runtime().image_executor.submit(encode_image, source).result()
     content_hash = hashlib.sha256(image.full_size).hexdigest()
     reference_check_at = get_now() + REFERENCE_CHECK_INTERVAL
+    new_name = f"{secrets.token_hex(16)}-{image.average_color.lower()}"
     execute_statement(
         insert(Upload)
         .values(
-            name=f"{secrets.token_hex(16)}-{image.average_color.lower()}",
+            name=new_name,
             owner_id=owner_id,
             content_hash=content_hash,
             reference_check_at=reference_check_at,
@@ -54,6 +56,10 @@ def store_upload(owner_id: int, source: IO[bytes]) -> str:
         _write_file(full_size_path, image.full_size)
         _write_file(thumbnail_path, image.thumbnail)
     except OSError as error:
+        if name == new_name:
+            # The row is rolled back, and no job would find a file without one.
+            with suppress(OSError):
+                full_size_path.unlink()
         raise ServiceUnavailableError(f"upload_directory: {error.strerror}") from error
     return name
 

@@ -200,3 +200,14 @@ def test_submitted_deliverable_is_locked(attendee):
 
     assert get_error(attendee.add_story(build_story_url(3))) == (422, "deliverable_locked")
     assert get_error(attendee.save_review_url("")) == (422, "deliverable_locked")
+
+
+@pytest.mark.parametrize("link", ["wa.me/40712034567", "https://T.me/anapop"])
+def test_messaging_link_is_refused_as_the_review(attendee, link):
+    responses = [attendee.save_review_url(link), attendee.submit_deliverable(review_url=link)]
+
+    assert list(map(get_field_errors, responses)) == [{"reviewUrl": "contact_details"}] * 2
+
+
+def test_review_link_may_hold_digits_like_a_phone_number(attendee):
+    assert attendee.save_review_url("https://example.com/reviews/0712034567").status_code == 204

@@ -13,6 +13,7 @@ from serata.models.staff_invitation import StaffInvitation
 from serata.models.user import UserRole, UserStatus
 from serata.services import staff_invitations
 from serata.services.staff import get_owner
+from serata.services.trust_figures import refresh_trust_figures
 from tests.support.accounts import create_applicant, submit_onboarding
 from tests.support.client import get_error, get_field_errors, run_job
 from tests.support.concurrency import run_in_parallel
@@ -133,6 +134,7 @@ def test_code_of_a_suspended_owner_is_refused(partner, owner, colleague):
 def test_joining_replaces_an_unverified_onboarding(client, partner, owner):
     applicant = client.sign_in(create_applicant(UserRole.PARTNER))
     submit_onboarding(applicant)
+    run_job(refresh_trust_figures)
 
     redeem_code(applicant, receive_code(owner))
 

@@ -1,12 +1,14 @@
 import errno
 import os
 from datetime import timedelta
+from unittest.mock import Mock
 
 import pytest
 from sqlalchemy import select
 
 from serata.database import db
 from serata.models.upload import Upload
+from serata.runtime import get_settings
 from serata.services.uploads import MAX_UPLOAD_BYTES, delete_unreferenced_uploads
 from tests.support.client import get_error, get_field_errors, run_job
 from tests.support.factories import create_creator
@@ -63,14 +65,31 @@ def test_body_over_25_mb_is_refused(uploader):
     assert get_error(response) == (413, "body_too_large")
 
 
-def test_full_disk_returns_503_and_stores_no_row(uploader, monkeypatch):
-    def raise_no_space(_descriptor):
-        raise OSError(errno.ENOSPC, os.strerror(errno.ENOSPC))
+def fill_disk(monkeypatch, *, after_file_count):
+    no_space = OSError(errno.ENOSPC, os.strerror(errno.ENOSPC))
+    monkeypatch.setattr(os, "fsync", Mock(side_effect=[*[None] * after_file_count, no_space]))
 
-    monkeypatch.setattr(os, "fsync", raise_no_space)
+
+def list_stored_files():
+    return sorted(get_settings().upload_directory.glob("*/*"))
+
+
+@pytest.mark.parametrize("file_count", [0, 1])
+def test_full_disk_returns_503_and_stores_no_row_or_file(uploader, monkeypatch, file_count):
+    earlier_files = list_stored_files()
+    fill_disk(monkeypatch, after_file_count=file_count)
 
     assert get_error(upload_file(uploader)) == (503, "service_unavailable")
     assert db.session.scalars(select(Upload)).all() == []
+    assert list_stored_files() == earlier_files
+
+
+def test_full_disk_keeps_an_earlier_upload_of_the_same_image(client, uploader, monkeypatch):
+    image = upload_file(uploader).json
+    fill_disk(monkeypatch, after_file_count=1)
+
+    assert upload_file(uploader).status_code == 503
+    assert client.get(image["url"]).status_code == 200
 
 
 def test_unknown_file_name_is_not_found(client):

@@ -212,3 +212,13 @@ def test_cancel_upcoming_experiences_leaves_drafts_started_and_foreign_ones(part
 
     states = [record.state for record in (experience, draft, started, foreign)]
     assert states == ["cancelled", "draft", "published", "published"]
+
+
+def test_attendee_marked_present_before_the_start_is_told_of_a_new_time(owner, partner):
+    experience = create_experience(partner, start_at=NOW + timedelta(minutes=30))
+    creator = create_creator()
+    owner.put(f"/requests/{create_request(experience, creator, state=CONFIRMED).id}/presence")
+
+    put_experience(owner, experience)
+
+    assert list_notification_kinds(creator) == ["experience_rescheduled"]

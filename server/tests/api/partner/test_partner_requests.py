@@ -6,6 +6,7 @@ from serata.models.access_request import AccessRequestState, DeclineCause
 from serata.models.experience import ExperienceState
 from serata.models.user import UserStatus
 from tests.support.factories import (
+    NOW,
     create_creator,
     create_experience,
     create_request,
@@ -146,3 +147,9 @@ def test_list_runs_one_statement_after_authentication(owner, experience):
     path = f"/partner/experiences/{experience.id}/requests"
 
     assert count_statements(lambda: owner.get(path)) == 2
+
+
+def test_release_is_not_offered_after_the_check_in(owner, experience):
+    create_request(experience, state=AccessRequestState.CONFIRMED, check_in_at=NOW)
+
+    assert list_values(owner, experience, "allowedActions", group="confirmed") == [[]]
