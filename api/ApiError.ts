@@ -8,6 +8,8 @@ import type { ErrorCode, ErrorResponse } from "@/api/generated/model";
  */
 type TransportErrorCode = "offline" | "unreachable" | "server_failure";
 
+const STATE_REFUSAL_STATUSES = new Set<number | undefined>([403, 404, 409, 422]);
+
 /**
  * The error of every failed request. It holds no header or request body, so it is safe in a crash
  * report.
@@ -27,6 +29,12 @@ export class ApiError extends Error {
   /** Whether the same request may succeed later without any change. */
   get isTransient(): boolean {
     return ["offline", "unreachable", "server_failure"].includes(this.code);
+  }
+
+  /** Whether the API refused the action itself, which the screen offered on outdated data. */
+  get isStateRefusal(): boolean {
+    const isRefusal = !this.isTransient && STATE_REFUSAL_STATUSES.has(this.status);
+    return isRefusal && this.fieldErrors.length === 0;
   }
 }
 

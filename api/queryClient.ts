@@ -4,7 +4,7 @@ import {
   QueryClient,
 } from "@tanstack/react-query";
 
-import { isTransientError } from "@/api/ApiError";
+import { ApiError, isTransientError } from "@/api/ApiError";
 import { getWriteErrorText, isErrorDisplayed } from "@/api/errorText";
 
 const RECOVERY_INTERVAL_MS = 10_000;
@@ -15,8 +15,9 @@ const INFINITE_QUERY_DEFAULTS: Partial<InfiniteQueryObserverOptions> = {
 };
 
 /**
- * Create the cache of one account. A successful write refetches every query on screen and marks
- * the others stale. A failed write calls `showError` unless a screen has displayed the error.
+ * Create the cache of one account. A write that succeeds, or is refused for a record's state,
+ * refetches every query on screen and marks the others stale. A failed write calls `showError`
+ * unless a screen has displayed the error.
  */
 export function createQueryClient(showError: (text: string) => void): QueryClient {
   const queryClient: QueryClient = new QueryClient({
@@ -36,6 +37,7 @@ export function createQueryClient(showError: (text: string) => void): QueryClien
     mutationCache: new MutationCache({
       onSuccess: () => void queryClient.invalidateQueries(),
       onError: (error) => {
+        if (error instanceof ApiError && error.isStateRefusal) void queryClient.invalidateQueries();
         // The mutation's own error callbacks run after this one, and may display the error.
         setTimeout(() => {
           if (!isErrorDisplayed(error)) showError(getWriteErrorText(error));

@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import type { Session } from "@/api/generated/model";
+import { createEmitter } from "@/utils/createEmitter";
 
 const STORAGE_KEY = "session";
 
@@ -10,25 +11,22 @@ interface StoredSession extends Session {
 }
 
 let currentSession: StoredSession | null = null;
-const listeners = new Set<() => void>();
+const sessionChanges = createEmitter<void>();
+
+export const subscribeToSession = sessionChanges.subscribe;
 
 function publishSession(session: StoredSession | null): void {
   currentSession = session;
-  listeners.forEach((listener) => listener());
+  sessionChanges.emit();
 }
 
 export function getSession(): StoredSession | null {
   return currentSession;
 }
 
-export function subscribeToSession(listener: () => void): () => void {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
-
 export async function restoreSession(): Promise<void> {
   const json = await AsyncStorage.getItem(STORAGE_KEY);
-  publishSession(json ? (JSON.parse(json) as StoredSession) : null);
+  publishSession(json ? JSON.parse(json) : null);
 }
 
 export async function saveSession({

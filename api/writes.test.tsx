@@ -41,6 +41,13 @@ it("refetches the queries on screen after a successful write", async () => {
   expect(await screen.findByText("2 cities")).toBeOnTheScreen();
 });
 
+it("refetches the queries on screen after a refusal that names no field", async () => {
+  server.setFailure(logIn, { status: 409, code: "experience_full" });
+  server.setResponse(listCities, { items: CITIES });
+  await pressButton("Save");
+  expect(await screen.findByText("2 cities")).toBeOnTheScreen();
+});
+
 it("shows the save toast when the server answers 500", async () => {
   server.setFailure(logIn, { status: 500 });
   await pressButton("Save");

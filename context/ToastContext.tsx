@@ -11,7 +11,7 @@ import {
 import { Toast, type ToastMessage, type ToastTone } from "@/components/ui/Toast";
 
 interface ToastActions {
-  /** Show `text` for a few seconds in place of any current toast. `tone` defaults to "info". */
+  /** Show `text` for a few seconds instead of any current toast. `tone` defaults to "info". */
   showToast: (text: string, tone?: ToastTone) => void;
 }
 

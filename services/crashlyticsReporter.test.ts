@@ -28,7 +28,7 @@ it("reports only the type of a thrown value that is not an Error", () => {
   );
 });
 
-it("leaves Crashlytics alone in a build without Firebase configuration", () => {
+it("does not initialize Crashlytics in a build without Firebase configuration", () => {
   jest.mocked(getApps).mockReturnValueOnce([]);
   createCrashlyticsReporter().recordError(new Error("failure"));
   expect(crashlytics.getCrashlytics).not.toHaveBeenCalled();

@@ -1,35 +1,24 @@
-import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { markErrorAsDisplayed } from "@/api/errorText";
 import { exportAccount } from "@/api/generated/account/account";
 import { ListRow } from "@/components/ui";
-import { useServices } from "@/context/ServicesContext";
-import { useToast } from "@/context/ToastContext";
-import { useErrorText } from "@/hooks/useErrorText";
+import { useFileExport } from "@/hooks/useFileExport";
+import type { TextFile } from "@/services/Services";
 import { toDateKey } from "@/utils/dateFormatters";
 
-/** Hands the account's data to the share sheet. It is a mutation so that no cache keeps the data. */
+async function fetchAccountFile(): Promise<TextFile> {
+  const accountExport = await exportAccount();
+  return {
+    name: `serata-${toDateKey(accountExport.exportedAt)}.json`,
+    mimeType: "application/json",
+    content: JSON.stringify(accountExport, null, 2),
+  };
+}
+
 export function ExportRow(): ReactElement {
   const { t } = useTranslation();
-  const { shareFile } = useServices();
-  const { showToast } = useToast();
-  const getErrorText = useErrorText();
-  const sharing = useMutation({
-    mutationFn: async () => {
-      const accountExport = await exportAccount();
-      await shareFile({
-        name: `serata-${toDateKey(accountExport.exportedAt)}.json`,
-        mimeType: "application/json",
-        content: JSON.stringify(accountExport, null, 2),
-      });
-    },
-    onError: (error) => {
-      markErrorAsDisplayed(error);
-      showToast(getErrorText(error), "error");
-    },
-  });
+  const sharing = useFileExport(fetchAccountFile);
 
   return (
     <ListRow

@@ -24,7 +24,7 @@ export function useMarkActivityAsRead(items: ActivityItem[]): void {
       if (!lastId || isOffline) return;
       markActivityRead({ lastId }).then(
         () => queryClient.invalidateQueries({ queryKey: getGetUnreadCountQueryKey() }),
-        // The items stay unread, and the next visit marks them.
+        // The items stay unread, and the next focus marks them.
         () => null,
       );
     }, [queryClient, lastId, isOffline]),

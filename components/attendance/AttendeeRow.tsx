@@ -22,7 +22,7 @@ interface AttendeeRowProps {
   timeZone: string;
 }
 
-/** One line of the guest list, with its one-tap presence and its undo. */
+/** One row of the attendee list, with its one-tap presence and its undo. */
 export const AttendeeRow = memo(function AttendeeRow({
   attendee,
   experienceId,
@@ -79,6 +79,7 @@ export const AttendeeRow = memo(function AttendeeRow({
         title={t("attendance.release.title", { name })}
         message={t("attendance.release.message")}
         confirmLabel={t("attendance.release.confirm")}
+        isDestructive
         isBusy={release.isPending}
         onConfirm={() => release.mutate({ requestId }, { onSuccess: () => setIsReleasing(false) })}
       />

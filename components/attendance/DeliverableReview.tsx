@@ -45,11 +45,11 @@ export function DeliverableReview({ attendee, onReviewed }: DeliverableReviewPro
     else action(contentRating);
   }
 
-  function accept(rating: number): void {
+  function sendAcceptance(rating: number): void {
     acceptance.mutate({ requestId, data: { contentRating: rating } });
   }
 
-  const reject = form.handleSubmit((values) =>
+  const sendRejection = form.handleSubmit((values) =>
     runWithRating((rating) =>
       rejection.mutate({ requestId, data: { ...values, contentRating: rating } }),
     ),
@@ -67,7 +67,7 @@ export function DeliverableReview({ attendee, onReviewed }: DeliverableReviewPro
           accessibilityLabel={t("attendance.review.acceptFor", { name })}
           size="medium"
           isBusy={acceptance.isPending}
-          onPress={() => runWithRating(accept)}
+          onPress={() => runWithRating(sendAcceptance)}
         />
         <Button
           label={t("attendance.review.reject")}
@@ -86,7 +86,7 @@ export function DeliverableReview({ attendee, onReviewed }: DeliverableReviewPro
         confirmLabel={t("attendance.review.rejectConfirm")}
         isDestructive
         isBusy={rejection.isPending}
-        onConfirm={reject}
+        onConfirm={sendRejection}
       >
         <RadioField
           control={form.control}

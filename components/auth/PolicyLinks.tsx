@@ -4,13 +4,15 @@ import { useTranslation } from "react-i18next";
 
 import { Column, TextLink } from "@/components/ui";
 import { useLanguage } from "@/hooks/useLanguage";
-import { openPrivacyPolicy } from "@/utils/privacyPolicy";
+import { useOpenUrl } from "@/hooks/useOpenUrl";
+import { getPrivacyPolicyUrl } from "@/utils/privacyPolicy";
 
 /** Links to the guidelines and the privacy policy, for a user who is signed out. */
 export function PolicyLinks(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const language = useLanguage();
+  const openUrl = useOpenUrl();
   return (
     <Column gap="none" align="flex-start">
       <TextLink
@@ -19,7 +21,7 @@ export function PolicyLinks(): ReactElement {
       />
       <TextLink
         label={t("account.settings.privacyPolicy")}
-        onPress={() => openPrivacyPolicy(language)}
+        onPress={() => void openUrl(getPrivacyPolicyUrl(language))}
       />
     </Column>
   );

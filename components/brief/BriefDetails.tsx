@@ -1,23 +1,17 @@
-import { setStringAsync } from "expo-clipboard";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { AttendeeBrief } from "@/api/generated/model";
 import { formatStoryRange } from "@/components/deliverables/formatStoryRange";
 import { Chip, ChipGroup, ListGroup, ListRow, Section, Text } from "@/components/ui";
-import { useToast } from "@/context/ToastContext";
+import { useCopyText } from "@/hooks/useCopyText";
 import { useFormatters } from "@/hooks/useFormatters";
 
 /** The rules, deliverables and hashtags of a brief. */
 export function BriefDetails({ brief }: { brief: AttendeeBrief }): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
-  const { showToast } = useToast();
-
-  async function copyHashtags(): Promise<void> {
-    await setStringAsync(brief.hashtags.join(" "));
-    showToast(t("common.copied"), "success");
-  }
+  const copyText = useCopyText();
 
   return (
     <>
@@ -44,7 +38,10 @@ export function BriefDetails({ brief }: { brief: AttendeeBrief }): ReactElement 
       </Section>
       <Section
         title={t("visit.brief.hashtags")}
-        action={{ label: t("visit.brief.copyAll"), onPress: () => void copyHashtags() }}
+        action={{
+          label: t("visit.brief.copyAll"),
+          onPress: () => void copyText(brief.hashtags.join(" ")),
+        }}
       >
         <ChipGroup>
           {brief.hashtags.map((hashtag) => (

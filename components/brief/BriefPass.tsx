@@ -1,18 +1,19 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Linking, Platform, StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import Svg, { Line } from "react-native-svg";
 
 import type { AttendeeBrief } from "@/api/generated/model";
 import { Card, Column, Icon, Row, Text, Touchable } from "@/components/ui";
 import { sizes, spacing } from "@/constants/theme";
 import { useFormatters } from "@/hooks/useFormatters";
+import { useOpenUrl } from "@/hooks/useOpenUrl";
 import { createThemedStyles, useTheme } from "@/hooks/useTheme";
 import { joinMetadata } from "@/utils/text";
 
-function openMapsApp(address: string): void {
+function getMapsUrl(address: string): string {
   const baseUrl = Platform.OS === "ios" ? "https://maps.apple.com/" : "geo:0,0";
-  void Linking.openURL(`${baseUrl}?q=${encodeURIComponent(address)}`);
+  return `${baseUrl}?q=${encodeURIComponent(address)}`;
 }
 
 /** iOS cannot dash a single border. */
@@ -30,6 +31,7 @@ function DashedRule(): ReactElement {
 /** The ticket that a creator shows at the door. */
 export function BriefPass({ brief }: { brief: AttendeeBrief }): ReactElement {
   const { t } = useTranslation();
+  const openUrl = useOpenUrl();
   const { formatDate, formatTime, formatTimeRange } = useFormatters();
   const styles = useStyles();
   const { checkInAt, checkInResult, timeZone } = brief;
@@ -52,7 +54,7 @@ export function BriefPass({ brief }: { brief: AttendeeBrief }): ReactElement {
         <Touchable
           role="link"
           accessibilityHint={t("visit.brief.openMaps")}
-          onPress={() => openMapsApp(address)}
+          onPress={() => void openUrl(getMapsUrl(address))}
           style={styles.address}
         >
           <Text variant="metadata" color="onTicketSecondary" style={styles.shrinking}>

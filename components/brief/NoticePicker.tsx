@@ -10,7 +10,7 @@ import { useAwaitedRefetch } from "@/hooks/useAwaitedRefetch";
 export function NoticePicker({ brief }: { brief: AttendeeBrief }): ReactElement {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
-  const send = useSendNotice({
+  const noticeUpdate = useSendNotice({
     mutation: { onSuccess: useAwaitedRefetch(getGetCalendarQueryKey()) },
   });
   const options = Object.values(AttendeeNotice).map((value) => ({
@@ -19,7 +19,7 @@ export function NoticePicker({ brief }: { brief: AttendeeBrief }): ReactElement 
   }));
 
   function sendNotice(notice: AttendeeNotice): void {
-    send.mutate(
+    noticeUpdate.mutate(
       { requestId: brief.id, data: { notice } },
       { onSuccess: () => setIsConfirming(false) },
     );
@@ -36,8 +36,8 @@ export function NoticePicker({ brief }: { brief: AttendeeBrief }): ReactElement 
       <ChipSelect
         layout="wrap"
         options={options}
-        value={send.isPending ? send.variables.data.notice : brief.notice}
-        isDisabled={send.isPending}
+        value={noticeUpdate.isPending ? noticeUpdate.variables.data.notice : brief.notice}
+        isDisabled={noticeUpdate.isPending}
         onChange={selectNotice}
       />
       {brief.notice && (
@@ -52,7 +52,7 @@ export function NoticePicker({ brief }: { brief: AttendeeBrief }): ReactElement 
         message={t("visit.notices.confirm.message", { partner: brief.partnerName })}
         confirmLabel={t("visit.notices.confirm.action")}
         isDestructive
-        isBusy={send.isPending}
+        isBusy={noticeUpdate.isPending}
         onConfirm={() => sendNotice("cannot_attend")}
       />
     </Section>

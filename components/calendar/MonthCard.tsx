@@ -9,10 +9,10 @@ import { Card, IconButton, Row, Text, Touchable } from "@/components/ui";
 import { radii, sizes, spacing } from "@/constants/theme";
 import { useFormatters } from "@/hooks/useFormatters";
 import { createThemedStyles, useTheme } from "@/hooks/useTheme";
+import { WEEKDAYS } from "@/utils/availability";
 import { addMonthsToKey } from "@/utils/monthKeys";
 
 const MONDAY = 1;
-const WEEKDAY_INDEXES = [0, 1, 2, 3, 4, 5, 6];
 const DISC_SIZE = 36;
 
 type DayProps = Pick<BasicDayProps, "state" | "marking" | "onPress"> & { date?: DateData };
@@ -53,7 +53,7 @@ function WeekdayHeader(): ReactElement {
   const styles = useStyles();
   return (
     <Row aria-hidden gap="none">
-      {WEEKDAY_INDEXES.map((index) => (
+      {WEEKDAYS.map((index) => (
         <Text
           key={index}
           variant="metadata"

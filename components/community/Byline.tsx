@@ -8,7 +8,7 @@ import { joinMetadata } from "@/utils/text";
 interface BylineProps {
   name: string;
   photo?: Image | null;
-  /** Shows the brand's emblem in place of an avatar. */
+  /** Shows the brand's emblem instead of an avatar. */
   isModerator?: boolean;
   detail?: string;
   createdAt: string;

@@ -1,7 +1,7 @@
 import { useRecyclingState } from "@shopify/flash-list";
 import { Children, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Linking, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import type { StoryView } from "@/api/generated/model";
 import {
@@ -17,6 +17,7 @@ import {
   type IconName,
 } from "@/components/ui";
 import { radii, spacing } from "@/constants/theme";
+import { useOpenUrl } from "@/hooks/useOpenUrl";
 import { createThemedStyles } from "@/hooks/useTheme";
 
 const COLUMN_COUNT = 4;
@@ -36,12 +37,13 @@ interface LinkTileProps {
 
 function LinkTile({ url, icon, label, accessibilityLabel, children }: LinkTileProps): ReactElement {
   const styles = useStyles();
+  const openUrl = useOpenUrl();
   return (
     <View style={STORY_TILE_STYLE}>
       <Touchable
         role="link"
         aria-label={accessibilityLabel}
-        onPress={() => void Linking.openURL(url)}
+        onPress={() => void openUrl(url)}
         style={styles.link}
       >
         <Icon name={icon} size={22} color="accent" />
@@ -70,6 +72,7 @@ export function StoryTiles({
   children,
 }: StoryTilesProps): ReactElement {
   const { t } = useTranslation();
+  const openUrl = useOpenUrl();
   const styles = useStyles();
   const [viewerIndex, setViewerIndex] = useRecyclingState<number | null>(null, [stories[0]?.id]);
   const images = stories.flatMap((story) => story.image ?? []);
@@ -137,7 +140,7 @@ export function StoryTiles({
           icon="open"
           variant="outline"
           size="medium"
-          onPress={() => void Linking.openURL(reviewUrl)}
+          onPress={() => void openUrl(reviewUrl)}
         />
       )}
       <ImageViewer

@@ -2,11 +2,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { ExperienceDetail } from "@/api/generated/model";
+import { formatStoryRange } from "@/components/deliverables/formatStoryRange";
 import { Card, ListGroup, ListRow, Section, Text } from "@/components/ui";
 import { useFormatters } from "@/hooks/useFormatters";
 import { isExperienceOpen } from "@/utils/requestStatus";
-
-const MAX_STORY_COUNT = 4;
 
 function WithdrawalRow({ detail }: { detail: ExperienceDetail }): ReactElement {
   const { t } = useTranslation();
@@ -34,16 +33,14 @@ function WithdrawalRow({ detail }: { detail: ExperienceDetail }): ReactElement {
 /** The terms of an experience: what the creator shares, gets and agrees to. */
 export function DetailSections({ detail }: { detail: ExperienceDetail }): ReactElement {
   const { t } = useTranslation();
-  const { storiesRequired } = detail;
-  const storyRange =
-    storiesRequired < MAX_STORY_COUNT ? `${storiesRequired}–${MAX_STORY_COUNT}` : storiesRequired;
+
   return (
     <>
       <Section title={t("discovery.detail.sections.deliverables")}>
         <ListGroup>
           <ListRow
             icon="phone-portrait"
-            title={t("discovery.detail.stories.title", { range: storyRange })}
+            title={formatStoryRange(t, detail)}
             subtitle={t("discovery.detail.stories.message")}
           />
           {detail.reviewRequired && (

@@ -25,12 +25,12 @@ export const InvitationListItem = memo(function InvitationListItem({
   const { formatDateTime } = useFormatters();
   const isOffline = useIsOffline();
   const capacityText = useCapacityText(invitation);
-  const accept = useAcceptInvitation({ mutation: { onSuccess: useAnnounceRequest() } });
-  const dismiss = useDismissInvitation();
+  const acceptance = useAcceptInvitation({ mutation: { onSuccess: useAnnounceRequest() } });
+  const dismissal = useDismissInvitation();
   const { id: invitationId, experienceId, title, startAt, timeZone } = invitation;
   // An answered invitation stays busy until the refetch removes it from the list.
-  const isAccepting = accept.isPending || accept.isSuccess;
-  const isDismissing = dismiss.isPending || dismiss.isSuccess;
+  const isAccepting = acceptance.isPending || acceptance.isSuccess;
+  const isDismissing = dismissal.isPending || dismissal.isSuccess;
   const acceptLabel = invitation.isWaitlistOnly
     ? t("discovery.detail.joinWaitlist")
     : t("discovery.invitations.accept");
@@ -62,7 +62,7 @@ export const InvitationListItem = memo(function InvitationListItem({
             size="medium"
             isBusy={isAccepting}
             isDisabled={isOffline || isDismissing}
-            onPress={() => accept.mutate({ invitationId })}
+            onPress={() => acceptance.mutate({ invitationId })}
           />
           <Button
             label={dismissLabel}
@@ -71,7 +71,7 @@ export const InvitationListItem = memo(function InvitationListItem({
             size="medium"
             isBusy={isDismissing}
             isDisabled={isOffline || isAccepting}
-            onPress={() => dismiss.mutate({ invitationId })}
+            onPress={() => dismissal.mutate({ invitationId })}
           />
         </ButtonRow>
       </View>

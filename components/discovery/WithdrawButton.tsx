@@ -14,7 +14,7 @@ export function WithdrawButton({ request }: { request: OwnRequest }): ReactEleme
   const { showToast } = useToast();
   const isOffline = useIsOffline();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const withdraw = useWithdrawRequest({
+  const withdrawal = useWithdrawRequest({
     mutation: {
       onSuccess: () => {
         setIsSheetOpen(false);
@@ -42,8 +42,8 @@ export function WithdrawButton({ request }: { request: OwnRequest }): ReactEleme
         confirmLabel={t("discovery.withdraw.confirm")}
         cancelLabel={t("discovery.withdraw.cancel")}
         isDestructive
-        isBusy={withdraw.isPending}
-        onConfirm={() => withdraw.mutate({ requestId: request.id })}
+        isBusy={withdrawal.isPending}
+        onConfirm={() => withdrawal.mutate({ requestId: request.id })}
       />
     </>
   );

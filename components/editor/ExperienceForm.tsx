@@ -19,8 +19,8 @@ import { ScheduleStep } from "@/components/editor/ScheduleStep";
 import { StepTabs } from "@/components/editor/StepTabs";
 import { Button, ButtonRow, Celebration, FormBody, Notice } from "@/components/ui";
 import { useCloseAfterSave } from "@/hooks/useCloseAfterSave";
-import { useIdempotencyKey } from "@/hooks/useIdempotencyKey";
 import { useCurrentPartner } from "@/hooks/useCurrentPartner";
+import { useIdempotencyKey } from "@/hooks/useIdempotencyKey";
 import { useServerFieldErrors } from "@/hooks/useServerFieldErrors";
 import type { RootNavigation } from "@/navigation/types";
 import {
@@ -73,9 +73,10 @@ export function ExperienceForm({ experience, initialStep }: ExperienceEditorProp
   useCloseAfterSave(deletion.isSuccess, t("partner.editor.draftDeleted"));
 
   /** The server validates the fields of every step, and lets a draft's text be empty. */
-  function saveExperience({ publish }: { publish: boolean }): void {
+  async function saveExperience({ publish }: { publish: boolean }): Promise<void> {
     form.clearErrors();
-    save.mutate(toExperienceBody(form.getValues(), publish));
+    // The cover's own rule fails during its upload, when saving would lose the photo.
+    if (await form.trigger("cover")) save.mutate(toExperienceBody(form.getValues(), publish));
   }
 
   /** Going forward requires that the fields on screen are valid. */
@@ -91,7 +92,7 @@ export function ExperienceForm({ experience, initialStep }: ExperienceEditorProp
     <Button
       label={t("partner.editor.saveChanges")}
       isBusy={save.isPending}
-      onPress={() => saveExperience({ publish: false })}
+      onPress={() => void saveExperience({ publish: false })}
     />
   ) : (
     <ButtonRow>
@@ -100,7 +101,7 @@ export function ExperienceForm({ experience, initialStep }: ExperienceEditorProp
         variant="outline"
         isBusy={save.isPending && !isPublishing}
         isDisabled={save.isPending && isPublishing}
-        onPress={() => saveExperience({ publish: false })}
+        onPress={() => void saveExperience({ publish: false })}
       />
       {nextStep ? (
         <Button label={t("common.actions.continue")} onPress={() => openStep(nextStep)} />
@@ -109,7 +110,7 @@ export function ExperienceForm({ experience, initialStep }: ExperienceEditorProp
           label={t("partner.editor.publish")}
           isBusy={save.isPending && isPublishing}
           isDisabled={save.isPending && !isPublishing}
-          onPress={() => saveExperience({ publish: true })}
+          onPress={() => void saveExperience({ publish: true })}
         />
       )}
     </ButtonRow>

@@ -49,7 +49,7 @@ export const MatchingCreatorCard = memo(function MatchingCreatorCard({
       confirmLabel: t(`matching.${kind}.confirm`),
       successText: t(`matching.${kind}.done`, { name: displayName }),
       isDestructive: kind === "exclude",
-      send: ({ reason }) =>
+      sendDecision: ({ reason }) =>
         OVERRIDE_OPERATIONS[kind](experienceId, { creatorId: creator.id, reason }),
     };
     return (

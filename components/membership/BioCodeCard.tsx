@@ -1,23 +1,18 @@
-import { setStringAsync } from "expo-clipboard";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Linking } from "react-native";
 
 import type { OwnCreatorProfile } from "@/api/generated/model";
 import { Button, ButtonRow, Card, Column, Text } from "@/components/ui";
 import { SOCIAL_PLATFORMS } from "@/constants/socialPlatforms";
-import { useToast } from "@/context/ToastContext";
+import { useCopyText } from "@/hooks/useCopyText";
+import { useOpenUrl } from "@/hooks/useOpenUrl";
 
 /** The code that shows a moderator that the creator owns the social profile. */
 export function BioCodeCard({ creator }: { creator: OwnCreatorProfile }): ReactElement {
   const { t } = useTranslation();
-  const { showToast } = useToast();
+  const openUrl = useOpenUrl();
+  const copyText = useCopyText();
   const { socialPlatform, socialHandle } = creator.pendingChange ?? creator;
-
-  async function copyCode(): Promise<void> {
-    await setStringAsync(creator.bioCode);
-    showToast(t("common.copied"), "success");
-  }
 
   return (
     <Card variant="brand">
@@ -36,13 +31,17 @@ export function BioCodeCard({ creator }: { creator: OwnCreatorProfile }): ReactE
         </Text>
       </Column>
       <ButtonRow>
-        <Button label={t("auth.bioCode.copy")} size="medium" onPress={() => void copyCode()} />
+        <Button
+          label={t("auth.bioCode.copy")}
+          size="medium"
+          onPress={() => void copyText(creator.bioCode)}
+        />
         {!creator.pendingChange && (
           <Button
             label={t("auth.bioCode.openProfile")}
             size="medium"
             variant="onBrand"
-            onPress={() => void Linking.openURL(creator.profileUrl)}
+            onPress={() => void openUrl(creator.profileUrl)}
           />
         )}
       </ButtonRow>

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import type { Me } from "@/api/generated/model";
 import { Avatar, ListGroup, ListRow } from "@/components/ui";
 import { SOCIAL_PLATFORMS } from "@/constants/socialPlatforms";
-import { useFormatters } from "@/hooks/useFormatters";
+import { useFollowerFormatter } from "@/hooks/useFollowerFormatter";
 import { joinMetadata } from "@/utils/text";
 
 const AVATAR_SIZE = 36;
@@ -12,7 +12,7 @@ const AVATAR_SIZE = 36;
 /** What the applicant or partner sent for review. */
 export function SubmissionSummary({ user: { creator, partner } }: { user: Me }): ReactElement {
   const { t } = useTranslation();
-  const { formatCompactCount } = useFormatters();
+  const formatFollowers = useFollowerFormatter();
   return (
     <ListGroup>
       {creator && (
@@ -28,10 +28,7 @@ export function SubmissionSummary({ user: { creator, partner } }: { user: Me }):
         <ListRow
           icon={SOCIAL_PLATFORMS[creator.socialPlatform].icon}
           title={`@${creator.socialHandle}`}
-          subtitle={t("common.followers", {
-            count: creator.followers,
-            formattedCount: formatCompactCount(creator.followers),
-          })}
+          subtitle={formatFollowers(creator.followers)}
         />
       )}
       {partner && (

@@ -1,15 +1,16 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Linking } from "react-native";
 
 import type { MemberDetail } from "@/api/generated/model";
 import { getMemberName, MemberStatusTag } from "@/components/moderation/MemberRow";
 import { Avatar, Card, Column, Icon, ListGroup, ListRow, Notice, Row, Text } from "@/components/ui";
 import { useFormatters } from "@/hooks/useFormatters";
+import { useOpenUrl } from "@/hooks/useOpenUrl";
 import { joinMetadata } from "@/utils/text";
 
 export function MemberProfile({ member }: { member: MemberDetail }): ReactElement {
   const { t } = useTranslation();
+  const openUrl = useOpenUrl();
   const { formatDateWithYear, formatScore } = useFormatters();
   const name = getMemberName(member);
   const role = t(`moderation.roles.${member.memberRole ?? member.role}`);
@@ -43,7 +44,7 @@ export function MemberProfile({ member }: { member: MemberDetail }): ReactElemen
             title={`@${member.socialHandle}`}
             subtitle={t("moderation.member.handle")}
             trailing={<Icon name="open" size={18} color="textSecondary" />}
-            onPress={() => void Linking.openURL(profileUrl)}
+            onPress={() => void openUrl(profileUrl)}
           />
         )}
         {member.role === "creator" && (

@@ -1,4 +1,4 @@
-import { useMutation, useQueryClient } from "@tanstack/react-query";
+import { useMutation } from "@tanstack/react-query";
 import { useState, type ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -26,7 +26,7 @@ export interface Decision {
   defaultReason?: string;
   /** Common reasons, each of which fills the field in one tap. */
   suggestions?: Option<string>[];
-  send: (body: { reason: string }) => Promise<unknown>;
+  sendDecision: (body: { reason: string }) => Promise<unknown>;
 }
 
 interface ReasonSheetProps {
@@ -41,26 +41,22 @@ const MAX_REASON_LENGTH = 500;
  * when another moderator decided first. Dismissing it with a typed reason asks first.
  */
 export function ReasonSheet({ decision, onClose }: ReasonSheetProps): ReactElement {
-  const { successText, defaultReason = "", suggestions, send, ...sheetProps } = decision;
+  const { successText, defaultReason = "", suggestions, sendDecision, ...sheetProps } = decision;
   const { t } = useTranslation();
   const { showToast } = useToast();
-  const queryClient = useQueryClient();
   const form = useForm({ defaultValues: { reason: defaultReason } });
   const { isDirty } = form.formState;
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const showFieldErrors = useServerFieldErrors(form);
   const mutation = useMutation({
-    mutationFn: send,
+    mutationFn: sendDecision,
     onSuccess: () => {
       showToast(successText, "success");
       onClose();
     },
     onError: (error) => {
       showFieldErrors(error);
-      if (error instanceof ApiError && error.code === "already_handled") {
-        void queryClient.invalidateQueries();
-        onClose();
-      }
+      if (error instanceof ApiError && error.code === "already_handled") onClose();
     },
   });
 

@@ -41,7 +41,7 @@ function ReportedExperienceCard({
     confirmLabel: t("moderation.reports.experiences.dismiss"),
     successText: t("moderation.reports.experiences.kept"),
     defaultReason: canRemove ? t("moderation.reports.keepReason") : "",
-    send: (body) => restoreExperience(experience.id, body),
+    sendDecision: (body) => restoreExperience(experience.id, body),
   };
   const removal: Decision = {
     title: t("moderation.reports.experiences.removeTitle"),
@@ -49,7 +49,7 @@ function ReportedExperienceCard({
     confirmLabel: t("moderation.reports.experiences.removeConfirm"),
     successText: t("moderation.reports.experiences.removed"),
     isDestructive: true,
-    send: (body) => removeExperience(experience.id, body),
+    sendDecision: (body) => removeExperience(experience.id, body),
   };
 
   return (

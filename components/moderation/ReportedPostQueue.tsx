@@ -25,7 +25,7 @@ function ReportedPostCard({ post, onDecide }: ReportedPostCardProps): ReactEleme
     confirmLabel: t("moderation.reports.posts.keepConfirm"),
     successText: t("moderation.reports.posts.kept"),
     defaultReason: t("moderation.reports.keepReason"),
-    send: (body) => restorePost(post.id, body),
+    sendDecision: (body) => restorePost(post.id, body),
   };
   const removal: Decision = {
     title: t("moderation.reports.posts.removeTitle"),
@@ -33,7 +33,7 @@ function ReportedPostCard({ post, onDecide }: ReportedPostCardProps): ReactEleme
     confirmLabel: t("moderation.reports.posts.removeConfirm"),
     successText: t("moderation.reports.posts.removed"),
     isDestructive: true,
-    send: (body) => removePost(post.id, body),
+    sendDecision: (body) => removePost(post.id, body),
   };
 
   return (

@@ -1,5 +1,5 @@
-import { useGetQueueCounts } from "@/api/generated/moderation/moderation";
 import type { QueueCounts } from "@/api/generated/model";
+import { useGetQueueCounts } from "@/api/generated/moderation/moderation";
 
 export type TabCounts = Record<"verification" | "reports" | "tickets", number>;
 
@@ -14,9 +14,4 @@ export function getTabCounts(counts: QueueCounts): TabCounts {
 
 export function useTabCounts(): TabCounts | undefined {
   return useGetQueueCounts({ query: { select: getTabCounts } }).data;
-}
-
-/** Return a chip's `label`, followed by `count` unless that is 0 or unknown. */
-export function formatQueueLabel(label: string, count: number | undefined): string {
-  return count ? `${label} ${count}` : label;
 }

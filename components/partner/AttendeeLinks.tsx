@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import type { ManagedExperience } from "@/api/generated/model";
 import { ListGroup, ListRow, Tag } from "@/components/ui";
 
-/** Links to the screens about the guests of a published experience. */
+/** Links to the screens about the attendees of a published experience. */
 export function AttendeeLinks({ experience }: { experience: ManagedExperience }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -14,6 +14,7 @@ import {
   Text,
   Touchable,
 } from "@/components/ui";
+import { useFollowerFormatter } from "@/hooks/useFollowerFormatter";
 import { useFormatters } from "@/hooks/useFormatters";
 import { useIsNarrowScreen } from "@/hooks/useIsNarrowScreen";
 import { joinMetadata } from "@/utils/text";
@@ -75,7 +76,7 @@ export const RequestCard = memo(function RequestCard({
   onOpenPhotos,
 }: RequestCardProps): ReactElement {
   const { t } = useTranslation();
-  const { formatCompactCount } = useFormatters();
+  const formatFollowers = useFollowerFormatter();
   const { displayName: name, photos, followerCount, allowedActions } = request;
   // "Not yet rated" is too wide to share a narrow line with the name.
   const isScoreBelow = useIsNarrowScreen() && !request.rating;
@@ -96,12 +97,7 @@ export const RequestCard = memo(function RequestCard({
         )}
         <Column gap="none" isFlexible>
           <Text variant="header">{name}</Text>
-          <Text variant="metadata">
-            {t("common.followers", {
-              count: followerCount,
-              formattedCount: formatCompactCount(followerCount),
-            })}
-          </Text>
+          <Text variant="metadata">{formatFollowers(followerCount)}</Text>
           <Text variant="metadata">
             {joinMetadata(...request.interests.map((type) => t(`common.experienceTypes.${type}`)))}
           </Text>

@@ -13,8 +13,8 @@ const MONDAY = 1;
 
 function AndroidDialog(props: DateTimePickerProps): null {
   const { mode, value, timeZone, minimumDate } = props;
-  const confirm = useEffectEvent(props.onConfirm);
-  const dismiss = useEffectEvent(props.onDismiss);
+  const confirmValue = useEffectEvent(props.onConfirm);
+  const dismissPicker = useEffectEvent(props.onDismiss);
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({
       mode,
@@ -23,8 +23,8 @@ function AndroidDialog(props: DateTimePickerProps): null {
       timeZoneName: timeZone,
       is24Hour: true,
       firstDayOfWeek: MONDAY,
-      onValueChange: (_event, date) => confirm(date),
-      onDismiss: () => dismiss(),
+      onValueChange: (_event, date) => confirmValue(date),
+      onDismiss: () => dismissPicker(),
     }),
   );
 

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Linking } from "react-native";
 
 import type { CreatorSubmission, SocialAccount, VerificationDetail } from "@/api/generated/model";
 import { BrandCard, Button, ListGroup, ListRow, Notice, Section } from "@/components/ui";
@@ -9,6 +8,7 @@ import { EmailRow } from "@/components/verification/EmailRow";
 import { SubmissionHeader } from "@/components/verification/SubmissionHeader";
 import { SOCIAL_PLATFORMS } from "@/constants/socialPlatforms";
 import { useFormatters } from "@/hooks/useFormatters";
+import { useOpenUrl } from "@/hooks/useOpenUrl";
 import { joinMetadata } from "@/utils/text";
 
 interface CreatorEvidenceProps {
@@ -25,6 +25,7 @@ function formatHandle({ handle, platform }: SocialAccount): string {
 export function CreatorEvidence({ verification, creator }: CreatorEvidenceProps): ReactElement {
   const { account, verifiedAccount } = creator;
   const { t } = useTranslation();
+  const openUrl = useOpenUrl();
   const { formatNumber } = useFormatters();
   const platform = SOCIAL_PLATFORMS[account.platform];
 
@@ -69,7 +70,7 @@ export function CreatorEvidence({ verification, creator }: CreatorEvidenceProps)
           size="medium"
           icon={platform.icon}
           label={t("verification.review.openProfile", { platform: platform.name })}
-          onPress={() => void Linking.openURL(account.profileUrl)}
+          onPress={() => void openUrl(account.profileUrl)}
         />
       </BrandCard>
       <Section title={t("verification.review.details")}>

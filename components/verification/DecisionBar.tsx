@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { useQueryClient } from "@tanstack/react-query";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -22,7 +21,6 @@ export function DecisionBar({ verification }: { verification: VerificationDetail
   const { t } = useTranslation();
   const { showToast } = useToast();
   const navigation = useNavigation();
-  const queryClient = useQueryClient();
   // A refetch can bring an edit while the moderator is away checking the profile.
   const [revision, setRevision] = useState(verification.revision);
   const [isRejecting, setIsRejecting] = useState(false);
@@ -33,7 +31,6 @@ export function DecisionBar({ verification }: { verification: VerificationDetail
         showToast(t(`verification.decision.${kind}.approved`), "success");
         navigation.goBack();
       },
-      onError: () => void queryClient.invalidateQueries(),
     },
   });
 
@@ -82,7 +79,7 @@ export function DecisionBar({ verification }: { verification: VerificationDetail
               label: t(`verification.reasons.${reason}.label`),
               value: t(`verification.reasons.${reason}.text`),
             })),
-            send: sendRejection,
+            sendDecision: sendRejection,
           }}
         />
       )}

@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Linking } from "react-native";
 
 import type { PartnerSubmission, VerificationDetail } from "@/api/generated/model";
 import { ListGroup, ListRow, Section } from "@/components/ui";
 import { ChangeList } from "@/components/verification/ChangeList";
 import { EmailRow } from "@/components/verification/EmailRow";
 import { SubmissionHeader } from "@/components/verification/SubmissionHeader";
+import { useOpenUrl } from "@/hooks/useOpenUrl";
 import { joinMetadata } from "@/utils/text";
 
 interface PartnerEvidenceProps {
@@ -17,6 +17,7 @@ interface PartnerEvidenceProps {
 export function PartnerEvidence({ verification, partner }: PartnerEvidenceProps): ReactElement {
   const { name, verifiedName, website } = partner;
   const { t } = useTranslation();
+  const openUrl = useOpenUrl();
   const missingText = t("verification.review.notProvided");
 
   return (
@@ -50,7 +51,7 @@ export function PartnerEvidence({ verification, partner }: PartnerEvidenceProps)
             role="link"
             title={website?.replace(/^https?:\/\/|\/$/g, "") ?? missingText}
             subtitle={t("verification.review.website")}
-            onPress={website ? () => void Linking.openURL(website) : undefined}
+            onPress={website ? () => void openUrl(website) : undefined}
           />
           <ListRow
             icon="business"

@@ -9,7 +9,7 @@ import type { DateTimePickerProps } from "@/services/Services";
 
 const INPUT_FORMATS = { date: "yyyy-MM-dd", time: "HH:mm" };
 
-/** Stand in for the native picker with the browser's date or time input. */
+/** Replace the native picker with the browser's date or time input. */
 export function BrowserDateTimePicker({
   mode,
   value,

@@ -1,6 +1,6 @@
 import type { TextFile } from "@/services/Services";
 
-/** Stand in for the share sheet by saving the file. */
+/** Replace the share sheet with a download. */
 export async function downloadFile({ name, mimeType, content }: TextFile): Promise<void> {
   const link = document.createElement("a");
   link.href = URL.createObjectURL(new Blob([content], { type: mimeType }));

@@ -25,7 +25,7 @@ scenario("edit profile", async ({ app }) => {
   await app.expectText(app.t("account.profile.reviewNotice"));
 });
 
-scenario("discard question", async ({ app }) => {
+scenario("discard confirmation", async ({ app }) => {
   await app.open(await logInAs("creator"));
   await app.openRoute("EditProfile");
   await app.fillField("Display name", "Ana Maria");

@@ -8,12 +8,12 @@ import { getBrief } from "@/api/generated/briefs/briefs";
 import { listAcceptedDeliverables } from "@/api/generated/deliverables/deliverables";
 import { listRatings } from "@/api/generated/scores/scores";
 import { buildPage } from "@/dev/fakeApi/fixtures/pages";
-import type { AppDriver } from "@/e2e/support/AppDriver";
+import type { AppDriver, RouteName } from "@/e2e/support/AppDriver";
 import { MAIN_STATE, scenario } from "@/e2e/support/scenario";
 import { logInAs } from "@/e2e/support/seededLogins";
 import { authorizeAs } from "@/tests/arrange/accounts";
 
-/** The seeded creator is a guest at each experience that these scenarios open. */
+/** The seeded creator is an attendee of each experience that these scenarios open. */
 async function findExperienceId(title: string) {
   const options = authorizeAs(await logInAs("creator"));
   const { items } = await listRatings(undefined, options);
@@ -21,7 +21,7 @@ async function findExperienceId(title: string) {
   return (await getBrief(requestId, options)).experienceId;
 }
 
-async function openPartnerScreen(app: AppDriver, name: string, title: string) {
+async function openPartnerScreen(app: AppDriver, name: RouteName, title: string) {
   const experienceId = await findExperienceId(title);
   await app.open(await logInAs("partner"));
   await app.openRoute(name, { experienceId });
@@ -45,12 +45,12 @@ scenario("door empty", async ({ app }) => {
   await app.expectText("Nothing on today");
 });
 
-scenario("guest list", MAIN_STATE, async ({ app }) => {
+scenario("attendee list", MAIN_STATE, async ({ app }) => {
   await openPartnerScreen(app, "AttendeeList", "Candlelight supper");
   await app.expectText(app.t("attendance.notices.cannot_attend"));
 });
 
-scenario("guest list before the day", async ({ app }) => {
+scenario("attendee list before the day", async ({ app }) => {
   const experienceId = await findExperienceId("Candlelight supper");
   const list = await listAttendees(experienceId, authorizeAs(await logInAs("partner")));
   const items = list.items.map((item) => ({
@@ -85,7 +85,7 @@ scenario("attendance rejection", async ({ app }) => {
   await app.expectText("What's wrong with it?");
 });
 
-scenario("attendance proof viewer", async ({ app }) => {
+scenario("attendance Story viewer", async ({ app }) => {
   await openPartnerScreen(app, "Attendance", "Chef's counter");
   await app.pressControl("Open photo 2");
   await app.expectText(/2 of \d/);
@@ -102,13 +102,13 @@ scenario("attendance error", async ({ app }) => {
   await app.expectText("Couldn't load this");
 });
 
-scenario("proof tab", MAIN_STATE, async ({ app }) => {
+scenario("accepted deliverables", MAIN_STATE, async ({ app }) => {
   await app.open(await logInAs("partner"));
   await app.openRoute("PartnerTabs", { screen: "AcceptedDeliverables" });
   await app.expectText(app.t("attendance.proof.totals.followerCount"));
 });
 
-scenario("proof tab empty", async ({ app }) => {
+scenario("accepted deliverables empty", async ({ app }) => {
   await app.setResponse(listAcceptedDeliverables, buildPage([]));
   await app.open(await logInAs("partner"));
   await app.openRoute("PartnerTabs", { screen: "AcceptedDeliverables" });

@@ -128,31 +128,31 @@ scenario("brief check-in closed", async ({ app }) => {
   await app.expectText("Check-in has closed");
 });
 
-scenario("proof too few Stories", MAIN_STATE, async ({ app }) => {
+scenario("deliverable too few Stories", MAIN_STATE, async ({ app }) => {
   await app.setFailure(submitDeliverable, { code: "too_few_stories" });
   await openDeliverable(app, DUE_TITLE);
   await app.pressControl(app.t("visit.proof.submit"));
   await app.expectText(/3–4/);
 });
 
-scenario("proof empty", async ({ app }) => {
+scenario("deliverable empty", async ({ app }) => {
   await openDeliverable(app, DUE_TITLE, { stories: [], reviewUrl: null });
   await app.expectText("3 Stories to go");
 });
 
-scenario("proof link sheet", async ({ app }) => {
+scenario("deliverable link sheet", async ({ app }) => {
   await openDeliverable(app, DUE_TITLE);
   await app.pressControl("Paste a Story link");
   await app.expectText("Save link");
 });
 
-scenario("proof rejected", async ({ app }) => {
+scenario("deliverable rejected", async ({ app }) => {
   const stories = [{ id: "1", image: null, url: "https://www.instagram.com/stories/a/1" }];
   await openDeliverable(app, DUE_TITLE, { ...REJECTION, stories });
   await app.expectText("A hashtag is missing");
 });
 
-scenario("proof submitted", async ({ app }) => {
+scenario("deliverable submitted", async ({ app }) => {
   await openDeliverable(app, RATED_TITLE, {
     state: "submitted",
     contentRating: null,
@@ -161,12 +161,12 @@ scenario("proof submitted", async ({ app }) => {
   await app.expectText("It's with the host");
 });
 
-scenario("proof accepted", async ({ app }) => {
+scenario("deliverable accepted", async ({ app }) => {
   await openDeliverable(app, "Sunday family lunch");
   await app.expectText("Nicely done");
 });
 
-scenario("proof missed", async ({ app }) => {
+scenario("deliverable missed", async ({ app }) => {
   const missed = { state: "rejected", isMissed: true, contentRating: 1, canEdit: false } as const;
   await openDeliverable(app, DUE_TITLE, { ...missed, isRated: true });
   await app.expectText("The deadline has passed");

@@ -2,7 +2,7 @@ import { listBlockedMembers, listPosts } from "@/api/generated/community/communi
 import { reportPost } from "@/api/generated/reports/reports";
 import { buildCommunityMember, buildPost } from "@/dev/fakeApi/fixtures/community";
 import { buildPage } from "@/dev/fakeApi/fixtures/pages";
-import type { AppDriver } from "@/e2e/support/AppDriver";
+import type { AppDriver, RouteName } from "@/e2e/support/AppDriver";
 import { MAIN_STATE, scenario } from "@/e2e/support/scenario";
 import { uploadPhoto } from "@/tests/arrange/accounts";
 import { createVerifiedCreator } from "@/tests/arrange/members";
@@ -18,7 +18,7 @@ async function openPostOptions(app: AppDriver) {
   await app.pressControl(app.t("community.post.options", { name: "Radu P." }));
 }
 
-async function openRoute(app: AppDriver, name: string, params?: object) {
+async function openAsCreator(app: AppDriver, name: RouteName, params?: object) {
   await app.open(await createVerifiedCreator());
   await app.openRoute(name, params);
 }
@@ -61,12 +61,12 @@ scenario("block confirmation", async ({ app }) => {
 });
 
 scenario("composer", MAIN_STATE, async ({ app }) => {
-  await openRoute(app, "PostComposer");
+  await openAsCreator(app, "PostComposer");
   await app.expectText(app.t("community.composer.hint"));
 });
 
 scenario("composer with a payment offer", async ({ app }) => {
-  await openRoute(app, "PostComposer");
+  await openAsCreator(app, "PostComposer");
   await app.fillField("Your post", "Caut doi creatori pentru vineri. Plătim 200 lei pe story.");
   await app.pickPhoto("Add photo", "dev/artwork/covers/nightlife-1.jpg");
   await app.waitUntilSettled();
@@ -75,13 +75,13 @@ scenario("composer with a payment offer", async ({ app }) => {
 });
 
 scenario("report an experience", MAIN_STATE, async ({ app }) => {
-  await openRoute(app, "ReportExperience", { experienceId: "1" });
+  await openAsCreator(app, "ReportExperience", { experienceId: "1" });
   await app.pressControl(app.t("community.report.reasons.payment_offer"));
 });
 
 scenario("report sent", async ({ app }) => {
   await app.setResponse(reportPost, undefined);
-  await openRoute(app, "ReportPost", { postId: "1" });
+  await openAsCreator(app, "ReportPost", { postId: "1" });
   await app.pressControl("Spam or advertising");
   await app.pressControl("Send report");
   await app.expectText("Thank you");
@@ -93,11 +93,11 @@ scenario("blocked members", MAIN_STATE, async ({ app }) => {
     buildCommunityMember(),
   ];
   await app.setResponse(listBlockedMembers, buildPage(items));
-  await openRoute(app, "BlockedMembers");
+  await openAsCreator(app, "BlockedMembers");
   await app.expectText("Radu P.");
 });
 
 scenario("blocked members empty", async ({ app }) => {
-  await openRoute(app, "BlockedMembers");
+  await openAsCreator(app, "BlockedMembers");
   await app.expectText("Nobody is blocked");
 });

@@ -45,7 +45,7 @@ scenario("no reach", async ({ app }) => {
   await openStep(app, "preview", ISOLATED_LOCATION);
 });
 
-scenario("delete question", async ({ app }) => {
+scenario("delete confirmation", async ({ app }) => {
   await openStep(app, "details");
   await app.pressControl("Delete draft");
 });

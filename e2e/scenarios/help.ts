@@ -1,11 +1,11 @@
 import { getTicket, listTickets } from "@/api/generated/tickets/tickets";
 import { buildTicket, TICKET_ANSWER } from "@/dev/fakeApi/fixtures/community";
 import { buildPage } from "@/dev/fakeApi/fixtures/pages";
-import type { AppDriver } from "@/e2e/support/AppDriver";
+import type { AppDriver, RouteName } from "@/e2e/support/AppDriver";
 import { MAIN_STATE, scenario } from "@/e2e/support/scenario";
 import { createPendingCreator } from "@/tests/arrange/members";
 
-async function openAsApplicant(app: AppDriver, name: string, params?: object) {
+async function openAsApplicant(app: AppDriver, name: RouteName, params?: object) {
   await app.open(await createPendingCreator());
   await app.openRoute(name, params);
 }

@@ -16,7 +16,7 @@ import {
   buildReportedPost,
 } from "@/dev/fakeApi/fixtures/community";
 import { buildPage } from "@/dev/fakeApi/fixtures/pages";
-import type { AppDriver } from "@/e2e/support/AppDriver";
+import type { AppDriver, RouteName } from "@/e2e/support/AppDriver";
 import { MAIN_STATE, scenario } from "@/e2e/support/scenario";
 import { authorizeAs, createModerator, uploadPhoto } from "@/tests/arrange/accounts";
 import { openTicket } from "@/tests/arrange/community";
@@ -30,14 +30,14 @@ const PARTNER = buildMemberSummary({
   email: "rezervari.casa.lumen@example.com",
 });
 
-async function openRoute(app: AppDriver, name: string, params?: object) {
+async function openAsModerator(app: AppDriver, name: RouteName, params?: object) {
   await app.setResponse(getQueueCounts, COUNTS);
   await app.open(await createModerator());
   await app.openRoute(name, params);
 }
 
 async function openTab(app: AppDriver, screen: string) {
-  await openRoute(app, "ModeratorTabs", { screen });
+  await openAsModerator(app, "ModeratorTabs", { screen });
 }
 
 async function openReportedPosts(app: AppDriver) {
@@ -51,7 +51,7 @@ async function openReportedPosts(app: AppDriver) {
 }
 
 async function openMember(app: AppDriver, { user }: Session) {
-  await openRoute(app, "Member", { memberId: user.id });
+  await openAsModerator(app, "Member", { memberId: user.id });
   await app.expectText(user.email);
 }
 
@@ -93,14 +93,14 @@ scenario("ticket queue", MAIN_STATE, async ({ app }) => {
 scenario("ticket review", MAIN_STATE, async ({ app }) => {
   const message = { subject: "I moved to Iași", body: "How do I get invitations there?" };
   const ticket = await openTicket(await createVerifiedCreator(), message);
-  await openRoute(app, "TicketReview", { ticketId: ticket.id });
+  await openAsModerator(app, "TicketReview", { ticketId: ticket.id });
   await app.expectText(app.t("moderation.tickets.sendAnswer"));
 });
 
 scenario("ticket answered", async ({ app }) => {
   const message = { subject: "A second city", body: "Can we host a dinner in Brașov?" };
   const ticket = await openTicket(await createVerifiedPartner(), message);
-  await openRoute(app, "TicketReview", { ticketId: ticket.id });
+  await openAsModerator(app, "TicketReview", { ticketId: ticket.id });
   await app.fillField("Your answer", "Yes. Choose the city in the editor and add an address.");
   await app.pressControl("Send answer");
   await app.expectText("Close ticket");
@@ -119,7 +119,7 @@ scenario("member search", MAIN_STATE, async ({ app }) => {
     buildMemberSummary({ id: "5", name: null, status: "pending" }),
   ];
   await app.setResponse(searchMembers, buildPage(items));
-  await openRoute(app, "MemberSearch");
+  await openAsModerator(app, "MemberSearch");
   await app.expectText("Casa Lumen");
 });
 
@@ -149,6 +149,6 @@ scenario("action log", MAIN_STATE, async ({ app }) => {
     buildActionLogEntry({ id: "42", kind: "approve_application", reason: null }),
   ];
   await app.setResponse(listModeratorActions, buildPage(items));
-  await openRoute(app, "ActionLog");
+  await openAsModerator(app, "ActionLog");
   await app.expectText("Rooftop launch night");
 });

@@ -11,12 +11,12 @@ import {
   buildPartnerRequest,
   buildResults,
 } from "@/dev/fakeApi/fixtures/partner";
-import type { AppDriver } from "@/e2e/support/AppDriver";
+import type { AppDriver, RouteName } from "@/e2e/support/AppDriver";
 import { MAIN_STATE, scenario } from "@/e2e/support/scenario";
 import { logInAs } from "@/e2e/support/seededLogins";
 import { createVerifiedPartner } from "@/tests/arrange/members";
 
-async function openRoute(app: AppDriver, name: string, params?: object) {
+async function openAsPartner(app: AppDriver, name: RouteName, params?: object) {
   await app.open(await logInAs("partner"));
   await app.openRoute(name, params);
 }
@@ -66,7 +66,7 @@ scenario("experience under way", async ({ app }) => {
   await openExperience(app, "Candlelight supper");
 });
 
-scenario("experience cancel question", async ({ app }) => {
+scenario("experience cancel confirmation", async ({ app }) => {
   await openExperience(app, "Seasonal tasting menu");
   await app.pressControl("Cancel experience");
 });
@@ -78,7 +78,7 @@ scenario("experience cancelled", async ({ app }) => {
     canCancel: false,
   });
   await app.setResponse(getManagedExperience, experience);
-  await openRoute(app, "ManageExperience", { experienceId: experience.id });
+  await openAsPartner(app, "ManageExperience", { experienceId: experience.id });
 });
 
 scenario("requests", MAIN_STATE, async ({ app }) => {
@@ -90,7 +90,7 @@ scenario("requests waitlist", async ({ app }) => {
   await app.pressControl(/^Waitlist/);
 });
 
-scenario("requests release question", async ({ app }) => {
+scenario("requests release confirmation", async ({ app }) => {
   await openRequests(app, "Garden brunch");
   await app.pressControl(/^Confirmed/);
   await app.pressControl("Release spot");
@@ -131,20 +131,20 @@ scenario("requests loading", async ({ app }) => {
 });
 
 scenario("venue", MAIN_STATE, async ({ app }) => {
-  await openRoute(app, "PartnerTabs", { screen: "Venue" });
+  await openAsPartner(app, "PartnerTabs", { screen: "Venue" });
 });
 
 scenario("results", MAIN_STATE, async ({ app }) => {
-  await openRoute(app, "Results");
+  await openAsPartner(app, "Results");
 });
 
 scenario("results custom period empty", async ({ app }) => {
   await app.setResponse(getResults, buildResults({ experienceCount: 0 }));
-  await openRoute(app, "Results");
+  await openAsPartner(app, "Results");
   await app.pressControl("Custom");
 });
 
 scenario("results loading", async ({ app }) => {
   await app.holdResponse(getResults);
-  await openRoute(app, "Results");
+  await openAsPartner(app, "Results");
 });

@@ -11,6 +11,9 @@ import {
 import { collectConsoleErrors } from "@/e2e/support/checks";
 import { en } from "@/locales/en";
 import { ro } from "@/locales/ro";
+import type { RootStackParamList } from "@/navigation/types";
+
+export type RouteName = keyof RootStackParamList;
 
 declare const navigationRef: { isReady(): boolean; navigate(name: string, params?: object): void };
 
@@ -55,7 +58,7 @@ export class AppDriver {
   }
 
   /** Open a route of the mounted navigator without tapping through to it. */
-  async openRoute(name: string, params?: object) {
+  async openRoute(name: RouteName, params?: object) {
     await this.page.evaluate((route) => navigationRef.navigate(route.name, route.params), {
       name,
       params,

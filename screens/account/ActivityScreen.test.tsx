@@ -90,7 +90,7 @@ it("tags the confirmation of a cancelled experience, and opens its detail", asyn
   expect(onNavigate).toHaveBeenCalledWith("ExperienceDetail", { experienceId: "7" });
 });
 
-it("names a deleted creator and a removed experience in general words", async () => {
+it("names a deleted creator and a removed experience with generic text", async () => {
   respondWithItems({ kind: "request_withdrawn", creatorName: null, experience: null });
   await renderScreen(PartnerActivityScreen, { user: PARTNER });
 

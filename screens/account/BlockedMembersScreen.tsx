@@ -19,6 +19,7 @@ import {
   StackScreen,
   Text,
 } from "@/components/ui";
+import { useCurrentUser } from "@/context/SessionContext";
 import { useToast } from "@/context/ToastContext";
 import type { RootScreenProps } from "@/navigation/types";
 
@@ -57,22 +58,26 @@ export function BlockedMembersScreen({
   navigation,
 }: RootScreenProps<"BlockedMembers">): ReactElement {
   const { t } = useTranslation();
+  const { role } = useCurrentUser();
   const members = useListBlockedMembersInfinite();
+
+  function openCommunity(): void {
+    if (role === "moderator") navigation.replace("ModeratorCommunity");
+    else navigation.popTo("CreatorTabs", { screen: "Community" });
+  }
+
   return (
     <StackScreen title={t("community.blocked.title")}>
       <PagedList
         query={members}
-        renderItem={(member) => <BlockedMemberRow member={member} />}
+        renderItem={(member) => <BlockedMemberRow key={member.id} member={member} />}
         skeleton={<SkeletonList shape="person" />}
         empty={
           <EmptyState
             icon="happy"
             title={t("community.blocked.emptyTitle")}
             message={t("community.blocked.emptyMessage")}
-            action={{
-              label: t("community.blocked.emptyAction"),
-              onPress: () => navigation.popTo("CreatorTabs", { screen: "Community" }),
-            }}
+            action={{ label: t("community.blocked.emptyAction"), onPress: openCommunity }}
           />
         }
       />

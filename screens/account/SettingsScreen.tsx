@@ -9,11 +9,13 @@ import { SessionRows } from "@/components/account/SessionRows";
 import { ListGroup, ListRow, ScrollBody, Section, StackScreen, Text } from "@/components/ui";
 import { useCurrentUser } from "@/context/SessionContext";
 import { useLanguage } from "@/hooks/useLanguage";
+import { useOpenUrl } from "@/hooks/useOpenUrl";
 import type { RootScreenProps } from "@/navigation/types";
-import { openPrivacyPolicy } from "@/utils/privacyPolicy";
+import { getPrivacyPolicyUrl } from "@/utils/privacyPolicy";
 
 export function SettingsScreen({ navigation }: RootScreenProps<"Settings">): ReactElement {
   const { t } = useTranslation();
+  const openUrl = useOpenUrl();
   const language = useLanguage();
   const { role, status } = useCurrentUser();
   const isVerified = status === "verified";
@@ -66,7 +68,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<"Settings">): Rea
               icon="shield-checkmark"
               role="link"
               title={t("account.settings.privacyPolicy")}
-              onPress={() => openPrivacyPolicy(language)}
+              onPress={() => void openUrl(getPrivacyPolicyUrl(language))}
             />
             <ExportRow />
           </ListGroup>

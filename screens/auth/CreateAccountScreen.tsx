@@ -17,11 +17,11 @@ export function CreateAccountScreen({ route }: RootScreenProps<"CreateAccount">)
   const language = useLanguage();
   const { signIn } = useSession();
   const form = useForm({ defaultValues: { role: route.params.role, email: "", password: "" } });
-  const register = useRegisterAccount({
+  const registration = useRegisterAccount({
     mutation: { onSuccess: signIn, onError: useServerFieldErrors(form) },
   });
   const submitForm = form.handleSubmit((values) =>
-    register.mutate({ data: { ...values, language } }),
+    registration.mutate({ data: { ...values, language } }),
   );
 
   return (
@@ -34,7 +34,7 @@ export function CreateAccountScreen({ route }: RootScreenProps<"CreateAccount">)
         footer={
           <Button
             label={t("auth.createAccount.title")}
-            isBusy={register.isPending}
+            isBusy={registration.isPending}
             onPress={submitForm}
           />
         }

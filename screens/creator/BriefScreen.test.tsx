@@ -112,3 +112,12 @@ it("opens the address in the platform's maps app", async () => {
     `${baseUrl}?q=Str.%20Icoanei%2018%2C%20Bucure%C8%99ti`,
   );
 });
+
+it("shows a toast when no app opens the address", async () => {
+  jest.mocked(Linking.openURL).mockRejectedValueOnce(new Error("No activity handles the intent"));
+  await renderBrief();
+
+  await userEvent.press(screen.getByRole("link", { name: /Str. Icoanei 18/ }));
+
+  expect(await screen.findByText("No app on this phone can open this link")).toBeOnTheScreen();
+});

@@ -29,7 +29,7 @@ function respondWithCards(...cards: FeedCard[]) {
   });
 }
 
-it("shows each card's venue, type, city, time and spots", async () => {
+it("shows each card's venue, type, city, time and remaining capacity", async () => {
   respondWithCards(buildFeedCard({ isInvited: true }), {
     ...SPA_CARD,
     spotsLeft: 0,

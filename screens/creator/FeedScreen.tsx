@@ -82,7 +82,8 @@ export function FeedScreen(): ReactElement {
       toolbar={<FeedChips filter={filter} today={today} onChange={reset} />}
     >
       <PagedList
-        query={{ ...feed, refetch: () => Promise.all([feed.refetch(), summaryQuery.refetch()]) }}
+        query={feed}
+        onRefresh={() => Promise.all([feed.refetch(), summaryQuery.refetch()])}
         renderItem={renderCard}
         getItemType={getCardType}
         skeleton={<FeedSkeleton />}

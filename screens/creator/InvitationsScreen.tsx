@@ -26,8 +26,7 @@ export function InvitationsScreen(): ReactElement {
   useCachedDetails(invitations);
 
   const count = countQuery.data?.count ?? 0;
-  const refetch = (): Promise<unknown> =>
-    Promise.all([invitations.refetch(), countQuery.refetch()]);
+
   return (
     <TabScreen
       overline={
@@ -46,7 +45,8 @@ export function InvitationsScreen(): ReactElement {
       toolbar={isOffline && count > 0 && <Text variant="metadata">{t("errors.offline")}</Text>}
     >
       <PagedList
-        query={{ ...invitations, refetch }}
+        query={invitations}
+        onRefresh={() => Promise.all([invitations.refetch(), countQuery.refetch()])}
         header={<PushPermissionBanner />}
         renderItem={renderInvitation}
         skeleton={<SkeletonList shape="cover" count={2} />}

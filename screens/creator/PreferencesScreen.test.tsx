@@ -20,7 +20,7 @@ beforeEach(() => {
   server.setResponse(updatePreferences, buildUser());
 });
 
-it("saves all-day availability and goes back without the discard question", async () => {
+it("saves all-day availability and goes back without the discard confirmation", async () => {
   const { hasGoneBack } = await renderScreen(PreferencesScreen);
   await toggleCheckbox("Mon");
   await toggleCheckbox("Cluj-Napoca");

@@ -26,7 +26,7 @@ import {
 } from "@/components/ui";
 import { useCurrentUser } from "@/context/SessionContext";
 import { useCurrentCreator } from "@/hooks/useCurrentCreator";
-import { useFormatters } from "@/hooks/useFormatters";
+import { useFollowerFormatter } from "@/hooks/useFollowerFormatter";
 import { useIsNarrowScreen } from "@/hooks/useIsNarrowScreen";
 import { joinMetadata } from "@/utils/text";
 
@@ -34,14 +34,12 @@ export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const queryClient = useQueryClient();
-  const { formatCompactCount } = useFormatters();
+  const formatFollowers = useFollowerFormatter();
   const { createdAt } = useCurrentUser();
   const creator = useCurrentCreator();
   const isNarrowScreen = useIsNarrowScreen();
   const { pendingChange } = creator;
   const openEditor = (): void => navigation.navigate("EditProfile");
-  const formatFollowers = (count: number): string =>
-    t("common.followers", { count, formattedCount: formatCompactCount(count) });
 
   return (
     <TabScreen

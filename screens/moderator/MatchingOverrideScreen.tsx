@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useDebounce } from "use-debounce";
 
 import {
   useGetMatchingExperience,
@@ -23,9 +22,9 @@ import {
   StackScreen,
 } from "@/components/ui";
 import { useToast } from "@/context/ToastContext";
+import { useDebouncedSearch } from "@/hooks/useDebouncedSearch";
 import type { RootScreenProps } from "@/navigation/types";
 
-const SEARCH_DEBOUNCE_MS = 300;
 const PENDING_POLL_INTERVAL_MS = 2000;
 
 export function MatchingOverrideScreen({
@@ -34,8 +33,7 @@ export function MatchingOverrideScreen({
   const { t } = useTranslation();
   const { showToast } = useToast();
   const { experienceId } = route.params;
-  const [searchText, setSearchText] = useState("");
-  const [search] = useDebounce(searchText.trim(), SEARCH_DEBOUNCE_MS);
+  const { searchText, setSearchText, search } = useDebouncedSearch();
   const [decision, setDecision] = useState<Decision | null>(null);
   const experienceQuery = useGetMatchingExperience(experienceId, {
     query: {
@@ -54,6 +52,7 @@ export function MatchingOverrideScreen({
           <>
             <PagedList
               query={creators}
+              onRefresh={() => Promise.all([experienceQuery.refetch(), creators.refetch()])}
               header={
                 <>
                   <MatchingExperienceRow experience={experience} />

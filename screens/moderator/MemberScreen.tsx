@@ -41,14 +41,14 @@ function StatusActionBar({ member }: { member: MemberDetail }): ReactElement {
         confirmLabel: t("moderation.member.confirmSuspend"),
         successText: t("moderation.member.suspended"),
         isDestructive: true,
-        send: (body) => suspendMember(member.id, body),
+        sendDecision: (body) => suspendMember(member.id, body),
       }
     : {
         title: t("moderation.member.reinstateTitle", { name }),
         message: t("moderation.member.reinstateMessage"),
         confirmLabel: t("moderation.member.confirmReinstate"),
         successText: t("moderation.member.reinstated"),
-        send: (body) => reinstateMember(member.id, body),
+        sendDecision: (body) => reinstateMember(member.id, body),
       };
 
   return (
@@ -76,6 +76,7 @@ export function MemberScreen({ route }: RootScreenProps<"Member">): ReactElement
           <>
             <PagedList
               query={actions}
+              onRefresh={() => Promise.all([query.refetch(), actions.refetch()])}
               header={
                 <>
                   <MemberProfile member={member} />

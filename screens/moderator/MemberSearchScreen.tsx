@@ -1,7 +1,6 @@
 import { keepPreviousData } from "@tanstack/react-query";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useDebounce } from "use-debounce";
 
 import { MemberFilter } from "@/api/generated/model";
 import { useSearchMembersInfinite } from "@/api/generated/moderation/moderation";
@@ -14,14 +13,12 @@ import {
   SkeletonList,
   StackScreen,
 } from "@/components/ui";
-
-const SEARCH_DEBOUNCE_MS = 300;
+import { useDebouncedSearch } from "@/hooks/useDebouncedSearch";
 
 export function MemberSearchScreen(): ReactElement {
   const { t } = useTranslation();
-  const [searchText, setSearchText] = useState("");
+  const { searchText, setSearchText, search } = useDebouncedSearch();
   const [filter, setFilter] = useState<MemberFilter>("all");
-  const [search] = useDebounce(searchText.trim(), SEARCH_DEBOUNCE_MS);
   const members = useSearchMembersInfinite(
     { search, filter },
     { query: { placeholderData: keepPreviousData } },

@@ -3,10 +3,10 @@ import { useTranslation } from "react-i18next";
 
 import { useGetQueueCounts } from "@/api/generated/moderation/moderation";
 import { AppealQueue } from "@/components/appeals/AppealQueue";
-import { formatQueueLabel } from "@/components/moderation/queueCounts";
 import { ReportedExperienceQueue } from "@/components/moderation/ReportedExperienceQueue";
 import { ReportedPostQueue } from "@/components/moderation/ReportedPostQueue";
 import { ChipSelect, TabScreen } from "@/components/ui";
+import { appendCount } from "@/utils/text";
 
 const QUEUES = [
   { name: "posts", Queue: ReportedPostQueue },
@@ -20,7 +20,7 @@ export function ReportsScreen(): ReactElement {
   const [selectedName, setSelectedName] = useState<(typeof QUEUES)[number]["name"]>("posts");
   const options = QUEUES.map(({ name }) => ({
     value: name,
-    label: formatQueueLabel(t(`moderation.reports.queues.${name}`), counts?.[name]),
+    label: appendCount(t(`moderation.reports.queues.${name}`), counts?.[name]),
   }));
 
   return (

@@ -28,25 +28,15 @@ import { useToast } from "@/context/ToastContext";
 import { useServerFieldErrors } from "@/hooks/useServerFieldErrors";
 import type { RootScreenProps } from "@/navigation/types";
 
-interface TicketBodyProps {
-  ticket: QueuedTicket;
-  onRefresh: () => Promise<unknown>;
-}
-
-function OpenTicketBody({ ticket, onRefresh }: TicketBodyProps): ReactElement {
+function OpenTicketBody({ ticket }: { ticket: QueuedTicket }): ReactElement {
   const { t } = useTranslation();
   const { showToast } = useToast();
   const [isClosing, setIsClosing] = useState(false);
   const form = useForm({ defaultValues: { answer: "" } });
-  const showFieldErrors = useServerFieldErrors(form);
   const answering = useAnswerTicket({
     mutation: {
       onSuccess: () => showToast(t("moderation.tickets.answered"), "success"),
-      onError: (error) => {
-        showFieldErrors(error);
-        // Shows the other moderator's answer if theirs came first.
-        void onRefresh();
-      },
+      onError: useServerFieldErrors(form),
     },
   });
   const closure: Decision = {
@@ -54,7 +44,7 @@ function OpenTicketBody({ ticket, onRefresh }: TicketBodyProps): ReactElement {
     message: t("moderation.tickets.closeMessage"),
     confirmLabel: t("moderation.tickets.close"),
     successText: t("moderation.tickets.closed"),
-    send: (body) => closeTicket(ticket.id, body),
+    sendDecision: (body) => closeTicket(ticket.id, body),
   };
 
   return (
@@ -92,7 +82,12 @@ function OpenTicketBody({ ticket, onRefresh }: TicketBodyProps): ReactElement {
   );
 }
 
-function AnsweredTicketBody({ ticket, onRefresh }: TicketBodyProps): ReactElement {
+interface AnsweredTicketBodyProps {
+  ticket: QueuedTicket;
+  onRefresh: () => Promise<unknown>;
+}
+
+function AnsweredTicketBody({ ticket, onRefresh }: AnsweredTicketBodyProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { showToast } = useToast();
@@ -102,7 +97,6 @@ function AnsweredTicketBody({ ticket, onRefresh }: TicketBodyProps): ReactElemen
     closure.mutate(
       { ticketId: ticket.id, data: {} },
       {
-        onError: () => void onRefresh(),
         onSuccess: () => {
           showToast(t("moderation.tickets.closed"), "success");
           navigation.goBack();
@@ -136,10 +130,13 @@ export function TicketReviewScreen({ route }: RootScreenProps<"TicketReview">): 
   return (
     <StackScreen title={t("help.ticket.title")}>
       <QueryView query={query} layout="custom" skeleton={<SkeletonList shape="text" count={2} />}>
-        {(ticket) => {
-          const Body = ticket.state === "open" ? OpenTicketBody : AnsweredTicketBody;
-          return <Body ticket={ticket} onRefresh={query.refetch} />;
-        }}
+        {(ticket) =>
+          ticket.state === "open" ? (
+            <OpenTicketBody ticket={ticket} />
+          ) : (
+            <AnsweredTicketBody ticket={ticket} onRefresh={query.refetch} />
+          )
+        }
       </QueryView>
     </StackScreen>
   );

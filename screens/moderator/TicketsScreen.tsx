@@ -7,8 +7,9 @@ import { useListQueuedTicketsInfinite } from "@/api/generated/tickets/tickets";
 import { Byline } from "@/components/community/Byline";
 import { TicketRow } from "@/components/help/TicketCards";
 import { getMemberName } from "@/components/moderation/MemberRow";
-import { formatQueueLabel, useTabCounts } from "@/components/moderation/queueCounts";
+import { useTabCounts } from "@/components/moderation/queueCounts";
 import { ChipSelect, EmptyState, PagedList, SkeletonList, TabScreen } from "@/components/ui";
+import { appendCount } from "@/utils/text";
 
 function QueuedTicketRow({ ticket }: { ticket: QueuedTicket }): ReactElement {
   const { t } = useTranslation();
@@ -37,7 +38,7 @@ export function TicketsScreen(): ReactElement {
   const openCount = useTabCounts()?.tickets;
   const options = Object.values(TicketState).map((value) => ({
     value,
-    label: formatQueueLabel(
+    label: appendCount(
       t(`moderation.tickets.filters.${value}`),
       value === "open" ? openCount : undefined,
     ),

@@ -5,6 +5,7 @@ import { VerificationKind } from "@/api/generated/model";
 import { useListVerificationsInfinite } from "@/api/generated/verification/verification";
 import { ChipSelect, EmptyState, PagedList, SkeletonList, TabScreen } from "@/components/ui";
 import { VerificationRow } from "@/components/verification/VerificationRow";
+import { appendCount } from "@/utils/text";
 
 export function VerificationQueueScreen(): ReactElement {
   const { t } = useTranslation();
@@ -17,7 +18,7 @@ export function VerificationQueueScreen(): ReactElement {
   };
   const options = Object.values(VerificationKind).map((value) => ({
     value,
-    label: `${t(`verification.queue.${value}.label`)} ${counts[value] ?? ""}`.trim(),
+    label: appendCount(t(`verification.queue.${value}.label`), counts[value]),
   }));
   const otherKind = kind === "application" ? "profile_change" : "application";
   const emptyAction = counts[otherKind]

@@ -30,11 +30,15 @@ async function renderReview(overrides: Partial<VerificationDetail> = {}) {
 }
 
 describe("evidence", () => {
-  it("shows the bio code and opens the profile", async () => {
+  it("shows the bio code", async () => {
+    await renderReview();
+    expect(screen.getByText("SERATA-7KQ4M")).toBeOnTheScreen();
+  });
+
+  it("opens the applicant's profile", async () => {
     const openUrl = jest.spyOn(Linking, "openURL").mockResolvedValue();
     await renderReview();
     await pressButton("Open on Instagram");
-    expect(screen.getByText("SERATA-7KQ4M")).toBeOnTheScreen();
     expect(openUrl).toHaveBeenCalledWith("https://www.instagram.com/ana.pop");
   });
 

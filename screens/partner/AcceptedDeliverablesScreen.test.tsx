@@ -13,6 +13,7 @@ import { server } from "@/tests/support/fakeServer";
 import { pressButton } from "@/tests/support/interactions";
 import { renderScreen } from "@/tests/support/renderScreen";
 
+const REVIEW_URL = "https://example.com/review";
 const user = buildUser({ role: "partner" });
 
 beforeEach(() => {
@@ -20,7 +21,7 @@ beforeEach(() => {
   server.setResponse(getDeliverableTotals, totals);
 });
 
-it("shows the totals and opens a review link", async () => {
+async function renderAcceptedDeliverable() {
   const { title, startAt, timeZone } = buildBrief();
   const deliverable = {
     id: "1",
@@ -28,18 +29,27 @@ it("shows the totals and opens a review link", async () => {
     photo: null,
     followerCount: 12_500,
     stories: buildStories(3),
-    reviewUrl: "https://example.com/review",
+    reviewUrl: REVIEW_URL,
   };
   server.setResponse(listAcceptedDeliverables, {
     items: [{ id: "1", title, startAt, timeZone, deliverables: [deliverable] }],
     nextCursor: null,
   });
   await renderScreen(AcceptedDeliverablesScreen, { user });
+}
+
+it("shows the totals", async () => {
+  await renderAcceptedDeliverable();
+
+  expect(await screen.findByText("12.5K")).toBeOnTheScreen();
+});
+
+it("opens a review link", async () => {
+  await renderAcceptedDeliverable();
 
   await userEvent.press(await screen.findByRole("link", { name: "Open the review" }));
 
-  expect(await screen.findByText("12.5K")).toBeOnTheScreen();
-  expect(Linking.openURL).toHaveBeenCalledWith(deliverable.reviewUrl);
+  expect(Linking.openURL).toHaveBeenCalledWith(REVIEW_URL);
 });
 
 it("leads to the dashboard while nothing is accepted", async () => {

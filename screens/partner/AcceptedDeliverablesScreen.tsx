@@ -25,6 +25,7 @@ import {
   Text,
 } from "@/components/ui";
 import { spacing } from "@/constants/theme";
+import { useFollowerFormatter } from "@/hooks/useFollowerFormatter";
 import { useFormatters } from "@/hooks/useFormatters";
 
 const TOTAL_NAMES = ["storyCount", "reviewCount", "creatorCount", "followerCount"] as const;
@@ -75,8 +76,7 @@ function ExperienceHeading({ experience }: { experience: ExperienceDeliverables 
 }
 
 function DeliverableCard({ deliverable }: { deliverable: AcceptedDeliverable }): ReactElement {
-  const { t } = useTranslation();
-  const { formatCompactCount } = useFormatters();
+  const formatFollowers = useFollowerFormatter();
   const { displayName, followerCount } = deliverable;
   return (
     <Card>
@@ -84,12 +84,7 @@ function DeliverableCard({ deliverable }: { deliverable: AcceptedDeliverable }):
         <Avatar image={deliverable.photo} name={displayName} size={36} />
         <Column gap="none" isFlexible>
           <Text variant="bodyStrong">{displayName}</Text>
-          <Text variant="metadata">
-            {t("common.followers", {
-              count: followerCount,
-              formattedCount: formatCompactCount(followerCount),
-            })}
-          </Text>
+          <Text variant="metadata">{formatFollowers(followerCount)}</Text>
         </Column>
       </Row>
       <StoryTiles stories={deliverable.stories} reviewUrl={deliverable.reviewUrl} />

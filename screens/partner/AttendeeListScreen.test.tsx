@@ -32,20 +32,27 @@ it("shows who has checked in and who sent a notice", async () => {
   expect(screen.getByText("Running late")).toBeOnTheScreen();
 });
 
-it("marks an attendee present in one tap, and undoes it", async () => {
-  function saveAttendance(attendance: ListedAttendee["attendance"]) {
-    server.setResponse(listAttendees, buildAttendeeList([buildListedAttendee({ attendance })]));
-    return buildAttendeeReceipt({ attendance });
-  }
-  server.setResponse(markPresent, () => saveAttendance("on_time"));
-  server.setResponse(undoPresence, () => saveAttendance(null));
+it("marks an attendee present in one tap", async () => {
+  server.setResponse(markPresent, buildAttendeeReceipt({ attendance: "on_time" }));
   await renderAttendeeList([buildListedAttendee()]);
+  const presentAttendee = buildListedAttendee({ attendance: "on_time" });
+  server.setResponse(listAttendees, buildAttendeeList([presentAttendee]));
 
   await pressButton("Mark present: Ioana M.");
+
   expect(await screen.findByText("On time")).toBeOnTheScreen();
+  expect(server.getRequests(markPresent)).toHaveLength(1);
+});
+
+it("undoes an attendee's presence", async () => {
+  server.setResponse(undoPresence, buildAttendeeReceipt({ attendance: null }));
+  await renderAttendeeList([buildListedAttendee({ attendance: "on_time" })]);
+  server.setResponse(listAttendees, buildAttendeeList([buildListedAttendee()]));
+
   await pressButton("Undo for Ioana M.");
 
   expect(await screen.findByRole("button", { name: "Mark present: Ioana M." })).toBeOnTheScreen();
+  expect(server.getRequests(undoPresence)).toHaveLength(1);
 });
 
 it("searches names without diacritics", async () => {
@@ -60,7 +67,7 @@ it("searches names without diacritics", async () => {
   expect(screen.queryByText("Daria")).toBeNull();
 });
 
-it("asks before releasing a spot, and reports a refusal", async () => {
+it("reports a refused release", async () => {
   server.setFailure(releaseRequest, { code: "not_found", status: 404 });
   await renderAttendeeList([buildListedAttendee({ canRelease: true })]);
 

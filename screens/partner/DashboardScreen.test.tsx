@@ -25,13 +25,20 @@ beforeEach(() => {
   }));
 });
 
-it("shows an experience with its counts, and opens it", async () => {
+it("shows an experience with its counts", async () => {
+  await renderDashboard();
+
+  const card = await screen.findByRole("button", { name: /Winter tasting menu/ });
+
+  expect(card).toHaveTextContent(/5Requests6\/8Confirmed0Waitlist0Proof due/);
+});
+
+it("opens a published experience", async () => {
   const { onNavigate } = await renderDashboard();
 
   const card = await screen.findByRole("button", { name: /Winter tasting menu/ });
   await userEvent.press(card);
 
-  expect(card).toHaveTextContent(/5Requests6\/8Confirmed0Waitlist0Proof due/);
   expect(onNavigate).toHaveBeenCalledWith("ManageExperience", { experienceId: "7" });
 });
 

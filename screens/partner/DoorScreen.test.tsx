@@ -6,7 +6,7 @@ import { server } from "@/tests/support/fakeServer";
 import { pressButton } from "@/tests/support/interactions";
 import { renderScreen } from "@/tests/support/renderScreen";
 
-it("opens the guest list of one of the day's experiences", async () => {
+it("opens the attendee list of one of the day's experiences", async () => {
   const { title, cover, startAt, endAt, timeZone } = buildBrief();
   server.setResponse(listDoorExperiences, {
     items: [{ id: "10", title, cover, startAt, endAt, timeZone, confirmedCount: 5 }],

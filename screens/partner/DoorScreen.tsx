@@ -8,7 +8,7 @@ import { EmptyState, ExperienceRow, Icon, QueryList, TabScreen } from "@/compone
 import { useCurrentUser } from "@/context/SessionContext";
 import { useFormatters } from "@/hooks/useFormatters";
 
-/** The home of door staff: the day's experiences, each opening its guest list. */
+/** The home of door staff: the day's experiences, each opening its attendee list. */
 export function DoorScreen(): ReactElement {
   const { t } = useTranslation();
   const { formatTimeRange } = useFormatters();

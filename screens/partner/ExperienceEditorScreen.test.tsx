@@ -9,6 +9,7 @@ import {
   getReach,
   updateExperience,
 } from "@/api/generated/partner-experiences/partner-experiences";
+import { uploadImage } from "@/api/generated/uploads/uploads";
 import { buildCity, CITIES } from "@/dev/fakeApi/fixtures/cities";
 import { buildImage } from "@/dev/fakeApi/fixtures/images";
 import { buildManagedExperience } from "@/dev/fakeApi/fixtures/partner";
@@ -70,6 +71,18 @@ it("keeps the input and the idempotency key after a failed save", async () => {
   expect(screen.getByLabelText("Title")).toHaveDisplayValue("Garden brunch");
   const [first, second] = server.getRequests(createExperience);
   expect(second?.body).toEqual(first?.body);
+});
+
+it("does not save a draft while its cover is uploading", async () => {
+  server.holdResponse(uploadImage);
+  await renderEditor();
+  await pressButton("Add photo");
+  await screen.findByLabelText("Uploading");
+
+  await pressButton("Save draft");
+
+  expect(await screen.findByText("Wait until the photo has uploaded.")).toBeOnTheScreen();
+  expect(server.getRequests(createExperience)).toEqual([]);
 });
 
 it("asks before discarding unsaved input", async () => {
@@ -152,7 +165,7 @@ it("warns about rewarded reviews while a review is required", async () => {
   expect(screen.queryByText(/Google and Tripadvisor/)).not.toBeOnTheScreen();
 });
 
-it("deletes a draft after a question", async () => {
+it("deletes a draft after a confirmation", async () => {
   server.setResponse(deleteDraft, undefined);
   const { hasGoneBack } = await renderExisting({ state: "draft" });
 

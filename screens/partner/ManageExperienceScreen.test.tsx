@@ -44,7 +44,7 @@ it("replaces Edit and Cancel with Attendance after the start", async () => {
   expect(screen.queryByRole("button", { name: /Edit|Cancel/ })).not.toBeOnTheScreen();
 });
 
-it("cancels only after a question that counts the creators affected", async () => {
+it("cancels only after a confirmation that counts the creators affected", async () => {
   await renderExperience();
   await pressButton("Cancel experience");
   expect(await screen.findByText(/tell the 11 creators/)).toBeOnTheScreen();

@@ -83,7 +83,7 @@ it.each([
   expect(server.getRequests(operation)).toMatchObject([{ pathParams: { request_id: "21" } }]);
 });
 
-it("asks before releasing a spot", async () => {
+it("asks before releasing a confirmed request", async () => {
   await renderRequest({ allowedActions: ["release"] });
   server.setResponse(releaseRequest, { ...RECEIPT, state: "declined" });
   await pressButton("Release spot: Mara D.");
@@ -96,7 +96,7 @@ it("asks before releasing a spot", async () => {
   expect(await screen.findByText("Spot released")).toBeOnTheScreen();
 });
 
-it("says that the experience is full on 409, and offers more spots", async () => {
+it("says that the experience is full on 409, and offers to raise the capacity", async () => {
   const { onNavigate } = await renderRequest();
   server.setFailure(confirmRequest, { status: 409, code: "experience_full" });
   respondWith([buildPartnerRequest({ allowedActions: ["decline"] })], { state: "full" });

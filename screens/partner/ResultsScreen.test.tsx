@@ -20,12 +20,17 @@ function getLastPeriod() {
   return server.getRequests(getResults).at(-1)?.query ?? {};
 }
 
-it("shows the rates, and bars scaled to the largest stage", async () => {
+it("shows the attendance and delivery rates", async () => {
   await renderResults();
 
   expect(await screen.findByText("80%")).toBeOnTheScreen();
   expect(screen.getByText("90%")).toBeOnTheScreen();
-  expect(screen.getByTestId("funnel-bar-requested")).toHaveStyle({ width: "50%" });
+});
+
+it("scales the bars to the largest stage", async () => {
+  await renderResults();
+
+  expect(await screen.findByTestId("funnel-bar-requested")).toHaveStyle({ width: "50%" });
 });
 
 it("shows no rate while no attendance is marked", async () => {

@@ -50,17 +50,24 @@ it("corrects the email and confirms the new address", async () => {
   ).toBeOnTheScreen();
 });
 
-it("stays signed in after a wrong current password, and then changes it", async () => {
+async function submitPasswordChange(currentPassword: string) {
   await openAppAs(await createPendingCreator());
   await pressButton("Settings");
   await pressButton("Change password");
-  await fillField("Current password", "not the password");
+  await fillField("Current password", currentPassword);
   await fillField("New password", NEW_PASSWORD);
   await pressButton("Save password");
-  await screen.findByText("Check the highlighted fields.");
+}
 
-  await fillField("Current password", TEST_PASSWORD);
-  await pressButton("Save password");
+it("stays signed in after a wrong current password", async () => {
+  await submitPasswordChange("not the password");
+
+  expect(await screen.findByText("Check the highlighted fields.")).toBeOnTheScreen();
+  expect(getSession()).not.toBeNull();
+});
+
+it("changes the password and stays signed in", async () => {
+  await submitPasswordChange(TEST_PASSWORD);
 
   expect(await screen.findByText("Password changed")).toBeOnTheScreen();
   expect(getSession()).not.toBeNull();

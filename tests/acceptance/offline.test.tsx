@@ -53,7 +53,7 @@ it("acceptance check 12: shows cached events offline and blocks a request with a
 it("opens an upcoming brief that was never opened online", async () => {
   await openTab("Calendar");
   const [briefButton] = await screen.findAllByRole("button", { name: /Winter tasting menu/ });
-  if (!briefButton) throw new Error("the calendar lists no visit");
+  if (!briefButton) throw new Error("the calendar has no button for the confirmed request");
   await userEvent.press(briefButton);
 
   expect(await screen.findByText("#CasaLumen")).toBeOnTheScreen();

@@ -15,6 +15,7 @@ from serata.models.access_request import (
     AccessRequestState,
 )
 from serata.models.creator import CreatorProfile
+from serata.models.deliverable import MAX_STORY_COUNT
 from serata.models.effective_columns import ADDRESS_TEXT
 from serata.models.experience import OPEN_EXPERIENCE_STATES, Experience, get_current_state
 from serata.models.partner import Partner
@@ -113,6 +114,7 @@ def _build_detail(row: AnyRow, now: datetime) -> ExperienceDetail:
         rules=row.rules,
         companion_allowed=row.companion_allowed,
         stories_required=row.stories_required,
+        max_story_count=MAX_STORY_COUNT,
         review_required=row.review_required,
         request=row.request_id
         and OwnRequest(id=row.request_id, **get_own_request_fields(row, now)),

@@ -139,6 +139,7 @@ class ExperienceDetail(ExperiencePreview):
     rules: str
     companion_allowed: bool
     stories_required: int
+    max_story_count: int
     review_required: bool
     request: OwnRequest | None
     can_request: bool
