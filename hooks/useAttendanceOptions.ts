@@ -7,6 +7,6 @@ export function useAttendanceOptions(): Option<Attendance>[] {
   const { t } = useTranslation();
   return Object.values(Attendance).map((value) => ({
     value,
-    label: t(`visit.attendance.${value}`),
+    label: t(`attendee.attendance.${value}`),
   }));
 }

@@ -49,7 +49,7 @@ it.each([
   [2, "2 locuri libere"],
   [20, "20 de locuri libere"],
 ])("declines %d in Romanian as %j", (count, expected) => {
-  expect(i18n.t("common.spotsLeft", { count, lng: "ro" })).toBe(expected);
+  expect(i18n.t("common.remainingCapacity", { count, lng: "ro" })).toBe(expected);
 });
 
 it.each([

@@ -28,7 +28,7 @@ export function PartnerTabs(): ReactElement {
       <Tab.Screen
         name="AcceptedDeliverables"
         component={AcceptedDeliverablesScreen}
-        options={getTabOptions(t("common.tabs.proof"), "images")}
+        options={getTabOptions(t("common.tabs.acceptedDeliverables"), "images")}
       />
       <Tab.Screen name="NewExperience" options={{ tabBarButton: () => <NewExperienceButton /> }}>
         {() => null}

@@ -19,7 +19,7 @@ it.each([
 });
 
 it("lets i18next choose a Romanian plural", () => {
-  expect(i18n.t("common.spotsLeft", { lng: "ro", count: 20 })).toContain("20 de locuri");
+  expect(i18n.t("common.remainingCapacity", { lng: "ro", count: 20 })).toContain("20 de locuri");
 });
 
 it.each([

@@ -38,7 +38,7 @@ function CorrectionFields({ appeal, control }: CorrectionFieldsProps): ReactElem
       <ChipField
         control={control}
         name="correction.attendance"
-        label={t("visit.rating.arrival")}
+        label={t("attendee.rating.arrival")}
         options={attendanceOptions}
         layout="fill"
       />
@@ -57,7 +57,7 @@ function CorrectionFields({ appeal, control }: CorrectionFieldsProps): ReactElem
         <SwitchField
           control={control}
           name="correction.acceptsDeliverable"
-          label={t("appeals.review.acceptProof")}
+          label={t("appeals.review.acceptDeliverable")}
         />
       )}
     </>

@@ -23,7 +23,7 @@ export function AppealEvidence({ appeal }: { appeal: AppealCase }): ReactElement
         <RejectionNotice deliverable={appeal.deliverable} />
       </Section>
       {(content.stories.length > 0 || content.reviewUrl !== null) && (
-        <Section title={t("visit.rating.proof")}>
+        <Section title={t("attendee.rating.deliverable")}>
           <StoryTiles {...content} />
         </Section>
       )}
@@ -38,8 +38,8 @@ export function AppealEvidence({ appeal }: { appeal: AppealCase }): ReactElement
           />
           <ListRow
             title={joinMetadata(
-              t("visit.storyRange", { range: appeal.storiesRequired }),
-              appeal.reviewRequired && t("visit.brief.review"),
+              t("attendee.storyRange", { range: appeal.storiesRequired }),
+              appeal.reviewRequired && t("attendee.brief.review"),
             )}
             subtitle={appeal.hashtags.join(" ")}
           />

@@ -14,5 +14,5 @@ const TONES = {
 export function AttendanceTag({ attendance }: { attendance: Attendance | null }): ReactElement {
   const { t } = useTranslation();
   const key = attendance ?? "unmarked";
-  return <Tag label={t(`visit.attendance.${key}`)} tone={TONES[key]} />;
+  return <Tag label={t(`attendee.attendance.${key}`)} tone={TONES[key]} />;
 }

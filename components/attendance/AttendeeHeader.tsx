@@ -31,12 +31,12 @@ export function AttendeeHeader({
 
   function getStatus(): { text: string; color: ColorName } {
     if (checkInAt) {
-      const text = t("visit.checkedInAt", { time: formatTime(checkInAt, timeZone) });
+      const text = t("attendee.checkedInAt", { time: formatTime(checkInAt, timeZone) });
       return { text, color: attendee.checkInResult === "late" ? "accent" : "success" };
     }
     return notice
       ? { text: t(`attendance.notices.${notice}`), color: NOTICE_COLORS[notice] }
-      : { text: t("visit.noCheckIn"), color: "textSecondary" };
+      : { text: t("attendee.noCheckIn"), color: "textSecondary" };
   }
 
   const status = getStatus();

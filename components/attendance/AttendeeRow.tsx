@@ -40,8 +40,8 @@ export const AttendeeRow = memo(function AttendeeRow({
   const control =
     canChangePresence && !attendance ? (
       <Button
-        label={t("attendance.guestList.present")}
-        accessibilityLabel={t("attendance.guestList.markPresent", { name })}
+        label={t("attendance.attendeeList.present")}
+        accessibilityLabel={t("attendance.attendeeList.markPresent", { name })}
         variant={attendee.checkInAt ? "primary" : "outline"}
         size="medium"
         isBusy={markPresent.isPending}
@@ -54,7 +54,7 @@ export const AttendeeRow = memo(function AttendeeRow({
           <IconButton
             icon="arrow-undo"
             variant="plain"
-            label={t("attendance.guestList.undo", { name })}
+            label={t("attendance.attendeeList.undo", { name })}
             isDisabled={undoPresence.isPending}
             onPress={() => undoPresence.mutate({ requestId })}
           />

@@ -37,7 +37,7 @@ export function DeliverableReview({ attendee, onReviewed }: DeliverableReviewPro
   const { id: requestId, displayName: name } = attendee;
   const reasonOptions = Object.values(RejectReason).map((value) => ({
     value,
-    label: t(`visit.proof.rejectReasons.${value}`),
+    label: t(`attendee.deliverable.rejectReasons.${value}`),
   }));
 
   function runWithRating(action: (rating: number) => void): void {

@@ -22,19 +22,19 @@ export function BriefActionBar({ brief }: { brief: AttendeeBrief }): ReactElemen
   const { id: requestId, deliverable, timeZone } = brief;
 
   function getCheckInCaption(): string {
-    if (isOffline) return t("visit.checkIn.offline");
+    if (isOffline) return t("attendee.checkIn.offline");
     if (brief.canCheckIn) {
-      return t("visit.checkIn.openUntil", { time: formatTime(brief.endAt, timeZone) });
+      return t("attendee.checkIn.openUntil", { time: formatTime(brief.endAt, timeZone) });
     }
-    if (brief.attendance) return t("visit.checkIn.markedPresent");
-    return t("visit.checkIn.opensAt", { time: formatDateTime(brief.checkInOpensAt, timeZone) });
+    if (brief.attendance) return t("attendee.checkIn.markedPresent");
+    return t("attendee.checkIn.opensAt", { time: formatDateTime(brief.checkInOpensAt, timeZone) });
   }
 
   function getAction(): ButtonProps & { caption?: string } {
     if (brief.canCheckIn || !deliverable) {
       return {
         caption: getCheckInCaption(),
-        label: t("visit.checkIn.action"),
+        label: t("attendee.checkIn.action"),
         isDisabled: isOffline || !brief.canCheckIn,
         isBusy: checkIn.isPending,
         onPress: () => checkIn.mutate({ requestId }),
@@ -43,16 +43,18 @@ export function BriefActionBar({ brief }: { brief: AttendeeBrief }): ReactElemen
     const openDeliverable = (): void => navigation.navigate("Deliverables", { requestId });
     if (brief.nextStep) {
       return {
-        caption: t("visit.brief.due", { time: formatDateTime(brief.editDeadline, timeZone) }),
-        label: t(deliverable.state === "due" ? "visit.proof.title" : "visit.proof.fix"),
+        caption: t("attendee.brief.due", { time: formatDateTime(brief.editDeadline, timeZone) }),
+        label: t(
+          deliverable.state === "due" ? "attendee.deliverable.title" : "attendee.deliverable.fix",
+        ),
         onPress: openDeliverable,
       };
     }
     if (brief.isRated) {
       const onPress = (): void => navigation.navigate("Rating", { requestId });
-      return { label: t("visit.rating.open"), variant: "outline", onPress };
+      return { label: t("attendee.rating.open"), variant: "outline", onPress };
     }
-    return { label: t("visit.proof.open"), variant: "outline", onPress: openDeliverable };
+    return { label: t("attendee.deliverable.open"), variant: "outline", onPress: openDeliverable };
   }
 
   const { caption, ...buttonProps } = getAction();
@@ -71,8 +73,8 @@ export function BriefActionBar({ brief }: { brief: AttendeeBrief }): ReactElemen
           isOpen
           onClose={checkIn.reset}
           icon={result === "late" ? "time" : "checkmark"}
-          title={t(`visit.checkIn.results.${result}.title`)}
-          message={t(`visit.checkIn.results.${result}.message`, {
+          title={t(`attendee.checkIn.results.${result}.title`)}
+          message={t(`attendee.checkIn.results.${result}.message`, {
             time: formatTime(checkInAt, timeZone),
             partner: brief.partnerName,
           })}

@@ -16,30 +16,32 @@ export function BriefDetails({ brief }: { brief: AttendeeBrief }): ReactElement 
   return (
     <>
       {brief.rules !== "" && (
-        <Section title={t("visit.brief.rules")}>
+        <Section title={t("attendee.brief.rules")}>
           <Text>{brief.rules}</Text>
         </Section>
       )}
-      <Section title={t("visit.brief.due", { time: formatDateTime(brief.dueAt, brief.timeZone) })}>
+      <Section
+        title={t("attendee.brief.due", { time: formatDateTime(brief.dueAt, brief.timeZone) })}
+      >
         <ListGroup>
           <ListRow
             icon="phone-portrait"
             title={formatStoryRange(t, brief)}
-            subtitle={t("visit.brief.storiesHint")}
+            subtitle={t("attendee.brief.storiesHint")}
           />
           {brief.reviewRequired && (
             <ListRow
               icon="star"
-              title={t("visit.brief.review")}
-              subtitle={t("visit.brief.reviewHint")}
+              title={t("attendee.brief.review")}
+              subtitle={t("attendee.brief.reviewHint")}
             />
           )}
         </ListGroup>
       </Section>
       <Section
-        title={t("visit.brief.hashtags")}
+        title={t("attendee.brief.hashtags")}
         action={{
-          label: t("visit.brief.copyAll"),
+          label: t("attendee.brief.copyAll"),
           onPress: () => void copyText(brief.hashtags.join(" ")),
         }}
       >
@@ -49,10 +51,10 @@ export function BriefDetails({ brief }: { brief: AttendeeBrief }): ReactElement 
           ))}
         </ChipGroup>
       </Section>
-      <Section title={t("visit.brief.included")}>
+      <Section title={t("attendee.brief.included")}>
         {brief.included !== "" && <Text>{brief.included}</Text>}
         <Text color="textSecondary">
-          {t(brief.companionAllowed ? "visit.brief.companion" : "visit.brief.noCompanion")}
+          {t(brief.companionAllowed ? "attendee.brief.companion" : "attendee.brief.noCompanion")}
         </Text>
       </Section>
     </>

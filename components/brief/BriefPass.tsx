@@ -42,7 +42,7 @@ export function BriefPass({ brief }: { brief: AttendeeBrief }): ReactElement {
       <Column gap="xs" style={styles.heading}>
         <Row justify="space-between" style={styles.attendeeRow}>
           <Text variant="overline" color="ticketAccent" style={styles.shrinking}>
-            {joinMetadata(t("visit.brief.guest"), brief.displayName)}
+            {joinMetadata(t("attendee.brief.attendee"), brief.displayName)}
           </Text>
           <Text variant="titleSmall" color="brand">
             {t("common.appName")}
@@ -53,7 +53,7 @@ export function BriefPass({ brief }: { brief: AttendeeBrief }): ReactElement {
         </Text>
         <Touchable
           role="link"
-          accessibilityHint={t("visit.brief.openMaps")}
+          accessibilityHint={t("attendee.brief.openMaps")}
           onPress={() => void openUrl(getMapsUrl(address))}
           style={styles.address}
         >
@@ -68,8 +68,11 @@ export function BriefPass({ brief }: { brief: AttendeeBrief }): ReactElement {
         <Column accessible gap="xs">
           <Text variant="overline" color="onTicketSecondary">
             {checkInResult
-              ? joinMetadata(t("visit.brief.checkedIn"), t(`visit.attendance.${checkInResult}`))
-              : t("visit.brief.arriveBetween")}
+              ? joinMetadata(
+                  t("attendee.brief.checkedIn"),
+                  t(`attendee.attendance.${checkInResult}`),
+                )
+              : t("attendee.brief.arriveBetween")}
           </Text>
           <Row gap="xs">
             {checkInAt && <Icon name="checkmark-circle" size={24} color="brand" />}
@@ -82,7 +85,7 @@ export function BriefPass({ brief }: { brief: AttendeeBrief }): ReactElement {
         </Column>
         <Column accessible gap="sm" align="flex-end">
           <Text variant="overline" color="onTicketSecondary">
-            {t("visit.brief.date")}
+            {t("attendee.brief.date")}
           </Text>
           <Text variant="header" color="onTicket">
             {formatDate(brief.startAt, timeZone)}

@@ -15,7 +15,7 @@ export function NoticePicker({ brief }: { brief: AttendeeBrief }): ReactElement 
   });
   const options = Object.values(AttendeeNotice).map((value) => ({
     value,
-    label: t(`visit.notices.options.${value}`),
+    label: t(`attendee.notices.options.${value}`),
   }));
 
   function sendNotice(notice: AttendeeNotice): void {
@@ -32,7 +32,7 @@ export function NoticePicker({ brief }: { brief: AttendeeBrief }): ReactElement 
   }
 
   return (
-    <Section title={t("visit.notices.title")}>
+    <Section title={t("attendee.notices.title")}>
       <ChipSelect
         layout="wrap"
         options={options}
@@ -42,15 +42,15 @@ export function NoticePicker({ brief }: { brief: AttendeeBrief }): ReactElement 
       />
       {brief.notice && (
         <Text variant="metadata" aria-live="polite">
-          {t(`visit.notices.sent.${brief.notice}`, { partner: brief.partnerName })}
+          {t(`attendee.notices.sent.${brief.notice}`, { partner: brief.partnerName })}
         </Text>
       )}
       <ConfirmSheet
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}
-        title={t("visit.notices.confirm.title")}
-        message={t("visit.notices.confirm.message", { partner: brief.partnerName })}
-        confirmLabel={t("visit.notices.confirm.action")}
+        title={t("attendee.notices.confirm.title")}
+        message={t("attendee.notices.confirm.message", { partner: brief.partnerName })}
+        confirmLabel={t("attendee.notices.confirm.action")}
         isDestructive
         isBusy={noticeUpdate.isPending}
         onConfirm={() => sendNotice("cannot_attend")}

@@ -17,7 +17,7 @@ function BriefTag({ brief }: { brief: AttendeeBrief }): ReactElement {
   if (brief.deliverable && !brief.canCheckIn) {
     return <DeliverableTag deliverable={brief.deliverable} timeZone={brief.timeZone} />;
   }
-  return <Tag label={t("visit.calendar.confirmed")} tone="success" />;
+  return <Tag label={t("attendee.calendar.confirmed")} tone="success" />;
 }
 
 interface BriefRowProps {

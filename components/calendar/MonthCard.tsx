@@ -28,7 +28,7 @@ function Day({ date, state, marking, onPress }: DayProps): ReactElement | null {
   const dateText = formatLongDate(parseISO(date.dateString));
   return (
     <Touchable
-      aria-label={isMarked ? t("visit.calendar.markedDay", { date: dateText }) : dateText}
+      aria-label={isMarked ? t("attendee.calendar.markedDay", { date: dateText }) : dateText}
       accessibilityState={{ selected: isSelected }}
       onPress={() => onPress?.(date)}
       style={styles.day}
@@ -101,7 +101,7 @@ export function MonthCard({
         <IconButton
           icon="chevron-back"
           variant="plain"
-          label={t("visit.calendar.previousMonth")}
+          label={t("attendee.calendar.previousMonth")}
           onPress={() => onChangeMonth(addMonthsToKey(month, -1))}
         />
         <Text
@@ -116,7 +116,7 @@ export function MonthCard({
         <IconButton
           icon="chevron-forward"
           variant="plain"
-          label={t("visit.calendar.nextMonth")}
+          label={t("attendee.calendar.nextMonth")}
           onPress={() => onChangeMonth(addMonthsToKey(month, 1))}
         />
       </Row>

@@ -20,12 +20,12 @@ export function NextStepCard({ brief, step }: NextStepCardProps): ReactElement {
   const now = useCurrentTime();
   const isArrivalStep = step === "attend" || step === "check_in";
   const countdown = formatCountdown(isArrivalStep ? brief.startAt : brief.editDeadline, now);
-  const arrivalText = t("visit.calendar.arrive", {
+  const arrivalText = t("attendee.calendar.arrive", {
     range: formatTimeRange(brief.startAt, brief.arrivalEndsAt, brief.timeZone),
   });
   return (
     <BrandCard
-      overline={t(`visit.calendar.steps.${step}`, { countdown })}
+      overline={t(`attendee.calendar.steps.${step}`, { countdown })}
       title={brief.title}
       subtitle={joinMetadata(isArrivalStep && arrivalText, brief.partnerName)}
       onPress={() =>

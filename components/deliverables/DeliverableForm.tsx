@@ -65,7 +65,7 @@ export function DeliverableForm({ requestId, deliverable }: DeliverableFormProps
       {hasTooFewStories && (
         <FieldError
           isCentered
-          message={t("visit.proof.tooFew", {
+          message={t("attendee.deliverable.tooFew", {
             stories: formatStoryRange(t, deliverable),
             storyCount,
           })}
@@ -73,11 +73,15 @@ export function DeliverableForm({ requestId, deliverable }: DeliverableFormProps
       )}
       {isOffline && (
         <Text variant="metadata" align="center">
-          {t("visit.proof.offline")}
+          {t("attendee.deliverable.offline")}
         </Text>
       )}
       <Button
-        label={t(deliverable.state === "rejected" ? "visit.proof.resubmit" : "visit.proof.submit")}
+        label={t(
+          deliverable.state === "rejected"
+            ? "attendee.deliverable.resubmit"
+            : "attendee.deliverable.submit",
+        )}
         isBusy={submission.isPending}
         isDisabled={isOffline}
         onPress={submitForm}
@@ -94,8 +98,8 @@ export function DeliverableForm({ requestId, deliverable }: DeliverableFormProps
         control={form.control}
         name="reviewUrl"
         rules={{ onBlur: saveChangedReviewUrl }}
-        label={t("visit.proof.reviewLink")}
-        hint={t("visit.proof.reviewHint")}
+        label={t("attendee.deliverable.reviewLink")}
+        hint={t("attendee.deliverable.reviewHint")}
         isOptional={!deliverable.reviewRequired}
         placeholder="https://"
         inputMode="url"
@@ -107,7 +111,7 @@ export function DeliverableForm({ requestId, deliverable }: DeliverableFormProps
           !saveReviewUrl.isError && <Icon name="checkmark-circle" color="success" />
         }
       />
-      <Notice tone="neutral" icon="eye" message={t("visit.proof.privacy")} />
+      <Notice tone="neutral" icon="eye" message={t("attendee.deliverable.privacy")} />
     </FormBody>
   );
 }

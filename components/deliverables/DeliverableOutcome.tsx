@@ -29,14 +29,14 @@ export function DeliverableOutcome({ deliverable }: { deliverable: OwnDeliverabl
   return (
     <>
       <BrandCard
-        overline={t(`visit.proof.outcomes.${outcome}.overline`)}
-        title={t(`visit.proof.outcomes.${outcome}.title`)}
-        subtitle={t(`visit.proof.outcomes.${outcome}.message`, { rating: contentRating })}
+        overline={t(`attendee.deliverable.outcomes.${outcome}.overline`)}
+        title={t(`attendee.deliverable.outcomes.${outcome}.title`)}
+        subtitle={t(`attendee.deliverable.outcomes.${outcome}.message`, { rating: contentRating })}
         trailing={<Icon name={OUTCOME_ICONS[outcome]} size={32} color="primary" />}
       />
       <RejectionNotice deliverable={deliverable} />
       {(stories.length > 0 || reviewUrl !== null) && (
-        <Section title={t("visit.proof.items")}>
+        <Section title={t("attendee.deliverable.items")}>
           <StoryTiles stories={stories} reviewUrl={reviewUrl} />
         </Section>
       )}

@@ -24,10 +24,14 @@ export function DeliverableProgress({
 
   function getTitle(): string {
     if (missingStoryCount > 0) {
-      return t("visit.proof.progress.stories", { count: missingStoryCount });
+      return t("attendee.deliverable.progress.stories", { count: missingStoryCount });
     }
-    if (isReviewMissing) return t("visit.proof.progress.review");
-    return t(state === "rejected" ? "visit.proof.progress.fix" : "visit.proof.progress.ready");
+    if (isReviewMissing) return t("attendee.deliverable.progress.review");
+    return t(
+      state === "rejected"
+        ? "attendee.deliverable.progress.fix"
+        : "attendee.deliverable.progress.ready",
+    );
   }
 
   return (
@@ -35,7 +39,7 @@ export function DeliverableProgress({
       <Column gap="xs">
         <Row justify="space-between">
           <Text variant="overline" color="primary" style={styles.countdown}>
-            {t("visit.proof.progress.due", {
+            {t("attendee.deliverable.progress.due", {
               countdown: formatCountdown(deliverable.editDeadline, now),
             })}
           </Text>

@@ -22,7 +22,7 @@ export function DeliverableTag({ deliverable, timeZone }: DeliverableTagProps): 
   const { t } = useTranslation();
   const { formatWeekday } = useFormatters();
   const { state, isMissed, dueAt } = deliverable;
-  const label = t(`visit.proof.states.${isMissed ? "missed" : state}`, {
+  const label = t(`attendee.deliverable.states.${isMissed ? "missed" : state}`, {
     weekday: formatWeekday(dueAt, timeZone),
   });
   return <Tag label={label} tone={STATE_TONES[state]} />;

@@ -15,7 +15,7 @@ export function RejectionNotice({
     rejectReason && (
       <Notice
         tone="error"
-        title={t(`visit.proof.rejectReasons.${rejectReason}`)}
+        title={t(`attendee.deliverable.rejectReasons.${rejectReason}`)}
         message={rejectNote ?? undefined}
       />
     )

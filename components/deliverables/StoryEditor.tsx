@@ -68,7 +68,7 @@ export function StoryEditor({ requestId, deliverable }: StoryEditorProps): React
         key={index}
         // Only the first tile shows the upload, because that is the index that it will fill.
         upload={index === 0 ? upload : { ...upload, previewUri: null }}
-        label={t(isRequired ? "common.actions.add" : "visit.proof.optional")}
+        label={t(isRequired ? "common.actions.add" : "attendee.deliverable.optional")}
         onUploaded={(image) => saveScreenshot(image.id)}
         style={STORY_TILE_STYLE}
       />
@@ -77,7 +77,10 @@ export function StoryEditor({ requestId, deliverable }: StoryEditorProps): React
 
   return (
     <Column>
-      <FieldFrame label={t("visit.proof.stories")} hint={t("visit.proof.storiesHint")}>
+      <FieldFrame
+        label={t("attendee.deliverable.stories")}
+        hint={t("attendee.deliverable.storiesHint")}
+      >
         <StoryTiles stories={stories} onRemove={setStoryToRemove}>
           {Array.from({ length: remainingCount }, renderEmptyTile)}
         </StoryTiles>
@@ -86,7 +89,7 @@ export function StoryEditor({ requestId, deliverable }: StoryEditorProps): React
       {addStory.isError && isTransientError(addStory.error) && (
         <Notice
           tone="error"
-          title={t("visit.proof.notSaved")}
+          title={t("attendee.deliverable.notSaved")}
           action={{
             label: t("common.actions.retry"),
             onPress: () => saveScreenshot(addStory.variables.data.story),
@@ -95,7 +98,7 @@ export function StoryEditor({ requestId, deliverable }: StoryEditorProps): React
       )}
       {remainingCount > 0 && (
         <Button
-          label={t("visit.proof.link.title")}
+          label={t("attendee.deliverable.link.title")}
           icon="link"
           variant="outline"
           size="medium"
@@ -111,8 +114,8 @@ export function StoryEditor({ requestId, deliverable }: StoryEditorProps): React
         <ConfirmSheet
           isOpen
           onClose={() => setStoryToRemove(undefined)}
-          title={t("visit.proof.removeTitle")}
-          message={t("visit.proof.removeMessage")}
+          title={t("attendee.deliverable.removeTitle")}
+          message={t("attendee.deliverable.removeMessage")}
           confirmLabel={t("common.actions.remove")}
           isDestructive
           isBusy={removeStory.isPending}

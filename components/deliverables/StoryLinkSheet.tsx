@@ -35,16 +35,16 @@ export function StoryLinkSheet({ requestId, isOpen, onClose }: StoryLinkSheetPro
     <ConfirmSheet
       isOpen={isOpen}
       onClose={onClose}
-      title={t("visit.proof.link.title")}
-      message={t("visit.proof.link.message")}
-      confirmLabel={t("visit.proof.link.save")}
+      title={t("attendee.deliverable.link.title")}
+      message={t("attendee.deliverable.link.message")}
+      confirmLabel={t("attendee.deliverable.link.save")}
       isBusy={addStory.isPending}
       onConfirm={submitForm}
     >
       <TextField
         control={form.control}
         name="story"
-        label={t("visit.proof.link.label")}
+        label={t("attendee.deliverable.link.label")}
         placeholder="instagram.com/stories/…"
         isRequired
         inputMode="url"

@@ -100,14 +100,14 @@ export function StoryTiles({
           key={id}
           url={url}
           icon="link"
-          label={t("visit.proof.storyTile")}
-          accessibilityLabel={t("visit.proof.openStory", { position })}
+          label={t("attendee.deliverable.storyTile")}
+          accessibilityLabel={t("attendee.deliverable.openStory", { position })}
         >
           {onRemove && (
             <IconButton
               icon="close"
               variant="plain"
-              label={t("visit.proof.removeStory", { position })}
+              label={t("attendee.deliverable.removeStory", { position })}
               onPress={() => onRemove(story)}
               style={styles.remove}
             />
@@ -125,8 +125,8 @@ export function StoryTiles({
           <LinkTile
             url={reviewUrl}
             icon="open"
-            label={t("visit.proof.reviewTile")}
-            accessibilityLabel={t("visit.proof.openReview")}
+            label={t("attendee.deliverable.reviewTile")}
+            accessibilityLabel={t("attendee.deliverable.openReview")}
           />
         )}
         {children}
@@ -136,7 +136,7 @@ export function StoryTiles({
       </Row>
       {reviewUrl && !hasReviewTile && (
         <Button
-          label={t("visit.proof.reviewButton")}
+          label={t("attendee.deliverable.reviewButton")}
           icon="open"
           variant="outline"
           size="medium"

@@ -7,5 +7,5 @@ export function formatStoryRange(
 ): string {
   const range =
     storiesRequired < maxStoryCount ? `${storiesRequired}–${maxStoryCount}` : `${storiesRequired}`;
-  return t("visit.storyRange", { range });
+  return t("attendee.storyRange", { range });
 }

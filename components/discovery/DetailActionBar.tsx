@@ -69,7 +69,7 @@ export function DetailActionBar(props: DetailActionBarProps): ReactElement {
               capacity: detail.capacity,
             })}
           </Text>
-          <Text variant="header">{isOpen ? capacityText : t("discovery.spots.closed")}</Text>
+          <Text variant="header">{isOpen ? capacityText : t("discovery.capacity.closed")}</Text>
         </Column>
         <MainAction {...props} />
       </Row>

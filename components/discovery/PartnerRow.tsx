@@ -34,7 +34,7 @@ export function PartnerRow({ detail }: { detail: ExperienceDetail }): ReactEleme
           </Row>
           <Text variant="metadata">
             {joinMetadata(
-              t(`discovery.detail.hostType.${type}`),
+              t(`discovery.detail.partnerType.${type}`),
               t(`common.experienceTypes.${detail.type}`),
               detail.cityName,
             )}

@@ -8,8 +8,8 @@ export function useCapacityText({
   isWaitlistOnly,
 }: Pick<FeedCard, "spotsLeft" | "isWaitlistOnly">): string {
   const { t } = useTranslation();
-  if (spotsLeft === 0) return t("discovery.spots.full");
+  if (spotsLeft === 0) return t("discovery.capacity.full");
   return isWaitlistOnly
-    ? t("discovery.spots.waitlistOnly")
-    : t("common.spotsLeft", { count: spotsLeft });
+    ? t("discovery.capacity.waitlistOnly")
+    : t("common.remainingCapacity", { count: spotsLeft });
 }

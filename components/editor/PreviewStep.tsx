@@ -8,8 +8,8 @@ import { useSelectedCity } from "@/components/editor/useSelectedCity";
 import { BriefSummary } from "@/components/partner/BriefSummary";
 import { CoverCard } from "@/components/partner/CoverCard";
 import { Column, ListGroup, ListRow, Section, Tag, Text, type Action } from "@/components/ui";
-import { useFormatters } from "@/hooks/useFormatters";
 import { useCurrentPartner } from "@/hooks/useCurrentPartner";
+import { useFormatters } from "@/hooks/useFormatters";
 import type { EditorStep, ExperienceFormProps } from "@/utils/experienceForm";
 import { joinMetadata } from "@/utils/text";
 
@@ -35,7 +35,12 @@ export function PreviewStep({
       <Section title={t("partner.editor.steps.details")} action={createEditAction("details")}>
         <CoverCard
           cover={values.cover ?? partner.cover}
-          tag={<Tag tone="overlay" label={t("partner.editor.spots", { count: values.capacity })} />}
+          tag={
+            <Tag
+              tone="overlay"
+              label={t("partner.editor.capacityCount", { count: values.capacity })}
+            />
+          }
           overline={joinMetadata(formatDate(date), timeRange)}
           title={values.title}
           metadata={joinMetadata(

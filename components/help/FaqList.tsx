@@ -28,7 +28,7 @@ const ENTRY_KEYS_BY_TOPIC = {
     "score",
     "hiddenPost",
   ],
-  partner: ["audience", "choosingGuests", "directContact", "changes", "rating", "reviews"],
+  partner: ["audience", "choosingAttendees", "directContact", "changes", "rating", "reviews"],
   moderator: ["verifying", "decidingReports", "suspending"],
   account: ["verification", "suspension", "notifications", "deletion"],
 } as const;

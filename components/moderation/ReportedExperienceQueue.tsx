@@ -59,7 +59,7 @@ function ReportedExperienceCard({
       title={experience.title}
       metadata={[
         experience.partnerName,
-        t("moderation.reports.experiences.confirmedGuests", { count: experience.confirmedCount }),
+        t("moderation.reports.experiences.confirmedCount", { count: experience.confirmedCount }),
       ]}
     >
       <Column style={styles.details}>

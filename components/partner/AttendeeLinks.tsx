@@ -28,8 +28,8 @@ export function AttendeeLinks({ experience }: { experience: ManagedExperience })
       />
       <ListRow
         icon="clipboard"
-        title={t("partner.manage.guestList")}
-        subtitle={t("partner.manage.guestListHint")}
+        title={t("partner.manage.attendeeList")}
+        subtitle={t("partner.manage.attendeeListHint")}
         onPress={() => navigation.navigate("AttendeeList", params)}
       />
       {hasStarted && (

@@ -16,7 +16,7 @@ export function CapacitySummary({ experience }: { experience: ManagedExperience 
         </Text>
         {experience.state === "published" ? (
           <Text variant="metadata">
-            {t("common.spotsLeft", { count: capacity - confirmedCount })}
+            {t("common.remainingCapacity", { count: capacity - confirmedCount })}
           </Text>
         ) : (
           <ExperienceStateTag experience={experience} />

@@ -38,7 +38,7 @@ function RequesterScore({ request }: { request: PartnerRequest }): ReactElement 
   return (
     <Column gap="none" align="flex-end" accessible>
       <Text variant="display">{formatScore(request.rating.score)}</Text>
-      <Text variant="metadata">{t("common.visits", { count: request.rating.ratedCount })}</Text>
+      <Text variant="metadata">{t("common.ratedCount", { count: request.rating.ratedCount })}</Text>
     </Column>
   );
 }

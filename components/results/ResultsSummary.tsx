@@ -19,7 +19,7 @@ export function ResultsSummary({ results }: { results: Results }): ReactElement 
   return (
     <BrandCard
       overline={t("results.experiences", { count: experienceCount })}
-      title={t("results.guests", { count: attendedCount })}
+      title={t("results.attendeeCount", { count: attendedCount })}
     >
       <Row align="flex-start" isWrapping>
         {rates.map(([label, rate]) => (

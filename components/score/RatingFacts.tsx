@@ -21,21 +21,21 @@ export function RatingFacts({ rating, onOpenDeliverable }: RatingFactsProps): Re
     <ListGroup>
       <ListRow
         icon="time"
-        title={t("visit.rating.arrival")}
+        title={t("attendee.rating.arrival")}
         subtitle={
           checkInAt
-            ? t("visit.checkedInAt", { time: formatTime(checkInAt, timeZone) })
-            : t("visit.noCheckIn")
+            ? t("attendee.checkedInAt", { time: formatTime(checkInAt, timeZone) })
+            : t("attendee.noCheckIn")
         }
         trailing={<AttendanceTag attendance={attendance} />}
       />
       <ListRow
         icon="images"
-        title={t("visit.rating.proof")}
+        title={t("attendee.rating.deliverable")}
         subtitle={
           deliverable.contentRating
-            ? t("visit.proof.contentRating", { rating: deliverable.contentRating })
-            : t("visit.rating.noContentRating")
+            ? t("attendee.deliverable.contentRating", { rating: deliverable.contentRating })
+            : t("attendee.rating.noContentRating")
         }
         trailing={<DeliverableTag deliverable={deliverable} timeZone={timeZone} />}
         onPress={onOpenDeliverable}

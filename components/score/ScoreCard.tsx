@@ -20,8 +20,8 @@ export function ScoreCard(): ReactElement {
       {({ values, ratedCount }) => (
         <ScoreSummary
           values={values}
-          caption={t("common.visits", { count: ratedCount })}
-          unratedMessage={t("visit.score.firstRating")}
+          caption={t("common.ratedCount", { count: ratedCount })}
+          unratedMessage={t("attendee.score.firstRating")}
         />
       )}
     </QueryView>

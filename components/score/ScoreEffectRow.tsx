@@ -26,7 +26,7 @@ export function ScoreEffectRow({ effect }: { effect: ScoreEffect }): ReactElemen
   return (
     <ListRow
       icon={EFFECT_ICONS[kind]}
-      title={t(`visit.rating.effect.${kind}`, {
+      title={t(`attendee.rating.effect.${kind}`, {
         from: formatScore(effect.previousScore ?? 0),
         to: formatScore(effect.resultingScore),
       })}

@@ -21,15 +21,15 @@ import { joinMetadata } from "@/utils/text";
 
 function describeRating(t: TFunction, { attendance, deliverable }: RatingSummary): string {
   if (attendance === "no_show") {
-    return t("visit.attendance.no_show");
+    return t("attendee.attendance.no_show");
   }
   const { contentRating, isMissed, state } = deliverable;
   const contentText = isMissed
-    ? t("visit.history.proof.missed")
+    ? t("attendee.history.deliverable.missed")
     : contentRating
-      ? t("visit.history.content", { rating: contentRating })
-      : t(`visit.history.proof.${state}`);
-  return joinMetadata(attendance && t(`visit.attendance.${attendance}`), contentText);
+      ? t("attendee.history.content", { rating: contentRating })
+      : t(`attendee.history.deliverable.${state}`);
+  return joinMetadata(attendance && t(`attendee.attendance.${attendance}`), contentText);
 }
 
 function RatingRow({ rating }: { rating: RatingSummary }): ReactElement {
@@ -64,17 +64,17 @@ export function ScoreHistory(): ReactElement {
   const navigation = useNavigation();
   const ratings = useListRatingsInfinite();
   const guideAction = {
-    label: t("visit.guide.title"),
+    label: t("attendee.guide.title"),
     onPress: () => navigation.navigate("ScoreGuide"),
   };
   return (
-    <Section title={t("visit.history.title")} action={guideAction}>
+    <Section title={t("attendee.history.title")} action={guideAction}>
       <QueryView query={ratings} layout="inline" skeleton={<SkeletonList count={2} />}>
         {({ pages }) => (
           <Column>
             {pages[0]?.items.length === 0 && (
               <Card>
-                <Text color="textSecondary">{t("visit.history.empty")}</Text>
+                <Text color="textSecondary">{t("attendee.history.empty")}</Text>
               </Card>
             )}
             {pages.flatMap((page) =>
@@ -83,7 +83,9 @@ export function ScoreHistory(): ReactElement {
             {ratings.hasNextPage && (
               <Button
                 label={t(
-                  ratings.isFetchNextPageError ? "common.actions.retry" : "visit.history.showMore",
+                  ratings.isFetchNextPageError
+                    ? "common.actions.retry"
+                    : "attendee.history.showMore",
                 )}
                 variant="outline"
                 size="medium"

@@ -105,7 +105,7 @@ scenario("attendance error", async ({ app }) => {
 scenario("accepted deliverables", MAIN_STATE, async ({ app }) => {
   await app.open(await logInAs("partner"));
   await app.openRoute("PartnerTabs", { screen: "AcceptedDeliverables" });
-  await app.expectText(app.t("attendance.proof.totals.followerCount"));
+  await app.expectText(app.t("attendance.acceptedDeliverables.totals.followerCount"));
 });
 
 scenario("accepted deliverables empty", async ({ app }) => {

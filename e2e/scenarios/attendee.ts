@@ -62,7 +62,7 @@ async function openRating(app: AppDriver, title: string, overrides: Partial<Rati
 
 scenario("calendar", MAIN_STATE, async ({ app }) => {
   await openCalendar(app);
-  await app.expectText(app.t("visit.calendar.steps.check_in"));
+  await app.expectText(app.t("attendee.calendar.steps.check_in"));
 });
 
 scenario("calendar empty", async ({ app }) => {
@@ -93,7 +93,7 @@ scenario("brief cannot attend", async ({ app }) => {
 
 scenario("brief", MAIN_STATE, async ({ app }) => {
   await openBrief(app, STARTED_TITLE);
-  await app.expectText(app.t("visit.checkIn.action"));
+  await app.expectText(app.t("attendee.checkIn.action"));
 });
 
 scenario("brief offline", async ({ app }) => {
@@ -131,7 +131,7 @@ scenario("brief check-in closed", async ({ app }) => {
 scenario("deliverable too few Stories", MAIN_STATE, async ({ app }) => {
   await app.setFailure(submitDeliverable, { code: "too_few_stories" });
   await openDeliverable(app, DUE_TITLE);
-  await app.pressControl(app.t("visit.proof.submit"));
+  await app.pressControl(app.t("attendee.deliverable.submit"));
   await app.expectText(/3–4/);
 });
 

@@ -4,6 +4,7 @@ import account from "./account.json";
 import activity from "./activity.json";
 import appeals from "./appeals.json";
 import attendance from "./attendance.json";
+import attendee from "./attendee.json";
 import auth from "./auth.json";
 import common from "./common.json";
 import community from "./community.json";
@@ -16,13 +17,13 @@ import platform from "./platform.json";
 import results from "./results.json";
 import staff from "./staff.json";
 import verification from "./verification.json";
-import visit from "./visit.json";
 
 export const ro = mergeFeatures({
   account,
   activity,
   appeals,
   attendance,
+  attendee,
   auth,
   common,
   community,
@@ -35,5 +36,4 @@ export const ro = mergeFeatures({
   results,
   staff,
   verification,
-  visit,
 });

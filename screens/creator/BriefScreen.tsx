@@ -36,7 +36,7 @@ export function BriefScreen({ navigation, route }: RootScreenProps<"Brief">): Re
 
   return (
     <StackScreen
-      title={t("visit.brief.title")}
+      title={t("attendee.brief.title")}
       subtitle={data && formatDateTimeRange(data.startAt, data.endAt, data.timeZone)}
     >
       <QueryView query={query} layout="custom" skeleton={SKELETON}>
@@ -45,12 +45,12 @@ export function BriefScreen({ navigation, route }: RootScreenProps<"Brief">): Re
             <ScrollBody onRefresh={query.refetch}>
               <BriefPass brief={brief} />
               {brief.attendance === "no_show" && (
-                <Notice tone="error" title={t("visit.brief.noShow")} />
+                <Notice tone="error" title={t("attendee.brief.noShow")} />
               )}
               {brief.deliverable && !brief.attendance && !brief.checkInAt && !brief.canCheckIn && (
                 <Notice
-                  title={t("visit.checkIn.closedTitle")}
-                  message={t("visit.checkIn.closedMessage")}
+                  title={t("attendee.checkIn.closedTitle")}
+                  message={t("attendee.checkIn.closedMessage")}
                 />
               )}
               {brief.canSendNotice && <NoticePicker brief={brief} />}
@@ -58,7 +58,7 @@ export function BriefScreen({ navigation, route }: RootScreenProps<"Brief">): Re
               <ListGroup>
                 <ListRow
                   icon="sparkles"
-                  title={t("visit.brief.openExperience")}
+                  title={t("attendee.brief.openExperience")}
                   onPress={() =>
                     navigation.navigate("ExperienceDetail", { experienceId: brief.experienceId })
                   }

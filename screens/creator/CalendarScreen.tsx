@@ -47,9 +47,9 @@ function NextStep({ calendar }: { calendar: BriefCalendar }): ReactElement {
   }
   return (
     <BrandCard
-      overline={t("visit.calendar.idle.overline")}
-      title={t("visit.calendar.idle.title")}
-      subtitle={t("visit.calendar.idle.message")}
+      overline={t("attendee.calendar.idle.overline")}
+      title={t("attendee.calendar.idle.title")}
+      subtitle={t("attendee.calendar.idle.message")}
       onPress={() => navigation.navigate("CreatorTabs", { screen: "Feed" })}
     />
   );
@@ -91,7 +91,7 @@ function MonthView({ calendar }: { calendar: BriefCalendar }): ReactElement {
             ) : (
               <Card>
                 <Text color="textSecondary">
-                  {t(isDayListed ? "visit.calendar.emptyDay" : "visit.calendar.emptyMonth")}
+                  {t(isDayListed ? "attendee.calendar.emptyDay" : "attendee.calendar.emptyMonth")}
                 </Text>
               </Card>
             );
@@ -112,8 +112,8 @@ export function CalendarScreen(): ReactElement {
     <TabScreen
       overline={
         upcomingCount > 0
-          ? t("visit.calendar.confirmedCount", { count: upcomingCount })
-          : t("visit.calendar.overline")
+          ? t("attendee.calendar.confirmedCount", { count: upcomingCount })
+          : t("attendee.calendar.overline")
       }
       title={t("common.tabs.calendar")}
     >

@@ -36,7 +36,9 @@ export function DeliverablesScreen({
 
   return (
     <StackScreen
-      title={t(query.data?.canEdit === false ? "visit.proof.yours" : "visit.proof.title")}
+      title={t(
+        query.data?.canEdit === false ? "attendee.deliverable.yours" : "attendee.deliverable.title",
+      )}
       subtitle={query.data?.title}
     >
       <QueryView query={query} layout="custom" skeleton={SKELETON}>
@@ -51,7 +53,7 @@ export function DeliverablesScreen({
               {deliverable.isRated && (
                 <ActionBar>
                   <Button
-                    label={t("visit.rating.open")}
+                    label={t("attendee.rating.open")}
                     onPress={() => navigation.navigate("Rating", { requestId }, { pop: true })}
                   />
                 </ActionBar>

@@ -29,7 +29,7 @@ function RatingContent({ rating }: { rating: RatingDetail }): ReactElement {
   const { formatDateTime } = useFormatters();
   const navigation = useNavigation();
   const guideAction = {
-    label: t("visit.guide.title"),
+    label: t("attendee.guide.title"),
     onPress: () => navigation.navigate("ScoreGuide"),
   };
   return (
@@ -46,8 +46,8 @@ function RatingContent({ rating }: { rating: RatingDetail }): ReactElement {
       {rating.appealState !== "removed" && (
         <ScoreSummary
           values={rating.values}
-          caption={t("visit.rating.caption")}
-          unratedMessage={t("visit.rating.unrated")}
+          caption={t("attendee.rating.caption")}
+          unratedMessage={t("attendee.rating.unrated")}
         />
       )}
       {rating.effect && (
@@ -55,7 +55,7 @@ function RatingContent({ rating }: { rating: RatingDetail }): ReactElement {
           <ScoreEffectRow effect={rating.effect} />
         </ListGroup>
       )}
-      <Section title={t("visit.rating.details")} action={guideAction}>
+      <Section title={t("attendee.rating.details")} action={guideAction}>
         <RatingFacts
           rating={rating}
           onOpenDeliverable={() => navigation.navigate("Deliverables", { requestId: rating.id })}
@@ -81,7 +81,7 @@ export function RatingScreen({ navigation, route }: RootScreenProps<"Rating">): 
   const rating = query.data;
 
   return (
-    <StackScreen title={t("visit.rating.title")}>
+    <StackScreen title={t("attendee.rating.title")}>
       <QueryView query={query}>{(data) => <RatingContent rating={data} />}</QueryView>
       {rating?.canAppeal && rating.appealDeadline && (
         <ActionBar>

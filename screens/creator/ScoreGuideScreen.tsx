@@ -18,34 +18,34 @@ const SAFEGUARDS = [
 export function ScoreGuideScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <StackScreen title={t("visit.guide.title")}>
+    <StackScreen title={t("attendee.guide.title")}>
       <ScrollBody>
         <BrandCard
-          overline={t("visit.guide.overline")}
-          title={t("visit.guide.heading")}
-          subtitle={t("visit.guide.intro")}
+          overline={t("attendee.guide.overline")}
+          title={t("attendee.guide.heading")}
+          subtitle={t("attendee.guide.intro")}
         />
-        <Section title={t("visit.guide.partsTitle")}>
+        <Section title={t("attendee.guide.partsTitle")}>
           <ListGroup>
             {SUB_SCORES.map(({ name, icon, weight }) => (
               <ListRow
                 key={name}
                 icon={icon}
                 title={t(`common.score.${name}`)}
-                subtitle={t(`visit.guide.parts.${name}`)}
+                subtitle={t(`attendee.guide.parts.${name}`)}
                 value={weight}
               />
             ))}
           </ListGroup>
         </Section>
-        <Section title={t("visit.guide.safeguardsTitle")}>
+        <Section title={t("attendee.guide.safeguardsTitle")}>
           <ListGroup>
             {SAFEGUARDS.map(({ name, icon }) => (
               <ListRow
                 key={name}
                 icon={icon}
-                title={t(`visit.guide.safeguards.${name}.title`)}
-                subtitle={t(`visit.guide.safeguards.${name}.text`)}
+                title={t(`attendee.guide.safeguards.${name}.title`)}
+                subtitle={t(`attendee.guide.safeguards.${name}.text`)}
               />
             ))}
           </ListGroup>

@@ -52,7 +52,7 @@ function TotalsCard({ totals }: { totals: DeliverableTotals }): ReactElement {
               {formatCompactCount(totals[name])}
             </Text>
             <Text variant="metadata" color="onBrand">
-              {t(`attendance.proof.totals.${name}`)}
+              {t(`attendance.acceptedDeliverables.totals.${name}`)}
             </Text>
           </Column>
         ))}
@@ -102,7 +102,10 @@ export function AcceptedDeliverablesScreen(): ReactElement {
   const items = experiences.flatMap<ListItem>((item) => [item, ...item.deliverables]);
 
   return (
-    <TabScreen overline={t("attendance.proof.overline")} title={t("common.tabs.proof")}>
+    <TabScreen
+      overline={t("attendance.acceptedDeliverables.overline")}
+      title={t("common.tabs.acceptedDeliverables")}
+    >
       <QueryList
         query={query}
         onRefresh={() => Promise.all([query.refetch(), totals.refetch()])}
@@ -121,10 +124,10 @@ export function AcceptedDeliverablesScreen(): ReactElement {
         empty={
           <EmptyState
             icon="images"
-            title={t("attendance.proof.emptyTitle")}
-            message={t("attendance.proof.emptyMessage")}
+            title={t("attendance.acceptedDeliverables.emptyTitle")}
+            message={t("attendance.acceptedDeliverables.emptyMessage")}
             action={{
-              label: t("attendance.proof.emptyAction"),
+              label: t("attendance.acceptedDeliverables.emptyAction"),
               onPress: () => navigation.navigate("PartnerTabs", { screen: "Dashboard" }),
             }}
           />

@@ -34,14 +34,14 @@ function ArrivalSummary({ list }: { list: AttendeeList }): ReactElement {
   const isBeforeCheckIn = !list.hasStarted && !items.some((item) => item.canChangePresence);
   const hint = joinMetadata(
     isBeforeCheckIn &&
-      t("visit.checkIn.opensAt", { time: formatDateTime(list.checkInOpensAt, timeZone) }),
-    list.companionAllowed && t("attendance.guestList.companions"),
+      t("attendee.checkIn.opensAt", { time: formatDateTime(list.checkInOpensAt, timeZone) }),
+    list.companionAllowed && t("attendance.attendeeList.companions"),
   );
   return (
     <Column gap="sm">
       <Row justify="space-between" gap="xs" isWrapping>
         <Text variant="bodyStrong" aria-live="polite">
-          {t("attendance.guestList.arrived", { arrivedCount, totalCount: items.length })}
+          {t("attendance.attendeeList.arrived", { arrivedCount, totalCount: items.length })}
         </Text>
         <Text variant="metadata">{formatDateTime(list.startAt, timeZone)}</Text>
       </Row>
@@ -71,24 +71,28 @@ export function AttendeeListScreen({
         <SearchField
           value={search}
           onChangeText={setSearch}
-          placeholder={t("attendance.guestList.search")}
+          placeholder={t("attendance.attendeeList.search")}
         />
       )}
     </>
   );
   const empty =
     attendees.length > 0 ? (
-      <NoMatchState message={t("attendance.guestList.noMatch")} onClear={() => setSearch("")} />
+      <NoMatchState message={t("attendance.attendeeList.noMatch")} onClear={() => setSearch("")} />
     ) : (
       <EmptyState
         icon="people"
-        title={t("attendance.guestList.emptyTitle")}
-        message={t("attendance.guestList.emptyMessage")}
+        title={t("attendance.attendeeList.emptyTitle")}
+        message={t("attendance.attendeeList.emptyMessage")}
       />
     );
 
   return (
-    <StackScreen title={t("attendance.guestList.title")} subtitle={list?.title} toolbar={toolbar}>
+    <StackScreen
+      title={t("attendance.attendeeList.title")}
+      subtitle={list?.title}
+      toolbar={toolbar}
+    >
       <QueryList
         query={query}
         items={attendees.filter((attendee) => matchesSearch(attendee.displayName, search))}

@@ -31,7 +31,7 @@ export function DoorScreen(): ReactElement {
             image={cover}
             overline={formatTimeRange(startAt, endAt, timeZone)}
             title={title}
-            metadata={[t("attendance.door.guests", { count: confirmedCount })]}
+            metadata={[t("attendance.door.attendeeCount", { count: confirmedCount })]}
             trailing={<Icon name="chevron-forward" size={18} color="textSecondary" />}
             onPress={() => navigation.navigate("AttendeeList", { experienceId: id })}
           />

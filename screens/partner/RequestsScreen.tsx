@@ -96,7 +96,7 @@ export function RequestsScreen({ route, navigation }: RootScreenProps<"Requests"
             <Notice
               message={t("partner.requests.full")}
               action={{
-                label: t("partner.requests.addSpots"),
+                label: t("partner.requests.raiseCapacity"),
                 onPress: () =>
                   navigation.navigate("ExperienceEditor", { experienceId, step: "schedule" }),
               }}
