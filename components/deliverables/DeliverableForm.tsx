@@ -10,9 +10,9 @@ import {
 } from "@/api/generated/deliverables/deliverables";
 import type { OwnDeliverable } from "@/api/generated/model";
 import { DeliverableProgress } from "@/components/deliverables/DeliverableProgress";
+import { DeliverableStories } from "@/components/deliverables/DeliverableStories";
 import { formatStoryRange } from "@/components/deliverables/formatStoryRange";
 import { RejectionNotice } from "@/components/deliverables/RejectionNotice";
-import { StoryEditor } from "@/components/deliverables/StoryEditor";
 import { Button, FieldError, FormBody, Icon, Notice, Text, TextField } from "@/components/ui";
 import { useAwaitedRefetch } from "@/hooks/useAwaitedRefetch";
 import { useIsOffline } from "@/hooks/useIsOffline";
@@ -93,7 +93,7 @@ export function DeliverableForm({ requestId, deliverable }: DeliverableFormProps
     <FormBody control={form.control} footer={footer}>
       <DeliverableProgress deliverable={deliverable} />
       <RejectionNotice deliverable={deliverable} />
-      <StoryEditor requestId={requestId} deliverable={deliverable} />
+      <DeliverableStories requestId={requestId} deliverable={deliverable} />
       <TextField
         control={form.control}
         name="reviewUrl"

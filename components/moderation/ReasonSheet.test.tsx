@@ -13,7 +13,7 @@ async function renderReasonSheet() {
     message: "They lose access at once.",
     confirmLabel: "Suspend",
     successText: "Account suspended",
-    send: jest.fn(),
+    sendDecision: jest.fn(),
   };
   await renderScreen(() => <ReasonSheet decision={decision} onClose={onClose} />);
   return onClose;

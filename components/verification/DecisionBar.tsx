@@ -39,6 +39,11 @@ export function DecisionBar({ verification }: { verification: VerificationDetail
     navigation.goBack();
   }
 
+  function acknowledgeEdit(): void {
+    setRevision(verification.revision);
+    setIsRejecting(false);
+  }
+
   if (revision !== verification.revision) {
     return (
       <ActionBar>
@@ -46,7 +51,7 @@ export function DecisionBar({ verification }: { verification: VerificationDetail
         <Button
           variant="inverse"
           label={t("verification.decision.acknowledgeEdit")}
-          onPress={() => setRevision(verification.revision)}
+          onPress={acknowledgeEdit}
         />
       </ActionBar>
     );

@@ -25,13 +25,16 @@ import { useIdempotencyKey } from "@/hooks/useIdempotencyKey";
 import { usePhotoUpload } from "@/hooks/usePhotoUpload";
 import { useTheme } from "@/hooks/useTheme";
 
-interface StoryEditorProps {
+interface DeliverableStoriesProps {
   requestId: string;
   deliverable: OwnDeliverable;
 }
 
 /** The Stories of a deliverable. Each is saved on the server as it is added. */
-export function StoryEditor({ requestId, deliverable }: StoryEditorProps): ReactElement {
+export function DeliverableStories({
+  requestId,
+  deliverable,
+}: DeliverableStoriesProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const upload = usePhotoUpload();
