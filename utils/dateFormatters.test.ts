@@ -49,6 +49,10 @@ it.each([
   expect(english.formatRelativeTime(instant, START_AT)).toBe(expected);
 });
 
+it("formats a past time in Romanian with acum", () => {
+  expect(romanian.formatRelativeTime("2027-01-15T17:05:00Z", START_AT)).toBe("acum 25 de minute");
+});
+
 it("names weekday 0 Monday and weekday 6 Sunday", () => {
   expect([english.formatWeekdayName(0), english.formatWeekdayName(6, "long")]).toEqual([
     "Mon",

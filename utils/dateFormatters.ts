@@ -63,7 +63,10 @@ function punctuateAbbreviations<TValue extends Day | Month>(
   };
 }
 
-/** date-fns omits those periods, and the "de" that follows 20 and above: "în 20 de ore". */
+/**
+ * date-fns omits those periods and the "de" that follows 20 and above ("în 20 de ore"), and writes
+ * "3 zile în urmă" for "acum 3 zile".
+ */
 const ROMANIAN_LOCALE: Locale = {
   ...ro,
   localize: {
@@ -72,7 +75,7 @@ const ROMANIAN_LOCALE: Locale = {
     month: punctuateAbbreviations(ro.localize.month),
   },
   formatDistance: (token, count, options) => {
-    const text = ro.formatDistance(token, count, options);
+    const text = ro.formatDistance(token, count, options).replace(/^(.+) în urmă$/, "acum $1");
     return count >= 20 ? text.replace(`${count} `, `${count} de `) : text;
   },
 };

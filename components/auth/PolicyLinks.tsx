@@ -1,8 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { Column, TextLink } from "@/components/ui";
+import { spacing } from "@/constants/theme";
 import { useLanguage } from "@/hooks/useLanguage";
 import { useOpenUrl } from "@/hooks/useOpenUrl";
 import { getPrivacyPolicyUrl } from "@/utils/privacyPolicy";
@@ -14,7 +16,7 @@ export function PolicyLinks(): ReactElement {
   const language = useLanguage();
   const openUrl = useOpenUrl();
   return (
-    <Column gap="none" align="flex-start">
+    <Column gap="xl" align="flex-start" style={styles.links}>
       <TextLink
         label={t("help.guidelines.title")}
         onPress={() => navigation.navigate("Guidelines")}
@@ -26,3 +28,6 @@ export function PolicyLinks(): ReactElement {
     </Column>
   );
 }
+
+// A link's touch target extends beyond its text, and must not overlap the control above.
+const styles = StyleSheet.create({ links: { marginTop: spacing.md } });
