@@ -8,6 +8,7 @@ const workspace = createWorkspace([
   "tsconfig.json",
   "orval.config.ts",
   "api/client.ts",
+  "api/useScreenQueryOptions.ts",
   "server/openapi.json",
 ]);
 
