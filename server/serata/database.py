@@ -1,21 +1,29 @@
 """The database session, and the statements that every feature shares."""
 
 from collections.abc import Mapping
+from datetime import date, datetime
+from functools import cache
 from typing import Any, TypeVar
 
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import URL, CursorResult, Executable, make_url
+from pymysql.constants import FIELD_TYPE
+from pymysql.converters import conversions
+from sqlalchemy import URL, CursorResult, Executable, Select, bindparam, inspect, make_url, select
 
 from serata.errors import NotFoundError
 from serata.models.base import Base
 
 ModelT = TypeVar("ModelT", bound=Base)
 
+# PyMySQL's own decoders parse each value with a regular expression, 20 times as slowly.
+_TIME_DECODERS = {FIELD_TYPE.DATETIME: datetime.fromisoformat, FIELD_TYPE.DATE: date.fromisoformat}
+
 db = SQLAlchemy(
     metadata=Base.metadata,
     session_options={"expire_on_commit": False},
     engine_options={
         "isolation_level": "READ COMMITTED",
+        "connect_args": {"conv": {**conversions, **_TIME_DECODERS}},
         "pool_size": 20,
         "max_overflow": 10,
         "pool_pre_ping": True,
@@ -54,8 +62,29 @@ def lock_record(model: type[ModelT], primary_key: object) -> ModelT:
     Callers follow the lock order in docs/architecture.md. Raises `NotFoundError` if there is no
     row with `primary_key`.
     """
-    # Without populate_existing the session would keep values that it read before the lock.
-    record = db.session.get(model, primary_key, with_for_update=True, populate_existing=True)
+    [key_column] = inspect(model).primary_key
+    record = find_record(model, {key_column.name: primary_key}, lock=True)
     if record is None:
         raise NotFoundError(f"{model.__name__} {primary_key} does not exist")
     return record
+
+
+def find_record(
+    model: type[ModelT], unique_key: Mapping[str, object], *, lock: bool = False
+) -> ModelT | None:
+    """Return the `model` row with the column values `unique_key`. `lock` also reloads the row."""
+    statement = _build_record_statement(model, tuple(unique_key), lock)
+    record: ModelT | None = db.session.scalar(statement, dict(unique_key))
+    return record
+
+
+@cache
+def _build_record_statement(
+    model: type[Base], column_names: tuple[str, ...], lock: bool
+) -> Select[Any]:
+    # Building a statement and its cache key costs about as much as running it.
+    statement = select(model).filter_by(**{name: bindparam(name) for name in column_names})
+    if not lock:
+        return statement
+    # Without populate_existing the session would keep values that it read before the lock.
+    return statement.with_for_update().execution_options(populate_existing=True)

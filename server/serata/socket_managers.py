@@ -3,6 +3,7 @@
 import json
 import logging
 import time
+from collections import deque
 from collections.abc import Iterator
 from concurrent.futures import ThreadPoolExecutor
 
@@ -49,23 +50,27 @@ class ValkeyManager(PubSubManager, LocalManager):
         super().__init__(channel="serata")
         self._client = Redis.from_url(url, retry=Retry(NoBackoff(), 0), socket_keepalive=True)
         self._publisher = ThreadPoolExecutor(1)
+        self._backlog: deque[object] = deque()
 
     def _publish(self, data: object) -> None:
-        deadline = time.monotonic() + PUBLISH_TIMEOUT_SECONDS
-        self._publisher.submit(self._publish_with_retries, json.dumps(data), deadline)
+        self._backlog.append(data)
+        self._publisher.submit(self._publish_backlog)
 
-    def _publish_with_retries(self, message: str, deadline: float) -> None:
+    def _publish_backlog(self) -> None:
+        """Publish the waiting events as one message, which every process then parses once."""
+        events = [self._backlog.popleft() for _ in range(len(self._backlog))]
         # The deadline bounds the backlog during an outage.
-        while time.monotonic() < deadline:
+        deadline = time.monotonic() + PUBLISH_TIMEOUT_SECONDS
+        while events and time.monotonic() < deadline:
             try:
-                self._client.publish(self.channel, message)
+                self._client.publish(self.channel, json.dumps(events))
             except RedisError as error:
                 logger.warning("cannot publish to redis_url: %s", error)
                 time.sleep(RETRY_DELAY_SECONDS)
             else:
                 return
 
-    def _listen(self) -> Iterator[bytes]:
+    def _listen(self) -> Iterator[object]:
         is_first_subscription = True
         while True:
             try:
@@ -73,7 +78,7 @@ class ValkeyManager(PubSubManager, LocalManager):
                     subscription.subscribe(self.channel)
                     for message in subscription.listen():
                         if message["type"] == "message":
-                            yield message["data"]
+                            yield from json.loads(message["data"])
                         elif not is_first_subscription:
                             # Changes and revocations were missed. Each app reconnects, which
                             # checks its token again, and refetches.

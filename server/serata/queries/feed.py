@@ -44,14 +44,17 @@ _FILTERED_FEED: Select[*tuple[Any, ...]] = (
     .prefix_with("STRAIGHT_JOIN")
     .with_hint(Experience, "FORCE INDEX (ix_experiences_feed)")
 )
+# Joined apart from the scan, which then reads only the index for the rows that it discards.
+_CARDS = select(Experience.id, *PREVIEW_COLUMNS).join_from(Experience, Partner).subquery()
 _FEED = PagedStatement(
     _FILTERED_FEED.add_columns(
         Experience.id,
-        *PREVIEW_COLUMNS,
+        Experience.start_at,
+        *(column for column in _CARDS.c if column.name not in ("id", "start_at")),
         Invitation.state.label("invitation_state"),
         AccessRequest.state.label("request_state"),
     )
-    .join(Partner, Partner.id == Experience.partner_id)
+    .join(_CARDS, _CARDS.c.id == Experience.id)
     .outerjoin(Invitation, IS_CREATOR_INVITATION)
     .outerjoin(AccessRequest, IS_CREATOR_REQUEST),
     Experience.start_at,

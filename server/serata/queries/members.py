@@ -2,11 +2,11 @@
 
 from collections.abc import Collection
 
-from sqlalchemy import bindparam, func, or_, select, true
+from sqlalchemy import String, and_, bindparam, func, or_, select, true
 
 from serata.database import execute_statement
 from serata.errors import NotFoundError
-from serata.models.creator import CreatorProfile
+from serata.models.creator import CreatorProfile, SocialPlatform
 from serata.models.partner import Partner, PartnerMember
 from serata.models.user import User, UserRole, UserStatus
 from serata.queries.pagination import AnyRow, PagedStatement
@@ -50,38 +50,50 @@ _DETAIL = MEMBER_SUMMARY.add_columns(
     CreatorProfile.score,
 ).where(User.id == bindparam("member_id"))
 
+_SEARCH = bindparam("search", type_=String)
+# The first two use an index. The last scans the members, newest first, until a page is full.
 # The collations of these columns ignore diacritics, except the email's.
-_MATCHES_SEARCH = or_(
-    *(
-        column.contains(bindparam("search"), escape=LIKE_ESCAPE)
-        for column in (
-            CreatorProfile.display_name,
-            CreatorProfile.social_handle,
-            Partner.name,
-            User.email,
-        )
-    )
-)
+_SEARCH_PREDICATES = {
+    "handle": and_(
+        CreatorProfile.social_platform.in_(SocialPlatform),
+        CreatorProfile.social_handle.startswith(_SEARCH, escape=LIKE_ESCAPE),
+    ),
+    "email": User.email.startswith(_SEARCH, escape=LIKE_ESCAPE),
+    "text": or_(
+        CreatorProfile.display_name.contains(_SEARCH, escape=LIKE_ESCAPE),
+        CreatorProfile.social_handle.contains(_SEARCH, escape=LIKE_ESCAPE),
+        Partner.name.contains(_SEARCH, escape=LIKE_ESCAPE),
+        User.email.contains(_SEARCH, escape=LIKE_ESCAPE),
+    ),
+}
 _FILTER_PREDICATES = {
     MemberFilter.ALL: true(),
     MemberFilter.CREATORS: User.role == UserRole.CREATOR,
     MemberFilter.PARTNERS: User.role == UserRole.PARTNER,
     MemberFilter.SUSPENDED: User.status == UserStatus.SUSPENDED,
 }
-_SEARCHES_BY_FILTER = {
-    member_filter: PagedStatement(
-        MEMBER_SUMMARY.add_columns(User.id).where(predicate, _MATCHES_SEARCH),
+_SEARCHES = {
+    (member_filter, search_kind): PagedStatement(
+        MEMBER_SUMMARY.add_columns(User.id).where(filter_predicate, search_predicate),
         User.id,
         descending=True,
     )
-    for member_filter, predicate in _FILTER_PREDICATES.items()
+    for member_filter, filter_predicate in _FILTER_PREDICATES.items()
+    for search_kind, search_predicate in _SEARCH_PREDICATES.items()
 }
 
 
 def fetch_members(query: MemberSearchQuery) -> MemberPage:
+    search_kind = _classify_search(query.search)
     search = escape_like_pattern(query.search.lower().removeprefix("@"))
-    rows, next_cursor = _SEARCHES_BY_FILTER[query.filter].fetch_page(query, search=search)
+    rows, next_cursor = _SEARCHES[query.filter, search_kind].fetch_page(query, search=search)
     return MemberPage(items=[build_member_summary(row) for row in rows], next_cursor=next_cursor)
+
+
+def _classify_search(search: str) -> str:
+    if search.startswith("@"):
+        return "handle"
+    return "email" if "@" in search else "text"
 
 
 def fetch_member_summaries(member_ids: Collection[int]) -> dict[int, MemberSummary]:

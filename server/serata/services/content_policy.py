@@ -2,6 +2,7 @@
 
 import re
 import unicodedata
+from bisect import bisect_right
 from collections.abc import Mapping
 from dataclasses import dataclass
 
@@ -19,6 +20,7 @@ _NEGATION_WINDOW_LENGTH = 60
 # Combining marks, such as diacritics, and zero-width formatting characters.
 _IGNORED_CATEGORIES = ("Mn", "Me", "Cf")
 _APOSTROPHES = str.maketrans("’‘`", "'''")
+_WHITESPACE = re.compile(r"\s+")
 
 _AT_SIGN = r"(?:@| ?[\[({] ?(?:at|arond|@) ?[\])}] ?| arond )"
 _DOT = r"(?:\.| ?[\[({] ?(?:dot|punct|\.) ?[\])}] ?| (?:dot|punct) )"
@@ -56,15 +58,22 @@ class ContactDetailsError(ApiError):
 
 @dataclass(frozen=True)
 class _FoldedText:
-    """`original` in lower case with single spaces and no diacritics, and each character's index."""
+    """`original`, and its `value` in lower case with single spaces and no diacritics."""
 
     original: str
     value: str
-    original_indexes: list[int]
 
     def get_original_phrase(self, start: int, end: int) -> str:
-        phrase = self.original[self.original_indexes[start] : self.original_indexes[end]]
+        phrase = self.original[self._find_original_index(start) : self._find_original_index(end)]
         return " ".join(phrase.split()).lstrip(".,;! ")
+
+    def _find_original_index(self, index: int) -> int:
+        """Return the index in `original` of the character from which `value[index]` comes."""
+        return bisect_right(
+            range(len(self.original)),
+            index,
+            key=lambda last_index: len(_fold_text(self.original[: last_index + 1]).value),
+        )
 
 
 def enforce_content_policy(fields: Mapping[str, str | None], *, country_code: str) -> None:
@@ -123,16 +132,11 @@ def find_contact_details(text: str, country_code: str) -> str | None:
 
 
 def _fold_text(text: str) -> _FoldedText:
-    characters: list[str] = []
-    indexes: list[int] = []
-    for index, original in enumerate(text.translate(_APOSTROPHES)):
-        for character in unicodedata.normalize("NFKD", original).casefold():
-            is_repeated_space = character.isspace() and characters[-1:] == [" "]
-            if is_repeated_space or unicodedata.category(character) in _IGNORED_CATEGORIES:
-                continue
-            characters.append(" " if character.isspace() else character)
-            indexes.append(index)
-    return _FoldedText(text, "".join(characters), [*indexes, len(text)])
+    decomposed = unicodedata.normalize("NFKD", text.translate(_APOSTROPHES)).casefold()
+    for character in set(decomposed):
+        if unicodedata.category(character) in _IGNORED_CATEGORIES:
+            decomposed = decomposed.replace(character, "")
+    return _FoldedText(text, _WHITESPACE.sub(" ", decomposed))
 
 
 def _mask_matches(pattern: re.Pattern[str], text: str) -> str:

@@ -5,10 +5,10 @@ import unicodedata
 from collections.abc import Iterable
 from datetime import time
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete
 from sqlalchemy.dialects.mysql import insert
 
-from serata.database import db, execute_statement, lock_record
+from serata.database import db, execute_statement, find_record, lock_record
 from serata.errors import ApiError
 from serata.models.creator import CreatorCity, CreatorProfile
 from serata.models.verification import Verification, VerificationKind
@@ -23,6 +23,8 @@ from serata.services.submissions import (
     withdraw_verification,
 )
 from serata.services.uploads import require_own_uploads
+
+_ADD_CITY = insert(CreatorCity).on_duplicate_key_update(creator_id=CreatorCity.creator_id)
 
 
 class HandleInDisplayNameError(ApiError):
@@ -100,7 +102,7 @@ def _check_display_name(display_name: str, handle: str) -> None:
 
 
 def _lock_profile(creator_id: int) -> CreatorProfile | None:
-    return db.session.scalar(select(CreatorProfile).filter_by(user_id=creator_id).with_for_update())
+    return find_record(CreatorProfile, {"user_id": creator_id}, lock=True)
 
 
 def _apply_unverified_fields(profile: CreatorProfile, body: ProfileBody) -> None:
@@ -129,9 +131,7 @@ def _apply_social_account(
 
 def _add_cities(creator_id: int, city_slugs: Iterable[str]) -> None:
     rows = [{"creator_id": creator_id, "city_slug": slug} for slug in city_slugs]
-    execute_statement(
-        insert(CreatorCity).values(rows).on_duplicate_key_update(creator_id=creator_id)
-    )
+    db.session.connection().execute(_ADD_CITY, rows)
 
 
 def _parse_minute_of_day(text: str) -> int:

@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from serata.database import db, execute_statement, get_record, lock_record
 from serata.errors import NotFoundError
@@ -13,6 +13,11 @@ from serata.models.access_request import (
 )
 from serata.models.experience import OPEN_EXPERIENCE_STATES, Experience
 from serata.runtime import get_now
+
+_OPEN_REQUESTER_IDS = select(AccessRequest.creator_id).where(
+    AccessRequest.experience_id == bindparam("experience_id"),
+    AccessRequest.state.in_([*UNANSWERED_REQUEST_STATES, *ATTENDEE_REQUEST_STATES]),
+)
 
 
 def get_partner_experience(partner_id: int, experience_id: int) -> Experience:
@@ -42,11 +47,7 @@ def lock_upcoming_experiences(partner_id: int) -> Sequence[Experience]:
 
 def list_open_requester_ids(experience_id: int) -> Sequence[int]:
     """Return the creators whose request is requested, waitlisted or holds a spot."""
-    statement = select(AccessRequest.creator_id).where(
-        AccessRequest.experience_id == experience_id,
-        AccessRequest.state.in_([*UNANSWERED_REQUEST_STATES, *ATTENDEE_REQUEST_STATES]),
-    )
-    return execute_statement(statement).scalars().all()
+    return execute_statement(_OPEN_REQUESTER_IDS, {"experience_id": experience_id}).scalars().all()
 
 
 def _require_owner(partner_id: int, experience: Experience) -> Experience:

@@ -2,10 +2,10 @@
 
 from datetime import UTC, timedelta
 
-from sqlalchemy import select
+from sqlalchemy import func
 from sqlalchemy.dialects.mysql import insert
 
-from serata.database import db, execute_statement
+from serata.database import db, execute_statement, lock_record
 from serata.errors import ApiError
 from serata.models.experience import Experience, ExperienceState
 from serata.runtime import get_now
@@ -13,6 +13,9 @@ from serata.services.cities import get_city
 from serata.services.live_updates import Topic, publish_partner_change
 
 REPEAT_INTERVAL = timedelta(weeks=1)
+
+# For a key that is in use, `lastrowid` is the id of the existing row.
+_INSERT_DRAFT = insert(Experience).on_duplicate_key_update(id=func.last_insert_id(Experience.id))
 
 
 class ExperienceNotDraftError(ApiError):
@@ -22,10 +25,8 @@ class ExperienceNotDraftError(ApiError):
 def insert_draft(partner_id: int, idempotency_key: str, content: Experience) -> Experience:
     """Store `content` as a draft unless `idempotency_key` is in use, and return the locked row."""
     key = {"partner_id": partner_id, "idempotency_key": idempotency_key}
-    execute_statement(
-        insert(Experience).on_duplicate_key_update(id=Experience.id), key | content.get_content()
-    )
-    return db.session.scalars(select(Experience).filter_by(**key).with_for_update()).one()
+    result = execute_statement(_INSERT_DRAFT, key | content.get_content())
+    return lock_record(Experience, result.lastrowid)
 
 
 def repeat_experience(source: Experience, idempotency_key: str) -> Experience:

@@ -3,19 +3,18 @@
 from sqlalchemy import select, update
 from sqlalchemy.dialects.mysql import insert
 
-from serata.database import db, execute_statement, lock_record
+from serata.database import execute_statement, lock_record
 from serata.errors import NotFoundError
 from serata.models.access_request import AccessRequest
 from serata.models.creator import CreatorProfile
 from serata.models.experience import Experience
 from serata.models.moderator_action import ModeratorActionKind
 from serata.models.notification import NotificationKind
-from serata.models.partner import MemberRole, PartnerMember
 from serata.models.report import ExperienceReport
 from serata.runtime import get_now
 from serata.schemas.reports import ReportBody
 from serata.services.experience_cancellation import cancel_experience
-from serata.services.live_updates import publish_moderation_change
+from serata.services.live_updates import fetch_owner_id, publish_moderation_change
 from serata.services.match_rule import IS_VISIBLE
 from serata.services.moderator_log import AlreadyHandledError, record_moderator_action
 from serata.services.notifications import notify_partner
@@ -80,11 +79,7 @@ def _resolve_reports(
     )
     if result.rowcount == 0:
         raise AlreadyHandledError(f"experience {experience.id} has no unresolved report")
-    owner_id = db.session.scalar(
-        select(PartnerMember.user_id).filter_by(
-            partner_id=experience.partner_id, role=MemberRole.OWNER
-        )
-    )
+    owner_id = fetch_owner_id(experience.partner_id)
     record_moderator_action(
         moderator_id, kind, affected_user_id=owner_id, experience_id=experience.id, reason=reason
     )

@@ -52,11 +52,13 @@ def lock_matching() -> None:
 
 def consume_quotas(recipients: Sequence[Recipient]) -> None:
     """Count one more invitation for each of `recipients`. Requires the matching lock."""
+    city_slugs = {recipient.home_city_slug for recipient in recipients}
+    reset_times = {city_slug: _get_next_midnight(city_slug) for city_slug in city_slugs}
     rows = [
         {
             "creator_id": recipient.creator_id,
             "sent_count": recipient.sent_count + 1,
-            "resets_at": _get_next_midnight(recipient.home_city_slug),
+            "resets_at": reset_times[recipient.home_city_slug],
         }
         for recipient in recipients
     ]

@@ -63,6 +63,11 @@ def list_partner_members(partner_id: int) -> Sequence[Row[int, MemberRole]]:
     return execute_statement(_PARTNER_MEMBERS, {"partner_id": partner_id}).all()
 
 
+def fetch_owner_id(partner_id: int) -> int | None:
+    members = list_partner_members(partner_id)
+    return next((member.user_id for member in members if member.role is MemberRole.OWNER), None)
+
+
 def get_user_room(user_id: int) -> str:
     return f"user:{user_id}"
 

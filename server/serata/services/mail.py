@@ -4,9 +4,9 @@ import logging
 from datetime import datetime, timedelta
 from smtplib import SMTPRecipientsRefused
 
-from sqlalchemy import select
+from sqlalchemy import insert, select
 
-from serata.database import db
+from serata.database import db, execute_statement
 from serata.models.access_request import ATTENDEE_REQUEST_STATES, AccessRequest
 from serata.models.experience import Experience, ExperienceState
 from serata.models.outgoing_email import OutgoingEmail
@@ -21,6 +21,8 @@ DEFAULT_LIFETIME = timedelta(days=3)
 FIRST_RETRY_DELAY = timedelta(seconds=5)
 MAX_RETRY_DELAY = timedelta(minutes=10)
 FIRST_PERMANENT_REPLY_CODE = 500
+
+_INSERT_EMAIL = insert(OutgoingEmail)
 
 
 def queue_email(
@@ -39,18 +41,17 @@ def queue_email(
     once the creator of `attendee_request_id` is no longer expected.
     """
     now = get_now()
-    db.session.add(
-        OutgoingEmail(
-            user_id=user_id,
-            attendee_request_id=attendee_request_id,
-            recipient=recipient,
-            language=language,
-            content=content.model_dump(exclude_defaults=True),
-            is_bulk=is_bulk,
-            next_attempt_at=now,
-            expires_at=expires_at or now + DEFAULT_LIFETIME,
-        )
-    )
+    values = {
+        "user_id": user_id,
+        "attendee_request_id": attendee_request_id,
+        "recipient": recipient,
+        "language": language,
+        "content": content.model_dump(exclude_defaults=True),
+        "is_bulk": is_bulk,
+        "next_attempt_at": now,
+        "expires_at": expires_at or now + DEFAULT_LIFETIME,
+    }
+    execute_statement(_INSERT_EMAIL, values)
 
 
 def send_queued_emails() -> bool:

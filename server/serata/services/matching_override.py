@@ -1,9 +1,9 @@
 """A moderator's exceptions to the matching rule."""
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
-from serata.database import db, get_record, lock_record
-from serata.errors import ApiError
+from serata.database import db, execute_statement, find_record, lock_record
+from serata.errors import ApiError, NotFoundError
 from serata.models.access_request import (
     OPEN_REQUEST_STATES,
     AccessRequest,
@@ -24,6 +24,12 @@ from serata.services.notifications import notify_users
 from serata.services.overlaps import check_creator_is_active
 from serata.services.request_rules import check_experience_is_open
 from serata.services.request_states import lock_experience_and_request, transition_request
+
+_PAIR = (
+    select(Experience.id)
+    .join(CreatorProfile, CreatorProfile.user_id == bindparam("creator_id"))
+    .where(Experience.id == bindparam("experience_id"))
+)
 
 
 class AlreadyRequestedError(ApiError):
@@ -103,14 +109,11 @@ def schedule_matching(moderator_id: int, experience_id: int) -> None:
 def _lock_pair(
     experience_id: int, creator_id: int
 ) -> tuple[Invitation | None, Experience, AccessRequest | None]:
-    get_record(Experience, experience_id)
-    get_record(CreatorProfile, creator_id)
+    key = {"experience_id": experience_id, "creator_id": creator_id}
+    if execute_statement(_PAIR, key).first() is None:
+        raise NotFoundError(f"experience {experience_id} or creator {creator_id} does not exist")
     lock_matching()
-    invitation = db.session.scalar(
-        select(Invitation)
-        .filter_by(experience_id=experience_id, creator_id=creator_id)
-        .with_for_update()
-    )
+    invitation = find_record(Invitation, key, lock=True)
     experience, request = lock_experience_and_request(experience_id, creator_id)
     check_experience_is_open(experience)
     return invitation, experience, request

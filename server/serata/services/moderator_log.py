@@ -1,7 +1,11 @@
-from serata.database import db
+from sqlalchemy import insert
+
+from serata.database import execute_statement
 from serata.errors import ApiError
 from serata.models.moderator_action import ModeratorAction, ModeratorActionKind
 from serata.services.live_updates import publish_moderation_change
+
+_INSERT_ACTION = insert(ModeratorAction)
 
 
 class AlreadyHandledError(ApiError):
@@ -19,13 +23,12 @@ def record_moderator_action(
     reason: str | None = None,
 ) -> None:
     """Log the action, and refresh every moderator's queues."""
-    db.session.add(
-        ModeratorAction(
-            moderator_id=moderator_id,
-            kind=kind,
-            affected_user_id=affected_user_id,
-            experience_id=experience_id,
-            reason=reason,
-        )
-    )
+    values = {
+        "moderator_id": moderator_id,
+        "kind": kind,
+        "affected_user_id": affected_user_id,
+        "experience_id": experience_id,
+        "reason": reason,
+    }
+    execute_statement(_INSERT_ACTION, values)
     publish_moderation_change()

@@ -3,9 +3,9 @@
 from collections.abc import Collection
 from datetime import timedelta
 
-from sqlalchemy import delete, insert, select, update
+from sqlalchemy import JSON, bindparam, delete, insert, literal_column, select, text, update
 
-from serata.database import db, execute_statement
+from serata.database import execute_statement
 from serata.models.notification import DigestSchedule, Notification, NotificationKind
 from serata.models.outgoing_email import OutgoingEmail
 from serata.models.partner import MemberRole
@@ -16,7 +16,18 @@ from serata.services.notification_policy import EMAIL_DELAY_BY_KIND
 RETENTION_PERIOD = timedelta(days=90)
 CLEANUP_BATCH_SIZE = 1000
 
-_INSERT_NOTIFICATION = insert(Notification)
+_SHARED_COLUMNS = Notification.__table__.c[
+    "kind", "experience_id", "request_id", "ticket_id", "params", "created_at", "email_due_at"
+]
+_RECIPIENTS = text("JSON_TABLE(:user_ids, '$[*]' COLUMNS (id BIGINT PATH '$')) AS recipients")
+# The shared values are sent once, whatever the number of users.
+_INSERT_NOTIFICATIONS = insert(Notification).from_select(
+    [Notification.user_id, *_SHARED_COLUMNS],
+    select(
+        literal_column("recipients.id"),
+        *(bindparam(column.name, type_=column.type) for column in _SHARED_COLUMNS),
+    ).select_from(_RECIPIENTS.bindparams(bindparam("user_ids", type_=JSON))),
+)
 
 
 def notify_users(
@@ -45,8 +56,7 @@ def notify_users(
         "created_at": now,
         "email_due_at": None if email_delay is None else now + email_delay,
     }
-    rows = [{"user_id": user_id, **values} for user_id in user_ids]
-    db.session.connection().execute(_INSERT_NOTIFICATION, rows)
+    execute_statement(_INSERT_NOTIFICATIONS, {"user_ids": list(user_ids), **values})
     publish_change(user_ids, Topic.ACTIVITY)
     publish_change(user_ids, _get_topic(kind, experience_id))
 

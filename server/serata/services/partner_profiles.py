@@ -1,6 +1,6 @@
 """A partner's onboarding and profile."""
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from serata.database import db, lock_record
 from serata.models.partner import MemberRole, Partner, PartnerMember, PartnerStatus
@@ -21,6 +21,13 @@ from serata.services.submissions import (
     withdraw_verification,
 )
 from serata.services.uploads import require_own_uploads
+
+_LOCK_OWNED_PARTNER = (
+    select(Partner)
+    .join(PartnerMember)
+    .filter_by(user_id=bindparam("user_id"), role=MemberRole.OWNER)
+    .with_for_update(of=Partner)
+)
 
 
 def submit_onboarding(user_id: int, body: OnboardingBody) -> None:
@@ -63,12 +70,7 @@ def update_partner(user: CurrentUser, body: PartnerBody) -> None:
 
 
 def _lock_owned_partner(user_id: int) -> Partner | None:
-    return db.session.scalar(
-        select(Partner)
-        .join(PartnerMember)
-        .filter_by(user_id=user_id, role=MemberRole.OWNER)
-        .with_for_update(of=Partner)
-    )
+    return db.session.scalar(_LOCK_OWNED_PARTNER, {"user_id": user_id})
 
 
 def _add_partner(partner: Partner, *, owner_id: int) -> None:

@@ -1,6 +1,7 @@
 """State transitions of a request, which keep its experience's counts and waitlist consistent."""
 
 from sqlalchemy import ColumnElement, and_, bindparam, func, select, update
+from sqlalchemy.orm import load_only
 from sqlalchemy.types import JSON
 
 from serata.database import db, execute_statement
@@ -43,6 +44,19 @@ _LOCK_EXPERIENCE_AND_REQUEST = (
     select(Experience, AccessRequest)
     .outerjoin(AccessRequest, IS_CREATOR_REQUEST)
     .where(Experience.id == bindparam("experience_id"))
+    # What requests are decided on. Each further column lengthens the time under the lock.
+    .options(
+        load_only(
+            Experience.partner_id,
+            Experience.state,
+            Experience.start_at,
+            Experience.end_at,
+            Experience.rescheduled_at,
+            Experience.capacity,
+            Experience.confirmed_count,
+            Experience.waitlist_count,
+        )
+    )
     .with_for_update()
     .execution_options(populate_existing=True)
 )

@@ -1,9 +1,7 @@
 """The Creator Rating Score, in exact arithmetic."""
 
-import math
 from dataclasses import dataclass
 from decimal import Decimal
-from fractions import Fraction
 
 from serata.models.access_request import Attendance
 
@@ -31,23 +29,22 @@ class Points:
         )
 
     def compute_score(self) -> Decimal | None:
-        weighted_total = Fraction(3 * self.punctuality + 3 * self.presence + 4 * self.content, 10)
-        return self._compute_mean(weighted_total)
+        return self._compute_mean(3 * self.punctuality + 3 * self.presence + 4 * self.content)
 
     def compute_scores(self) -> dict[str, Decimal | None]:
         """Return the score and the three sub-scores by their column names."""
         return {
             "score": self.compute_score(),
-            "punctuality": self._compute_mean(self.punctuality),
-            "presence": self._compute_mean(self.presence),
-            "content": self._compute_mean(self.content),
+            "punctuality": self._compute_mean(10 * self.punctuality),
+            "presence": self._compute_mean(10 * self.presence),
+            "content": self._compute_mean(10 * self.content),
         }
 
-    def _compute_mean(self, total: int | Fraction) -> Decimal | None:
-        """Return `total / rated_count` rounded half up to one decimal, or None if unrated."""
+    def _compute_mean(self, total_tenths: int) -> Decimal | None:
+        """Return the mean per experience, rounded half up to one decimal, or None if unrated."""
         if self.rated_count == 0:
             return None
-        tenths = math.floor(Fraction(total) / self.rated_count * 10 + Fraction(1, 2))
+        tenths = (2 * total_tenths + self.rated_count) // (2 * self.rated_count)
         return Decimal(tenths).scaleb(-1)
 
 

@@ -1,15 +1,23 @@
 """The owner's control over a partner's members. Every change holds the partner's lock."""
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
-from serata.database import db, lock_record
+from serata.database import db, find_record, lock_record
 from serata.errors import ApiError, ForbiddenError, NotFoundError
 from serata.models.notification import NotificationKind
 from serata.models.partner import MemberRole, Partner, PartnerMember
 from serata.models.user import User, UserStatus
-from serata.services.live_updates import Topic, publish_change
+from serata.services.live_updates import Topic, fetch_owner_id, publish_change
 from serata.services.notifications import notify_users
 from serata.services.sessions import CurrentUser
+
+_OWNER = (
+    select(User)
+    .join(PartnerMember)
+    .where(
+        PartnerMember.partner_id == bindparam("partner_id"), PartnerMember.role == MemberRole.OWNER
+    )
+)
 
 
 class OwnerMembershipError(ApiError):
@@ -23,18 +31,13 @@ class MemberUnavailableError(ApiError):
 
 
 def get_owner(partner_id: int) -> User:
-    statement = (
-        select(User)
-        .join(PartnerMember)
-        .where(PartnerMember.partner_id == partner_id, PartnerMember.role == MemberRole.OWNER)
-    )
-    return db.session.scalars(statement).one()
+    return db.session.scalars(_OWNER, {"partner_id": partner_id}).one()
 
 
 def lock_owned_partner(owner: CurrentUser) -> Partner:
     """Lock the caller's partner. Raises `ForbiddenError` if ownership moved before the lock."""
     partner = lock_record(Partner, owner.partner_id)
-    if get_owner(partner.id).id != owner.id:
+    if fetch_owner_id(partner.id) != owner.id:
         raise ForbiddenError(f"user {owner.id} no longer owns partner {partner.id}")
     return partner
 
@@ -69,9 +72,7 @@ def _lock_colleague(owner: CurrentUser, user_id: int) -> PartnerMember:
     partner = lock_owned_partner(owner)
     if user_id == owner.id:
         raise OwnerMembershipError(f"user {user_id} is the owner")
-    membership = db.session.scalar(
-        select(PartnerMember).filter_by(user_id=user_id, partner_id=partner.id)
-    )
+    membership = find_record(PartnerMember, {"user_id": user_id, "partner_id": partner.id})
     if membership is None:
         raise NotFoundError(f"user {user_id} is not a member of partner {partner.id}")
     return membership

@@ -6,7 +6,7 @@ from datetime import timedelta
 
 from sqlalchemy import delete, func, select
 
-from serata.database import db, execute_statement, lock_record
+from serata.database import db, execute_statement, find_record, lock_record
 from serata.errors import ApiError
 from serata.models.notification import NotificationKind
 from serata.models.partner import MemberRole, Partner, PartnerMember, PartnerStatus
@@ -67,9 +67,7 @@ class InvalidStaffCodeError(ApiError):
 def invite_staff(owner: CurrentUser, body: StaffInvitationBody) -> None:
     """Email a new code to `body.email`, replacing any earlier code of that address."""
     partner = lock_owned_partner(owner)
-    previous = db.session.scalar(
-        select(StaffInvitation).filter_by(partner_id=partner.id, email=body.email)
-    )
+    previous = find_record(StaffInvitation, {"partner_id": partner.id, "email": body.email})
     if previous and previous.idempotency_key == body.idempotency_key:
         return
     if previous:
@@ -145,15 +143,11 @@ def _check_team_has_room_for(partner_id: int, email: str) -> None:
 
 def _lock_invitation(typed_code: str) -> StaffInvitation:
     code = re.sub(r"[\W_]", "", typed_code).upper()
-    conditions = (
-        StaffInvitation.code_hash == hash_staff_code(code),
-        StaffInvitation.expires_at > get_now(),
-    )
-    partner_id = db.session.scalar(select(StaffInvitation.partner_id).where(*conditions))
-    if partner_id:
-        lock_record(Partner, partner_id)
-    invitation = db.session.scalar(select(StaffInvitation).where(*conditions).with_for_update())
-    if invitation is None:
+    key = {"code_hash": hash_staff_code(code)}
+    if unlocked_invitation := find_record(StaffInvitation, key):
+        lock_record(Partner, unlocked_invitation.partner_id)
+    invitation = find_record(StaffInvitation, key, lock=True)
+    if invitation is None or invitation.expires_at <= get_now():
         raise InvalidStaffCodeError("code is unknown, used or expired", field="code")
     return invitation
 

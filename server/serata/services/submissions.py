@@ -1,8 +1,6 @@
 """Putting a creator's or a partner's values before the moderators."""
 
-from sqlalchemy import select
-
-from serata.database import db, lock_record
+from serata.database import db, find_record, lock_record
 from serata.errors import ForbiddenError
 from serata.models.user import User, UserStatus
 from serata.models.verification import Verification, VerificationKind, VerificationState
@@ -17,9 +15,8 @@ def load_verification(
 
     Requires a row lock on that creator's profile or on that partner.
     """
-    subject = {"creator_id": creator_id, "partner_id": partner_id}
-    stored = db.session.scalar(select(Verification).filter_by(**subject))
-    return stored or Verification(**subject, revision=0)
+    subject = {"creator_id": creator_id} if creator_id else {"partner_id": partner_id}
+    return find_record(Verification, subject) or Verification(**subject, revision=0)
 
 
 def submit_verification(

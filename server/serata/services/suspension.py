@@ -1,8 +1,8 @@
 """Suspending and reinstating a creator or a partner's member."""
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
-from serata.database import db, lock_record
+from serata.database import db, execute_statement, lock_record
 from serata.errors import ApiError, ForbiddenError
 from serata.models.moderator_action import ModeratorActionKind
 from serata.models.notification import NotificationKind
@@ -12,6 +12,15 @@ from serata.services.live_updates import Topic, disconnect_user, publish_change
 from serata.services.moderator_log import AlreadyHandledError, record_moderator_action
 from serata.services.notifications import notify_users
 from serata.services.upcoming_activity import end_upcoming_activity
+
+_OWNER_STATUS = (
+    select(User.status)
+    .join(PartnerMember)
+    .where(
+        PartnerMember.partner_id == bindparam("partner_id"), PartnerMember.role == MemberRole.OWNER
+    )
+    .with_for_update(read=True, of=User)
+)
 
 
 class MemberNotSuspendableError(ApiError):
@@ -69,12 +78,7 @@ def check_owner_is_active(partner_id: int) -> None:
 
     The shared lock keeps the owner's status until the commit.
     """
-    status = db.session.scalar(
-        select(User.status)
-        .join(PartnerMember)
-        .where(PartnerMember.partner_id == partner_id, PartnerMember.role == MemberRole.OWNER)
-        .with_for_update(read=True, of=User)
-    )
+    status = execute_statement(_OWNER_STATUS, {"partner_id": partner_id}).scalar()
     if status is UserStatus.SUSPENDED:
         raise OwnerSuspendedError(f"the owner of partner {partner_id} is suspended")
     if status is not UserStatus.VERIFIED:

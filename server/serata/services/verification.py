@@ -1,15 +1,14 @@
 """A moderator's decision on an application or a profile change."""
 
-from sqlalchemy import select
-
-from serata.database import db, get_record, lock_record
+from serata.database import get_record, lock_record
 from serata.errors import ApiError
 from serata.models.creator import CreatorProfile
 from serata.models.moderator_action import ModeratorActionKind
 from serata.models.notification import NotificationKind
-from serata.models.partner import MemberRole, Partner, PartnerMember, PartnerStatus
+from serata.models.partner import Partner, PartnerStatus
 from serata.models.user import User, UserStatus
 from serata.models.verification import Verification, VerificationKind, VerificationState
+from serata.services.live_updates import fetch_owner_id
 from serata.services.moderator_log import AlreadyHandledError, record_moderator_action
 from serata.services.notifications import notify_partner, notify_users
 
@@ -78,10 +77,7 @@ def _lock_subject(verification: Verification) -> tuple[CreatorProfile | Partner,
         profile = lock_record(CreatorProfile, verification.creator_id)
         return profile, lock_record(User, profile.user_id)
     partner = lock_record(Partner, verification.partner_id)
-    owner_id = db.session.scalar(
-        select(PartnerMember.user_id).filter_by(partner_id=partner.id, role=MemberRole.OWNER)
-    )
-    return partner, lock_record(User, owner_id)
+    return partner, lock_record(User, fetch_owner_id(partner.id))
 
 
 def _apply_application_outcome(
