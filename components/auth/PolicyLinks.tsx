@@ -15,6 +15,7 @@ export function PolicyLinks(): ReactElement {
   const navigation = useNavigation();
   const language = useLanguage();
   const openUrl = useOpenUrl();
+  // The gap keeps the links' touch targets, which extend past their text, from overlapping.
   return (
     <Column gap="xl" align="flex-start" style={styles.links}>
       <TextLink
