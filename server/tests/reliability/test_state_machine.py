@@ -29,7 +29,7 @@ from serata.services.deliverable_review import (
     accept_unreviewed_deliverables,
     settle_due_deliverables,
 )
-from tests.support.attendees import REVIEW_URL, build_story_urls
+from tests.support.attendees import REVIEW_URL, AttendeeDriver, build_story_urls
 from tests.support.client import run_job
 from tests.support.experiences import post_experience, put_experience
 from tests.support.factories import (
@@ -79,7 +79,7 @@ class BookingMachine(RuleBasedStateMachine):
         clock.set_time(NOW)
         partner = create_partner()
         creators = [create_creator() for _ in range(6)]
-        self._create_experiences(partner, creators)
+        self._create_experiences(client, partner, creators)
         self.as_partner = client.sign_in(partner)
         self.as_creator = {creator.user_id: client.sign_in(creator) for creator in creators}
         self.deleted_at = {}
@@ -232,14 +232,16 @@ class BookingMachine(RuleBasedStateMachine):
         assert (response.status_code == 409) == (b'"experience_full"' in response.data)
         return response
 
-    def _create_experiences(self, partner, creators):
-        """Start with a running experience, a waitlist and unanswered requests."""
+    def _create_experiences(self, client, partner, creators):
+        """Start with submitted deliverables, a waitlist and unanswered requests."""
         running = create_experience(partner, start_at=NOW, capacity=3)
         full = create_experience(partner, start_at=NOW + timedelta(hours=26), capacity=1)
         upcoming = create_experience(partner, start_at=NOW + timedelta(hours=72), capacity=2)
         create_request(full, creators[0], state=AccessRequestState.CONFIRMED)
         for creator in creators[:3]:
-            create_request(running, creator, state=AccessRequestState.CONFIRMED)
+            attendee = AttendeeDriver(client, running, creator)
+            attendee.check_in()
+            attendee.submit_deliverable()
         for creator in creators[1:5]:
             create_request(full, creator, state=AccessRequestState.WAITLISTED)
             create_request(upcoming, creator)
