@@ -13,19 +13,31 @@ import { pressButton } from "@/tests/support/interactions";
 import { renderScreen } from "@/tests/support/renderScreen";
 
 function UploadProbe() {
-  const upload = usePhotoUpload();
-  const [result, setResult] = useState("");
-  const showResult = (image: { id: string } | null) => setResult(image?.id ?? "no image");
+  const upload = usePhotoUpload(2);
+  const [imageIds, setImageIds] = useState<string[]>([]);
+  const [isSettled, setIsSettled] = useState(false);
+  const addImage = ({ id }: { id: string }) => setImageIds((ids) => [...ids, id]);
   return (
     <>
-      <Text>{result}</Text>
+      <Text>{imageIds.join(" ")}</Text>
+      {isSettled && <Text>settled</Text>}
       {upload.isPermissionDenied && <Text>denied</Text>}
-      <Button label="Pick" onPress={() => upload.pickAndUpload().then(showResult)} />
-      {upload.hasFailed && (
-        <Button label="Retry" onPress={() => upload.retryUpload().then(showResult)} />
-      )}
+      <Button
+        label="Pick"
+        onPress={() => upload.pickAndUpload(addImage).then(() => setIsSettled(true))}
+      />
+      {upload.hasFailed && <Button label="Retry" onPress={() => upload.retryUpload(addImage)} />}
     </>
   );
+}
+
+function selectPhotos(count: number) {
+  const assets = Array.from({ length: count }, (_, index) => ({
+    uri: `file:///photo-${index}.jpg`,
+    width: 800,
+    height: 1000,
+  }));
+  jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets });
 }
 
 beforeEach(async () => {
@@ -52,10 +64,29 @@ it("retries a failed upload without opening the library again", async () => {
   expect(launchImageLibraryAsync).toHaveBeenCalledTimes(1);
 });
 
+it("uploads no more than maxCount of the picked photos", async () => {
+  selectPhotos(3);
+  await pressButton("Pick");
+  await screen.findByText("settled");
+  expect(screen.getByText("uploaded uploaded")).toBeOnTheScreen();
+});
+
+it("uploads the photos after a failed one on a retry", async () => {
+  selectPhotos(2);
+  server.setFailure(uploadImage);
+  await pressButton("Pick");
+  await screen.findByText("settled");
+
+  server.setResponse(uploadImage, buildImage("uploaded"));
+  await pressButton("Retry");
+
+  expect(await screen.findByText("uploaded uploaded")).toBeOnTheScreen();
+});
+
 it("uploads nothing when the user cancels", async () => {
   jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: true, assets: null });
   await pressButton("Pick");
-  await screen.findByText("no image");
+  await screen.findByText("settled");
   expect(server.getRequests(uploadImage)).toEqual([]);
 });
 

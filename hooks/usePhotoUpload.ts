@@ -12,11 +12,14 @@ import { useToast } from "@/context/ToastContext";
 const MAX_DIMENSION_PX = 2048;
 const JPEG_QUALITY = 0.8;
 
+/** The next photo is uploaded once the returned promise resolves, and none if it rejects. */
+export type UploadHandler = (image: Image) => unknown;
+
 interface PhotoUpload {
-  /** Resolve with the uploaded image, or with null after a cancellation, denial or failure. */
-  pickAndUpload: () => Promise<Image | null>;
-  /** Upload the photo whose upload failed, without picking it again. */
-  retryUpload: () => Promise<Image | null>;
+  /** Upload the picked photos in order, and stop at the first failure. */
+  pickAndUpload: (onUploaded: UploadHandler) => Promise<void>;
+  /** Continue from the photo whose upload failed, without picking it again. */
+  retryUpload: (onUploaded: UploadHandler) => Promise<void>;
   /** The local URI of the photo that is uploading or has failed. */
   previewUri: string | null;
   isUploading: boolean;
@@ -37,13 +40,14 @@ async function resizePhoto(uri: string): Promise<string> {
   return file.uri;
 }
 
-/** Pick a photo from the library, resize it and upload it. A failure shows the toast. */
-export function usePhotoUpload(): PhotoUpload {
+/** Pick up to `maxCount` photos from the library, resize and upload them. A failure shows the toast. */
+export function usePhotoUpload(maxCount = 1): PhotoUpload {
   const { t } = useTranslation();
   const { showToast } = useToast();
   const { createUploadPart } = useServices();
   const [progress, setProgress] = useState(0);
   const [isPermissionDenied, setIsPermissionDenied] = useState(false);
+  const [remainingUris, setRemainingUris] = useState<string[]>([]);
   const upload = useMutation({
     mutationFn: async (uri: string) => {
       setProgress(0);
@@ -52,23 +56,40 @@ export function usePhotoUpload(): PhotoUpload {
     },
   });
 
-  async function uploadPhoto(uri: string | undefined): Promise<Image | null> {
-    return uri ? upload.mutateAsync(uri).catch(() => null) : null;
+  async function uploadPhotos(uris: string[], onUploaded: UploadHandler): Promise<void> {
+    for (const [index, uri] of uris.entries()) {
+      setRemainingUris(uris.slice(index));
+      try {
+        await onUploaded(await upload.mutateAsync(uri));
+      } catch {
+        // The failed mutation shows its own toast.
+        return;
+      }
+    }
   }
 
-  async function pickAndUpload(): Promise<Image | null> {
+  async function pickAndUpload(onUploaded: UploadHandler): Promise<void> {
     const { granted } = await requestMediaLibraryPermissionsAsync();
     setIsPermissionDenied(!granted);
-    if (!granted) return null;
+    if (!granted) return;
     // The picker rejects a photo that it cannot download from the phone's cloud library.
-    const result = await launchImageLibraryAsync({ mediaTypes: "images" }).catch(() => null);
+    const result = await launchImageLibraryAsync({
+      mediaTypes: "images",
+      allowsMultipleSelection: maxCount > 1,
+      selectionLimit: maxCount,
+    }).catch(() => null);
     if (!result) showToast(t("common.photos.unavailable"), "error");
-    return uploadPhoto(result?.assets?.[0]?.uri);
+    // Android's fallback picker ignores `selectionLimit`.
+    const assets = result?.assets?.slice(0, maxCount) ?? [];
+    await uploadPhotos(
+      assets.map(({ uri }) => uri),
+      onUploaded,
+    );
   }
 
   return {
     pickAndUpload,
-    retryUpload: () => uploadPhoto(upload.variables),
+    retryUpload: (onUploaded) => uploadPhotos(remainingUris.slice(0, maxCount), onUploaded),
     previewUri: upload.isPending || upload.isError ? upload.variables : null,
     isUploading: upload.isPending,
     hasFailed: upload.isError,

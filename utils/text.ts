@@ -12,3 +12,9 @@ export function joinMetadata(...parts: (string | false | null | undefined)[]): s
 export function appendCount(label: string, count: number | undefined): string {
   return count ? `${label} ${count}` : label;
 }
+
+/** Return "#brunch #iarnă" for "brunch, #iarnă": each distinct word of `text` with one "#". */
+export function formatHashtags(text: string): string {
+  const hashtags = text.match(/[^\s,;#]+/g)?.map((name) => `#${name}`);
+  return [...new Set(hashtags)].join(" ");
+}

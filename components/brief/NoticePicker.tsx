@@ -1,15 +1,26 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { getGetCalendarQueryKey, useSendNotice } from "@/api/generated/briefs/briefs";
+import { useGetExperienceDetail } from "@/api/generated/discovery/discovery";
 import { AttendeeNotice, type AttendeeBrief } from "@/api/generated/model";
+import { WithdrawSheet } from "@/components/discovery/WithdrawSheet";
 import { ChipSelect, ConfirmSheet, Section, Text } from "@/components/ui";
 import { useAwaitedRefetch } from "@/hooks/useAwaitedRefetch";
+import { useScheduledRefetch } from "@/hooks/useScheduledRefetch";
 
-/** The three fixed notices that a creator can send the partner. */
+/**
+ * The three fixed notices that a creator can send the partner. While withdrawal is open, it takes
+ * the place of `cannot_attend`, because it frees the spot at no cost to the score.
+ */
 export function NoticePicker({ brief }: { brief: AttendeeBrief }): ReactElement {
   const { t } = useTranslation();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const navigation = useNavigation();
+  const detail = useGetExperienceDetail(brief.experienceId);
+  useScheduledRefetch(detail);
+  const [openSheet, setOpenSheet] = useState<"withdrawal" | "notice">();
+  const closeSheet = (): void => setOpenSheet(undefined);
   const noticeUpdate = useSendNotice({
     mutation: { onSuccess: useAwaitedRefetch(getGetCalendarQueryKey()) },
   });
@@ -19,16 +30,13 @@ export function NoticePicker({ brief }: { brief: AttendeeBrief }): ReactElement 
   }));
 
   function sendNotice(notice: AttendeeNotice): void {
-    noticeUpdate.mutate(
-      { requestId: brief.id, data: { notice } },
-      { onSuccess: () => setIsConfirming(false) },
-    );
+    noticeUpdate.mutate({ requestId: brief.id, data: { notice } }, { onSuccess: closeSheet });
   }
 
   function selectNotice(notice: AttendeeNotice): void {
     if (notice === brief.notice) return;
-    if (notice === "cannot_attend") setIsConfirming(true);
-    else sendNotice(notice);
+    if (notice !== "cannot_attend") sendNotice(notice);
+    else setOpenSheet(detail.data?.canWithdraw ? "withdrawal" : "notice");
   }
 
   return (
@@ -45,9 +53,16 @@ export function NoticePicker({ brief }: { brief: AttendeeBrief }): ReactElement 
           {t(`attendee.notices.sent.${brief.notice}`, { partner: brief.partnerName })}
         </Text>
       )}
+      <WithdrawSheet
+        requestId={brief.id}
+        state="confirmed"
+        isOpen={openSheet === "withdrawal"}
+        onClose={closeSheet}
+        onWithdrawn={navigation.goBack}
+      />
       <ConfirmSheet
-        isOpen={isConfirming}
-        onClose={() => setIsConfirming(false)}
+        isOpen={openSheet === "notice"}
+        onClose={closeSheet}
         title={t("attendee.notices.confirm.title")}
         message={t("attendee.notices.confirm.message", { partner: brief.partnerName })}
         confirmLabel={t("attendee.notices.confirm.action")}

@@ -1,3 +1,4 @@
+import { randomUUID } from "expo-crypto";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
@@ -21,7 +22,6 @@ import {
   PhotoPermissionNotice,
 } from "@/components/ui";
 import { useAwaitedRefetch } from "@/hooks/useAwaitedRefetch";
-import { useIdempotencyKey } from "@/hooks/useIdempotencyKey";
 import { usePhotoUpload } from "@/hooks/usePhotoUpload";
 import { useTheme } from "@/hooks/useTheme";
 
@@ -37,8 +37,6 @@ export function DeliverableStories({
 }: DeliverableStoriesProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const upload = usePhotoUpload();
-  const { idempotencyKey, renewIdempotencyKey } = useIdempotencyKey();
   const mutation = { onSuccess: useAwaitedRefetch(getGetDeliverableQueryKey(requestId)) };
   const addStory = useAddStory({ mutation });
   const removeStory = useRemoveStory({ mutation });
@@ -46,12 +44,10 @@ export function DeliverableStories({
   const [storyToRemove, setStoryToRemove] = useState<StoryView>();
   const { stories, storiesRequired, maxStoryCount } = deliverable;
   const remainingCount = maxStoryCount - stories.length;
+  const upload = usePhotoUpload(remainingCount);
 
-  function saveScreenshot(story: Image["id"]): void {
-    addStory.mutate(
-      { requestId, data: { story, idempotencyKey } },
-      { onSuccess: renewIdempotencyKey },
-    );
+  function saveScreenshot({ id }: Image): Promise<unknown> {
+    return addStory.mutateAsync({ requestId, data: { story: id, idempotencyKey: randomUUID() } });
   }
 
   function renderEmptyTile(_: unknown, index: number): ReactElement {
@@ -72,7 +68,7 @@ export function DeliverableStories({
         // Only the first tile shows the upload, because that is the index that it will fill.
         upload={index === 0 ? upload : { ...upload, previewUri: null }}
         label={t(isRequired ? "common.actions.add" : "attendee.deliverable.optional")}
-        onUploaded={(image) => saveScreenshot(image.id)}
+        onUploaded={saveScreenshot}
         style={STORY_TILE_STYLE}
       />
     );
@@ -95,7 +91,7 @@ export function DeliverableStories({
           title={t("attendee.deliverable.notSaved")}
           action={{
             label: t("common.actions.retry"),
-            onPress: () => saveScreenshot(addStory.variables.data.story),
+            onPress: () => addStory.mutate(addStory.variables),
           }}
         />
       )}

@@ -3,25 +3,16 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import type { OwnRequest } from "@/api/generated/model";
-import { useWithdrawRequest } from "@/api/generated/requests/requests";
-import { Button, ConfirmSheet } from "@/components/ui";
+import { WithdrawSheet } from "@/components/discovery/WithdrawSheet";
+import { Button } from "@/components/ui";
 import { spacing } from "@/constants/theme";
-import { useToast } from "@/context/ToastContext";
 import { useIsOffline } from "@/hooks/useIsOffline";
 
 export function WithdrawButton({ request }: { request: OwnRequest }): ReactElement {
   const { t } = useTranslation();
-  const { showToast } = useToast();
   const isOffline = useIsOffline();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const withdrawal = useWithdrawRequest({
-    mutation: {
-      onSuccess: () => {
-        setIsSheetOpen(false);
-        showToast(t("discovery.toast.withdrawn"), "success");
-      },
-    },
-  });
+  const closeSheet = (): void => setIsSheetOpen(false);
   const state =
     request.state === "confirmed" || request.state === "waitlisted" ? request.state : "requested";
   return (
@@ -34,16 +25,12 @@ export function WithdrawButton({ request }: { request: OwnRequest }): ReactEleme
         isDisabled={isOffline}
         onPress={() => setIsSheetOpen(true)}
       />
-      <ConfirmSheet
+      <WithdrawSheet
+        requestId={request.id}
+        state={state}
         isOpen={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
-        title={t(`discovery.withdraw.${state}.title`)}
-        message={t(`discovery.withdraw.${state}.message`)}
-        confirmLabel={t("discovery.withdraw.confirm")}
-        cancelLabel={t("discovery.withdraw.cancel")}
-        isDestructive
-        isBusy={withdrawal.isPending}
-        onConfirm={() => withdrawal.mutate({ requestId: request.id })}
+        onClose={closeSheet}
+        onWithdrawn={closeSheet}
       />
     </>
   );

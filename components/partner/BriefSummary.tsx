@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import type { BriefBody } from "@/api/generated/model";
 import { ListGroup, ListRow } from "@/components/ui";
-import { joinMetadata } from "@/utils/text";
+import { formatHashtags, joinMetadata } from "@/utils/text";
 
 interface BriefSummaryProps {
   brief: BriefBody;
@@ -33,7 +33,7 @@ export function BriefSummary({ brief, disclosureHashtag }: BriefSummaryProps): R
       <ListRow
         icon="pricetag"
         title={t("partner.brief.hashtags")}
-        subtitle={`${disclosureHashtag} ${brief.hashtags}`.trim()}
+        subtitle={formatHashtags(`${disclosureHashtag} ${brief.hashtags}`)}
       />
       <ListRow
         icon="time"

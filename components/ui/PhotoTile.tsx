@@ -12,7 +12,7 @@ import { RemoteImage } from "@/components/ui/RemoteImage";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { radii, spacing } from "@/constants/theme";
-import type { usePhotoUpload } from "@/hooks/usePhotoUpload";
+import type { UploadHandler, usePhotoUpload } from "@/hooks/usePhotoUpload";
 import { createThemedStyles } from "@/hooks/useTheme";
 
 interface PhotoTileProps {
@@ -62,13 +62,13 @@ export function PhotoTile({
 
 interface AddPhotoTileProps {
   upload: ReturnType<typeof usePhotoUpload>;
-  onUploaded: (image: Image) => void;
+  onUploaded: UploadHandler;
   label?: string;
   /** Must give the tile its size. */
   style: StyleProp<ViewStyle>;
 }
 
-/** A dashed tile that picks a photo, shows its progress, and offers a retry after a failure. */
+/** A dashed tile that picks photos, shows their progress, and offers a retry after a failure. */
 export function AddPhotoTile({
   upload,
   onUploaded,
@@ -79,18 +79,11 @@ export function AddPhotoTile({
   const styles = useStyles();
   const addLabel = label ?? t("common.photos.add");
 
-  async function addPhoto(startUpload: () => Promise<Image | null>): Promise<void> {
-    const image = await startUpload();
-    if (image) {
-      onUploaded(image);
-    }
-  }
-
   if (!upload.previewUri) {
     return (
       <Touchable
         aria-label={addLabel}
-        onPress={() => void addPhoto(upload.pickAndUpload)}
+        onPress={() => void upload.pickAndUpload(onUploaded)}
         style={[styles.tile, styles.dashed, style]}
       >
         <Icon name="add" size={26} color="textSecondary" />
@@ -114,13 +107,13 @@ export function AddPhotoTile({
               icon="refresh"
               variant="overlay"
               label={t("common.photos.retry")}
-              onPress={() => void addPhoto(upload.retryUpload)}
+              onPress={() => void upload.retryUpload(onUploaded)}
             />
             <IconButton
               icon="images"
               variant="overlay"
               label={t("common.photos.change")}
-              onPress={() => void addPhoto(upload.pickAndUpload)}
+              onPress={() => void upload.pickAndUpload(onUploaded)}
             />
           </View>
         ) : (

@@ -3,13 +3,16 @@ import { setStringAsync } from "expo-clipboard";
 import { Linking, Platform } from "react-native";
 
 import { getBrief, getCalendar, recordCheckIn, sendNotice } from "@/api/generated/briefs/briefs";
+import { getExperienceDetail } from "@/api/generated/discovery/discovery";
 import type { AttendeeBrief } from "@/api/generated/model";
+import { withdrawRequest } from "@/api/generated/requests/requests";
 import {
   buildAttendeeReceipt,
   buildBrief,
   buildCalendar,
   buildDeliverableStatus,
 } from "@/dev/fakeApi/fixtures/attendees";
+import { buildExperienceDetail, buildRequestReceipt } from "@/dev/fakeApi/fixtures/discovery";
 import { BriefScreen } from "@/screens/creator/BriefScreen";
 import { setAirplaneMode } from "@/tests/support/device";
 import { server } from "@/tests/support/fakeServer";
@@ -92,6 +95,20 @@ it("sends the notice cannot_attend only after a confirmation", async () => {
 
   expect(await screen.findByText(/Casa Lumen knows you can't come/)).toBeOnTheScreen();
   expect(server.getRequests(sendNotice)).toMatchObject([{ body: { notice: "cannot_attend" } }]);
+});
+
+it("withdraws instead of sending cannot_attend while withdrawal is open", async () => {
+  server.setResponse(getExperienceDetail, buildExperienceDetail({ canWithdraw: true }));
+  server.setResponse(withdrawRequest, buildRequestReceipt({ state: "withdrawn" }));
+  const { hasGoneBack } = await renderBrief();
+  await waitFor(() => expect(server.getRequests(getExperienceDetail)).toHaveLength(1));
+
+  await selectRadio("I can't come");
+  await pressButton("Yes, withdraw");
+
+  await waitFor(() => expect(hasGoneBack()).toBe(true));
+  expect(server.getRequests(withdrawRequest)).toMatchObject([{ pathParams: { request_id: "1" } }]);
+  expect(server.getRequests(sendNotice)).toEqual([]);
 });
 
 it("copies every hashtag", async () => {

@@ -1,7 +1,9 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
+import { getCalendar } from "@/api/generated/briefs/briefs";
 import { getFeed, getFeedSummary, listFeedDetails } from "@/api/generated/discovery/discovery";
 import type { FeedCard } from "@/api/generated/model";
+import { buildBrief, buildCalendar } from "@/dev/fakeApi/fixtures/attendees";
 import {
   buildExperienceDetail,
   buildFeedCard,
@@ -131,4 +133,13 @@ it("opens a card's detail after an offline cold start, from one request per page
 
   expect(await screen.findByText(/^Seven courses built around/)).toBeOnTheScreen();
   expect(server.getRequests(listFeedDetails).map(({ query }) => query)).toEqual([{ ids: "1,2" }]);
+});
+
+it("leads to the brief whose check-in is open", async () => {
+  server.setResponse(getCalendar, buildCalendar([buildBrief({ nextStep: "check_in" })]));
+  const { onNavigate } = await renderScreen(FeedScreen);
+
+  await pressButton(/Check-in is open/);
+
+  expect(onNavigate).toHaveBeenCalledWith("Brief", { requestId: "1" });
 });

@@ -5,14 +5,17 @@ import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useDebounce } from "use-debounce";
 
+import { useGetCalendar } from "@/api/generated/briefs/briefs";
 import { useGetFeedInfinite, useGetFeedSummary } from "@/api/generated/discovery/discovery";
 import type { FeedCard } from "@/api/generated/model";
 import { ActivityButton } from "@/components/activity/ActivityButton";
+import { NextStepCard } from "@/components/calendar/NextStepCard";
 import { FeaturedFeedCard, FeedRow, FeedSkeleton } from "@/components/discovery/FeedCards";
 import { FeedChips } from "@/components/discovery/FeedChips";
 import { FeedFilterSheet } from "@/components/discovery/FeedFilterSheet";
 import { useCachedDetails } from "@/components/discovery/useCachedDetails";
 import { EmptyState, IconButton, NoMatchState, PagedList, TabScreen } from "@/components/ui";
+import { useScheduledRefetch } from "@/hooks/useScheduledRefetch";
 import { toDateKey } from "@/utils/dateFormatters";
 import {
   countActiveFilters,
@@ -44,6 +47,9 @@ export function FeedScreen(): ReactElement {
   const feed = useGetFeedInfinite(params);
   const summaryQuery = useGetFeedSummary(params, { query: { placeholderData: keepPreviousData } });
   useCachedDetails(feed);
+  const calendar = useGetCalendar();
+  useScheduledRefetch(calendar);
+  const checkInBrief = calendar.data?.items.find(({ nextStep }) => nextStep === "check_in");
 
   const summary = summaryQuery.data;
   const cities = summary?.cities.filter(({ slug }) => !filter.city || slug === filter.city) ?? [];
@@ -84,6 +90,7 @@ export function FeedScreen(): ReactElement {
       <PagedList
         query={feed}
         onRefresh={() => Promise.all([feed.refetch(), summaryQuery.refetch()])}
+        header={checkInBrief && <NextStepCard brief={checkInBrief} step="check_in" />}
         renderItem={renderCard}
         getItemType={getCardType}
         skeleton={<FeedSkeleton />}

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useGetQueueCounts } from "@/api/generated/moderation/moderation";
@@ -6,19 +6,23 @@ import { AppealQueue } from "@/components/appeals/AppealQueue";
 import { ReportedExperienceQueue } from "@/components/moderation/ReportedExperienceQueue";
 import { ReportedPostQueue } from "@/components/moderation/ReportedPostQueue";
 import { ChipSelect, TabScreen } from "@/components/ui";
+import { useNonEmptyGroup } from "@/hooks/useNonEmptyGroup";
 import { appendCount } from "@/utils/text";
 
-const QUEUES = [
-  { name: "posts", Queue: ReportedPostQueue },
-  { name: "experiences", Queue: ReportedExperienceQueue },
-  { name: "appeals", Queue: AppealQueue },
-] as const;
+const QUEUE_NAMES = ["posts", "experiences", "appeals"] as const;
+
+const QUEUES = {
+  posts: ReportedPostQueue,
+  experiences: ReportedExperienceQueue,
+  appeals: AppealQueue,
+};
 
 export function ReportsScreen(): ReactElement {
   const { t } = useTranslation();
   const { data: counts } = useGetQueueCounts();
-  const [selectedName, setSelectedName] = useState<(typeof QUEUES)[number]["name"]>("posts");
-  const options = QUEUES.map(({ name }) => ({
+  const [selectedName, setSelectedName] = useNonEmptyGroup(QUEUE_NAMES, counts);
+  const Queue = QUEUES[selectedName];
+  const options = QUEUE_NAMES.map((name) => ({
     value: name,
     label: appendCount(t(`moderation.reports.queues.${name}`), counts?.[name]),
   }));
@@ -29,7 +33,7 @@ export function ReportsScreen(): ReactElement {
       title={t("common.tabs.reports")}
       toolbar={<ChipSelect options={options} value={selectedName} onChange={setSelectedName} />}
     >
-      {QUEUES.map(({ name, Queue }) => name === selectedName && <Queue key={name} />)}
+      <Queue />
     </TabScreen>
   );
 }

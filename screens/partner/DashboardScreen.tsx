@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import {
@@ -11,9 +11,10 @@ import { DashboardCard } from "@/components/partner/DashboardCard";
 import { UnansweredRequestsCard } from "@/components/partner/UnansweredRequestsCard";
 import { ChipSelect, EmptyState, PagedList, TabScreen, type IconName } from "@/components/ui";
 import { useCurrentPartner } from "@/hooks/useCurrentPartner";
+import { useNonEmptyGroup } from "@/hooks/useNonEmptyGroup";
 import { appendCount } from "@/utils/text";
 
-const GROUPS: DashboardGroup[] = ["upcoming", "to_rate", "drafts", "past"];
+const GROUPS = ["upcoming", "to_rate", "drafts", "past"] as const;
 
 const EMPTY_ICONS: Record<DashboardGroup, IconName> = {
   upcoming: "sparkles",
@@ -26,15 +27,15 @@ export function DashboardScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const partner = useCurrentPartner();
-  const [group, setGroup] = useState<DashboardGroup>("upcoming");
-  const experiences = useListDashboardExperiencesInfinite({ group });
   const { data: summary, refetch: refetchSummary } = useGetDashboardSummary();
-
   const counts: Partial<Record<DashboardGroup, number>> = {
     upcoming: summary?.upcomingCount,
     to_rate: summary?.toRateCount,
     drafts: summary?.draftCount,
   };
+  const [group, setGroup] = useNonEmptyGroup(GROUPS, counts);
+  const experiences = useListDashboardExperiencesInfinite({ group });
+
   const options = GROUPS.map((value) => ({
     value,
     label: appendCount(t(`partner.dashboard.groups.${value}`), counts[value]),

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useRef, type ReactElement } from "react";
-import type { FieldValues, UseControllerReturn } from "react-hook-form";
+import { useWatch, type FieldValues, type UseControllerReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -16,9 +16,10 @@ import { usePhotoUpload } from "@/hooks/usePhotoUpload";
 /** Register a photo field that blocks submission during an upload, which would lose the photo. */
 function usePhotoController<TValues extends FieldValues>(
   props: ChoiceFieldProps<TValues>,
+  maxUploadCount?: number,
 ): UseControllerReturn<TValues> & { upload: ReturnType<typeof usePhotoUpload> } {
   const { t } = useTranslation();
-  const upload = usePhotoUpload();
+  const upload = usePhotoUpload(maxUploadCount);
   const rules = {
     required: props.isRequired && t("common.photos.required"),
     validate: { uploading: () => !upload.isUploading || t("common.photos.stillUploading") },
@@ -43,8 +44,8 @@ function usePhotoController<TValues extends FieldValues>(
 export function PhotosField<TValues extends FieldValues>(
   props: ChoiceFieldProps<TValues> & { maxCount: number },
 ): ReactElement {
-  const { field, fieldState, upload } = usePhotoController(props);
-  const images: Image[] = field.value;
+  const images: Image[] = useWatch({ control: props.control, name: props.name });
+  const { field, fieldState, upload } = usePhotoController(props, props.maxCount - images.length);
   // An upload ends after later renders, in which a photo may have been removed.
   const latestImages = useRef(images);
   useEffect(() => {
