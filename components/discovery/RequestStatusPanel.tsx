@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -14,6 +15,7 @@ interface RequestStatusPanelProps {
 /** Where the creator's request stands, and what happens next. */
 export function RequestStatusPanel({ detail, request }: RequestStatusPanelProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const status = getRequestStatus(request, detail.state);
   const { tone, icon } = REQUEST_STATUS_STYLES[status];
   const values = { name: detail.partnerName, position: request.waitlistPos };
@@ -32,5 +34,17 @@ export function RequestStatusPanel({ detail, request }: RequestStatusPanelProps)
       />
     );
   }
-  return <Notice tone={tone} icon={icon} title={title} message={message} />;
+  const ratingAction = {
+    label: t("attendee.rating.open"),
+    onPress: () => navigation.navigate("Rating", { requestId: request.id }),
+  };
+  return (
+    <Notice
+      tone={tone}
+      icon={icon}
+      title={title}
+      message={message}
+      action={status === "no_show" ? ratingAction : undefined}
+    />
+  );
 }

@@ -80,7 +80,7 @@ scenario("offline", async ({ app }) => {
   await app.expectText(app.t("common.offlineBanner"));
 });
 
-scenario("scripted alert", MAIN_STATE, async ({ app }) => {
+scenario("scripted alert", async ({ app }) => {
   await app.open(await logInAs("creator"));
   await app.waitUntilSettled();
   await app.page.evaluate((item) => pushGateway.emitNotification(item), buildActivityItem());
@@ -99,7 +99,7 @@ scenario("live alert", async ({ app }) => {
   await app.expectText(/would like to come to/);
 });
 
-scenario("push permission denied", MAIN_STATE, async ({ app }) => {
+scenario("push permission denied", async ({ app }) => {
   await app.open(await logInAs("creator"));
   await app.page.evaluate(() => (pushGateway.permissionStatus = "denied"));
   await app.pressControl(app.t("common.tabs.invitations"));

@@ -50,6 +50,19 @@ scenario("attendee list", MAIN_STATE, async ({ app }) => {
   await app.expectText(app.t("attendance.notices.cannot_attend"));
 });
 
+scenario("attendee list offline", async ({ app }) => {
+  await openPartnerScreen(app, "AttendeeList", "Candlelight supper");
+  await app.expectText("Mara D.");
+  await app.goOffline();
+  await app.expectText(app.t("common.offlineBanner"));
+});
+
+scenario("attendee list error", async ({ app }) => {
+  await app.setFailure(listAttendees);
+  await openPartnerScreen(app, "AttendeeList", "Candlelight supper");
+  await app.expectText("Couldn't load this");
+});
+
 scenario("attendee list before the day", async ({ app }) => {
   const experienceId = await findExperienceId("Candlelight supper");
   const list = await listAttendees(experienceId, authorizeAs(await logInAs("partner")));

@@ -49,7 +49,7 @@ scenario("posts empty", async ({ app }) => {
   await app.expectText("Start the conversation");
 });
 
-scenario("post options", MAIN_STATE, async ({ app }) => {
+scenario("post options", async ({ app }) => {
   await openPostOptions(app);
   await app.expectText(app.t("community.post.menuTitle"));
 });

@@ -24,7 +24,7 @@ scenario("feed", MAIN_STATE, async ({ app }) => {
   await app.expectText("Seasonal tasting menu");
 });
 
-scenario("feed scrolled", MAIN_STATE, async ({ app }) => {
+scenario("feed scrolled", async ({ app }) => {
   await openAsCreator(app);
   await app.expectText("Seasonal tasting menu");
   await app.page.getByText("Seasonal tasting menu").hover();

@@ -57,12 +57,12 @@ for (const [state, overrides] of Object.entries(OVERRIDES_BY_STATE)) {
   scenario(state, ({ app }) => openDetail(app, overrides));
 }
 
-scenario("waitlisted", MAIN_STATE, async ({ app }) => {
+scenario("waitlisted", async ({ app }) => {
   const request = buildOwnRequest({ state: "waitlisted", waitlistPos: 2 });
   await openDetail(app, { ...FULL, request, canWithdraw: true });
 });
 
-scenario("celebration", MAIN_STATE, async ({ app }) => {
+scenario("celebration", async ({ app }) => {
   await openDetail(app, CONFIRMED);
   await app.expectText(app.t("discovery.celebration.title"));
 });

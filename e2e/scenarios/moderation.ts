@@ -18,6 +18,7 @@ import {
 import { buildPage } from "@/dev/fakeApi/fixtures/pages";
 import type { AppDriver, RouteName } from "@/e2e/support/AppDriver";
 import { MAIN_STATE, scenario } from "@/e2e/support/scenario";
+import { logInAs } from "@/e2e/support/seededLogins";
 import { authorizeAs, createModerator, uploadPhoto } from "@/tests/arrange/accounts";
 import { openTicket } from "@/tests/arrange/community";
 import { createVerifiedCreator, createVerifiedPartner } from "@/tests/arrange/members";
@@ -32,7 +33,7 @@ const PARTNER = buildMemberSummary({
 
 async function openAsModerator(app: AppDriver, name: RouteName, params?: object) {
   await app.setResponse(getQueueCounts, COUNTS);
-  await app.open(await createModerator());
+  await app.open(await logInAs("moderator"));
   await app.openRoute(name, params);
 }
 
@@ -65,7 +66,7 @@ scenario("reported posts empty", async ({ app }) => {
   await app.expectText("Nothing to review");
 });
 
-scenario("post removal", MAIN_STATE, async ({ app }) => {
+scenario("post removal", async ({ app }) => {
   await openReportedPosts(app);
   await app.pressControl(app.t("moderation.reports.remove"));
   await app.expectText(app.t("moderation.reports.posts.removeTitle"));

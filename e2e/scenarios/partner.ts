@@ -58,6 +58,19 @@ scenario("dashboard error", async ({ app }) => {
   await app.expectText("Try again");
 });
 
+scenario("dashboard offline", async ({ app }) => {
+  await app.open(await logInAs("partner"));
+  await app.expectText("Seasonal tasting menu");
+  await app.goOffline();
+  await app.expectText(app.t("common.offlineBanner"));
+});
+
+scenario("experience error", async ({ app }) => {
+  await app.setFailure(getManagedExperience);
+  await openExperience(app, "Seasonal tasting menu");
+  await app.expectText("Couldn't load this");
+});
+
 scenario("experience", MAIN_STATE, async ({ app }) => {
   await openExperience(app, "Seasonal tasting menu");
 });
@@ -88,6 +101,33 @@ scenario("requests", MAIN_STATE, async ({ app }) => {
 scenario("requests waitlist", async ({ app }) => {
   await openRequests(app, "Garden brunch");
   await app.pressControl(/^Waitlist/);
+});
+
+scenario("requests promotion", async ({ app }) => {
+  const experience = buildManagedExperience({ requestedCount: 0, waitlistCount: 1 });
+  const request = buildPartnerRequest({
+    state: "waitlisted",
+    waitlistPosition: 1,
+    allowedActions: ["promote", "decline"],
+  });
+  await app.setResponse(getManagedExperience, experience);
+  await app.setResponse(listExperienceRequests, buildPage([request]));
+  await openAsPartner(app, "Requests", { experienceId: experience.id });
+  await app.pressControl(/^Waitlist/);
+  await app.expectText("Promote");
+});
+
+scenario("requests offline", async ({ app }) => {
+  await openRequests(app, "Seasonal tasting menu");
+  await app.expectText("Mara D.");
+  await app.goOffline();
+  await app.expectText(app.t("common.offlineBanner"));
+});
+
+scenario("requests error", async ({ app }) => {
+  await app.setFailure(listExperienceRequests);
+  await openRequests(app, "Seasonal tasting menu");
+  await app.expectText("Couldn't load this");
 });
 
 scenario("requests release confirmation", async ({ app }) => {
@@ -147,4 +187,10 @@ scenario("results custom period empty", async ({ app }) => {
 scenario("results loading", async ({ app }) => {
   await app.holdResponse(getResults);
   await openAsPartner(app, "Results");
+});
+
+scenario("results error", async ({ app }) => {
+  await app.setFailure(getResults);
+  await openAsPartner(app, "Results");
+  await app.expectText("Couldn't load this");
 });

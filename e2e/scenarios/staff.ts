@@ -26,13 +26,18 @@ scenario("team empty", async ({ app }) => {
   await app.expectText("It's just you for now");
 });
 
+scenario("team loading", async ({ app }) => {
+  await app.holdResponse(listStaff);
+  await openStaff(app);
+});
+
 scenario("team error", async ({ app }) => {
   await app.setFailure(listStaff);
   await openStaff(app);
   await app.expectText("Try again");
 });
 
-scenario("team member actions", MAIN_STATE, async ({ app }) => {
+scenario("team member actions", async ({ app }) => {
   await openStaff(app);
   await app.pressControl("manager@example.com");
   await app.expectText(app.t("staff.transfer.action"));

@@ -19,6 +19,7 @@ declare const navigationRef: { isReady(): boolean; navigate(name: string, params
 
 const API_URL = process.env.TEST_API_URL ?? "";
 const IMAGE_FADE_MS = 250;
+const POLL_INTERVAL_MS = 50;
 
 /** Drives the web build of the app for one scenario. */
 export class AppDriver {
@@ -115,7 +116,9 @@ export class AppDriver {
   async waitUntilSettled() {
     do {
       await expect
-        .poll(() => [...this.pendingRequests].map((request) => request.url()))
+        .poll(() => [...this.pendingRequests].map((request) => request.url()), {
+          intervals: [POLL_INTERVAL_MS],
+        })
         .toEqual([]);
       await this.page.waitForTimeout(IMAGE_FADE_MS);
     } while (this.pendingRequests.size > 0);

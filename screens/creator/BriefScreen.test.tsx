@@ -28,6 +28,10 @@ async function renderBrief(overrides: Partial<AttendeeBrief> = {}) {
   return result;
 }
 
+beforeEach(() => {
+  server.setResponse(getExperienceDetail, buildExperienceDetail());
+});
+
 it("reads the brief from the calendar without another request", async () => {
   await renderBrief();
 

@@ -31,6 +31,10 @@ function respondWithCards(...cards: FeedCard[]) {
   });
 }
 
+beforeEach(() => {
+  server.setResponse(getCalendar, buildCalendar([]));
+});
+
 it("shows each card's venue, type, city, time and remaining capacity", async () => {
   respondWithCards(buildFeedCard({ isInvited: true }), {
     ...SPA_CARD,
@@ -136,6 +140,7 @@ it("opens a card's detail after an offline cold start, from one request per page
 });
 
 it("leads to the brief whose check-in is open", async () => {
+  respondWithCards();
   server.setResponse(getCalendar, buildCalendar([buildBrief({ nextStep: "check_in" })]));
   const { onNavigate } = await renderScreen(FeedScreen);
 

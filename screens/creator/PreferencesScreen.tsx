@@ -22,6 +22,7 @@ import {
 import { useCloseAfterSave } from "@/hooks/useCloseAfterSave";
 import { useCurrentCreator } from "@/hooks/useCurrentCreator";
 import { useFormatters } from "@/hooks/useFormatters";
+import { useIsNarrowScreen } from "@/hooks/useIsNarrowScreen";
 import { useServerFieldErrors } from "@/hooks/useServerFieldErrors";
 import { useSetCurrentUser } from "@/hooks/useSetCurrentUser";
 import { ALL_DAY, isAllDay, WEEKDAYS } from "@/utils/availability";
@@ -77,6 +78,7 @@ function HoursFields({
 export function PreferencesScreen(): ReactElement {
   const { t } = useTranslation();
   const { formatWeekdayName } = useFormatters();
+  const isNarrowScreen = useIsNarrowScreen();
   const { interests, city, extraCities, availability } = useCurrentCreator();
   const cities = useListCities();
   const form = useForm<PreferencesFormValues>({
@@ -121,7 +123,7 @@ export function PreferencesScreen(): ReactElement {
             <MultiChipField
               control={control}
               name="availability.weekdays"
-              isCompact
+              isCompact={!isNarrowScreen}
               label={t("account.preferences.availability")}
               options={WEEKDAYS.map((value) => ({ value, label: formatWeekdayName(value) }))}
               rules={{ required: t("account.preferences.weekdaysRequired") }}

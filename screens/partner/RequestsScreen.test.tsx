@@ -137,3 +137,15 @@ it("opens a creator's photos full screen", async () => {
 
   expect(await screen.findByText("1 of 2")).toBeOnTheScreen();
 });
+
+it("leads from an empty list of requests to the waitlist", async () => {
+  respondWith([], { requestedCount: 0, waitlistCount: 1 });
+  await renderScreen(RequestsScreen, {
+    user: buildUser({ role: "partner" }),
+    params: { experienceId: "7" },
+  });
+
+  await pressButton("View the waitlist");
+
+  expect(screen.getByRole("radio", { name: "Waitlist 1" })).toBeChecked();
+});

@@ -75,6 +75,13 @@ export function RequestsScreen({ route, navigation }: RootScreenProps<"Requests"
     value,
     label: appendCount(t(`partner.requests.groups.${value}`), experience?.[countField]),
   }));
+  const emptyAction =
+    group === "requested" && experience?.waitlistCount
+      ? { label: t("partner.requests.viewWaitlist"), onPress: () => setGroup("waitlisted") }
+      : {
+          label: t("partner.requests.viewExperience"),
+          onPress: () => navigation.navigate("ManageExperience", { experienceId }, { pop: true }),
+        };
 
   return (
     <StackScreen
@@ -118,11 +125,7 @@ export function RequestsScreen({ route, navigation }: RootScreenProps<"Requests"
             icon="people"
             title={t(`partner.requests.empty.${group}.title`)}
             message={t(`partner.requests.empty.${group}.message`)}
-            action={{
-              label: t("partner.requests.viewExperience"),
-              onPress: () =>
-                navigation.navigate("ManageExperience", { experienceId }, { pop: true }),
-            }}
+            action={emptyAction}
           />
         }
       />

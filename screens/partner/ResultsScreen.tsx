@@ -19,10 +19,12 @@ import {
   QueryView,
   Row,
   ScrollBody,
-  SkeletonList,
+  Skeleton,
+  SkeletonBlock,
   StackScreen,
   Text,
 } from "@/components/ui";
+import { radii } from "@/constants/theme";
 import { useErrorText } from "@/hooks/useErrorText";
 import { useFormatters } from "@/hooks/useFormatters";
 import { useCurrentPartner } from "@/hooks/useCurrentPartner";
@@ -37,6 +39,13 @@ function getRecentPeriod(dayCount: number, timeZone: string): GetResultsParams {
   const today = toDateKey(new Date(), timeZone);
   return { from: toDateKey(subDays(parseISO(today), dayCount - 1)), to: today };
 }
+
+const SKELETON = (
+  <Skeleton>
+    <SkeletonBlock height={140} radius={radii.card} />
+    <SkeletonBlock height={310} radius={radii.card} />
+  </Skeleton>
+);
 
 export function ResultsScreen({ navigation }: RootScreenProps<"Results">): ReactElement {
   const { t } = useTranslation();
@@ -81,7 +90,7 @@ export function ResultsScreen({ navigation }: RootScreenProps<"Results">): React
         {isPeriodRefused ? (
           <FieldError message={getErrorText(query.error)} />
         ) : (
-          <QueryView query={query} layout="inline" skeleton={<SkeletonList shape="text" />}>
+          <QueryView query={query} layout="inline" skeleton={SKELETON}>
             {(results) =>
               results.experienceCount === 0 ? (
                 <EmptyState

@@ -62,7 +62,7 @@ export function VenueScreen(): ReactElement {
               onPress={() => navigation.navigate("Settings")}
             />
             <ListRow
-              icon="help-circle"
+              icon="help-buoy"
               title={t("partner.venue.help")}
               onPress={() => navigation.navigate("HelpCenter")}
             />

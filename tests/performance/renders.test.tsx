@@ -2,6 +2,7 @@ import { act, screen, userEvent } from "@testing-library/react-native";
 import type { ComponentType } from "react";
 
 import { listAttendees } from "@/api/generated/attendance/attendance";
+import { getCalendar } from "@/api/generated/briefs/briefs";
 import { getDashboardSummary, listDashboardExperiences } from "@/api/generated/dashboard/dashboard";
 import { getFeed, getFeedSummary, listFeedDetails } from "@/api/generated/discovery/discovery";
 import {
@@ -18,7 +19,11 @@ import {
 } from "@/dev/fakeApi/fixtures/partner";
 import { buildPage } from "@/dev/fakeApi/fixtures/pages";
 import { buildUser } from "@/dev/fakeApi/fixtures/users";
-import { buildAttendeeList, buildListedAttendee } from "@/dev/fakeApi/fixtures/attendees";
+import {
+  buildAttendeeList,
+  buildCalendar,
+  buildListedAttendee,
+} from "@/dev/fakeApi/fixtures/attendees";
 import { useLiveUpdates } from "@/hooks/useLiveUpdates";
 import { FeedScreen } from "@/screens/creator/FeedScreen";
 import { DashboardScreen } from "@/screens/partner/DashboardScreen";
@@ -41,6 +46,7 @@ function buildNamedPage<TItem>(names: string[], buildItem: (id: string, name: st
 }
 
 function setFeedResponse(titles: string[]) {
+  server.setResponse(getCalendar, buildCalendar([]));
   server.setResponse(
     getFeed,
     buildNamedPage(titles, (id, title) =>
