@@ -7,7 +7,7 @@ import { uploadImage } from "@/api/generated/uploads/uploads";
 import { Button, Text } from "@/components/ui";
 import { buildImage } from "@/dev/fakeApi/fixtures/images";
 import { usePhotoUpload } from "@/hooks/usePhotoUpload";
-import { denyPhotoPermission } from "@/tests/support/device";
+import { denyPhotoPermission, selectPhotos } from "@/tests/support/device";
 import { server } from "@/tests/support/fakeServer";
 import { pressButton } from "@/tests/support/interactions";
 import { renderScreen } from "@/tests/support/renderScreen";
@@ -29,15 +29,6 @@ function UploadProbe() {
       {upload.hasFailed && <Button label="Retry" onPress={() => upload.retryUpload(addImage)} />}
     </>
   );
-}
-
-function selectPhotos(count: number) {
-  const assets = Array.from({ length: count }, (_, index) => ({
-    uri: `file:///photo-${index}.jpg`,
-    width: 800,
-    height: 1000,
-  }));
-  jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets });
 }
 
 beforeEach(async () => {

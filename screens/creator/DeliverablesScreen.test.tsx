@@ -16,7 +16,7 @@ import {
 } from "@/dev/fakeApi/fixtures/attendees";
 import { buildImage } from "@/dev/fakeApi/fixtures/images";
 import { DeliverablesScreen } from "@/screens/creator/DeliverablesScreen";
-import { denyPhotoPermission, setAirplaneMode } from "@/tests/support/device";
+import { denyPhotoPermission, selectPhotos, setAirplaneMode } from "@/tests/support/device";
 import { server } from "@/tests/support/fakeServer";
 import { fillField, pressButton } from "@/tests/support/interactions";
 import { renderScreen } from "@/tests/support/renderScreen";
@@ -39,6 +39,19 @@ it("saves a screenshot as soon as it has uploaded", async () => {
 
   expect(await screen.findByText("Just the review link to go")).toBeOnTheScreen();
   expect(server.getRequests(addStory)).toMatchObject([{ body: { story: "screenshot" } }]);
+});
+
+it("saves each of several screenshots with its own idempotencyKey", async () => {
+  server.setResponse(uploadImage, buildImage("screenshot"));
+  server.setResponse(addStory, undefined);
+  await renderDeliverable({ stories: buildStories(2) });
+  selectPhotos(2);
+
+  await pressButton("Add");
+
+  await waitFor(() => expect(server.getRequests(addStory)).toHaveLength(2));
+  const [firstRequest, secondRequest] = server.getRequests(addStory);
+  expect(secondRequest?.body).not.toEqual(firstRequest?.body);
 });
 
 it("retries an unsaved screenshot with the same idempotencyKey", async () => {

@@ -34,6 +34,16 @@ export function resetDevice() {
   } satisfies ImagePickerResult);
 }
 
+/** Make the photo library return `count` photos. */
+export function selectPhotos(count: number) {
+  const assets = Array.from({ length: count }, (_, index) => ({
+    uri: `file:///photo-${index}.jpg`,
+    width: 800,
+    height: 1000,
+  }));
+  jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets });
+}
+
 export function isDeviceConnected() {
   return networkState.isConnected;
 }
