@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Avatar as PaperAvatar } from "react-native-paper";
@@ -11,18 +11,20 @@ import { useTheme } from "@/hooks/useTheme";
 
 interface AvatarProps {
   image?: Image | null;
-  /** Its initial is shown when there is no image. */
+  /** Its initial is shown when there is no image, or the image fails to load. */
   name: string;
   size?: number;
 }
 
 export function Avatar({ image, name, size = 44 }: AvatarProps): ReactElement {
   const { colors } = useTheme();
-  if (image) {
+  const [failedImageId, setFailedImageId] = useState<Image["id"]>();
+  if (image && image.id !== failedImageId) {
     return (
       <RemoteImage
         image={image}
         size="thumbnail"
+        onError={() => setFailedImageId(image.id)}
         style={{ width: size, height: size, borderRadius: size / 2 }}
       />
     );

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -83,6 +84,7 @@ export function ErrorState({
   onRetry: () => void;
 }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const isDisconnected = useIsShowingSavedData();
   const retryAction = { label: t("common.actions.retry"), onPress: onRetry };
 
@@ -92,6 +94,7 @@ export function ErrorState({
         icon="eye-off"
         title={t("common.loadError.notFoundTitle")}
         message={t("common.loadError.notFoundMessage")}
+        action={{ label: t("common.loadError.notFoundAction"), onPress: navigation.goBack }}
       />
     );
   }

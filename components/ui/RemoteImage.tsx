@@ -17,6 +17,7 @@ interface RemoteImageProps {
   contentFit?: ImageContentFit;
   /** Omit for a decorative picture. */
   accessibilityLabel?: string;
+  onError?: () => void;
   /** Must give the frame its size. */
   style?: StyleProp<ViewStyle>;
   /** Drawn on top of the picture. */
@@ -31,6 +32,7 @@ export function RemoteImage({
   hasThumbnailPlaceholder = false,
   contentFit = "cover",
   accessibilityLabel = "",
+  onError,
   style,
   children,
 }: RemoteImageProps): ReactElement {
@@ -49,6 +51,7 @@ export function RemoteImage({
           recyclingKey={String(image.id)}
           cachePolicy="memory-disk"
           contentFit={contentFit}
+          onError={onError}
           transition={FADE_IN_MS}
           accessible={accessibilityLabel !== ""}
           accessibilityLabel={accessibilityLabel}

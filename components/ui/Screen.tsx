@@ -140,7 +140,7 @@ const useStyles = createThemedStyles((colors) => ({
   stackToolbar: {
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.md,
-    paddingBottom: spacing.xs,
+    paddingBottom: spacing.sm,
   },
   actionBar: {
     paddingHorizontal: spacing.gutter,

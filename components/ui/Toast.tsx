@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement, type ReactNode } from "react";
-import { Pressable } from "react-native";
+import { View } from "react-native";
 import Animated, { FadeInUp, FadeOut } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -63,19 +63,26 @@ export function Toast({ message, onDismiss }: ToastProps): ReactElement {
   const styles = useStyles();
   return (
     <ToastFrame message={message} onDismiss={onDismiss}>
-      <Pressable role="alert" onPress={onDismiss} style={styles.toast}>
+      <View accessible role="alert" style={styles.toast}>
         <Icon name={TONE_ICONS[message.tone]} color="onInverse" />
         <Text variant="bodyStrong" color="onInverse" style={styles.text}>
           {message.text}
         </Text>
-      </Pressable>
+      </View>
     </ToastFrame>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  container: { position: "absolute", left: spacing.gutter, right: spacing.gutter },
+  container: {
+    position: "absolute",
+    left: spacing.gutter,
+    right: spacing.gutter,
+    pointerEvents: "box-none",
+  },
+  // It covers the header, whose buttons must stay usable.
   toast: {
+    pointerEvents: "none",
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.md,
