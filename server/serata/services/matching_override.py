@@ -112,8 +112,11 @@ def _lock_pair(
     key = {"experience_id": experience_id, "creator_id": creator_id}
     if execute_statement(_PAIR, key).first() is None:
         raise NotFoundError(f"experience {experience_id} or creator {creator_id} does not exist")
-    lock_matching()
     invitation = find_record(Invitation, key, lock=True)
+    if invitation is None:
+        # With no row to lock, only the matching lock keeps another transaction from inserting it.
+        lock_matching()
+        invitation = find_record(Invitation, key, lock=True)
     experience, request = lock_experience_and_request(experience_id, creator_id)
     check_experience_is_open(experience)
     return invitation, experience, request
