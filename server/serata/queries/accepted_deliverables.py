@@ -18,9 +18,9 @@ from serata.schemas.deliverables import (
     DeliverableTotals,
     ExperienceDeliverables,
     ExperienceDeliverablesPage,
+    ExperienceDeliverablesQuery,
 )
 from serata.schemas.images import build_optional_image
-from serata.schemas.pagination import PageQuery
 from serata.services.attendee_store import IS_ATTENDEE_REQUEST
 from serata.services.cities import get_city
 
@@ -81,7 +81,9 @@ _TOTALS = select(
 )
 
 
-def fetch_accepted_deliverables(partner_id: int, query: PageQuery) -> ExperienceDeliverablesPage:
+def fetch_accepted_deliverables(
+    partner_id: int, query: ExperienceDeliverablesQuery
+) -> ExperienceDeliverablesPage:
     experiences, next_cursor = _EXPERIENCES.fetch_page(query, partner_id=partner_id)
     deliverables = _fetch_deliverables([experience.id for experience in experiences])
     items = [

@@ -9,7 +9,7 @@ from sqlalchemy import ColumnElement, ScalarSelect, and_, bindparam, case, exist
 from serata.database import execute_statement
 from serata.models.access_request import AccessRequest, AccessRequestState
 from serata.models.creator import CreatorProfile
-from serata.models.deliverable import Deliverable, DeliverableState
+from serata.models.deliverable import DELIVERY_PERIOD, Deliverable, DeliverableState
 from serata.models.effective_columns import COVER_NAME
 from serata.models.experience import (
     OPEN_EXPERIENCE_STATES,
@@ -30,9 +30,12 @@ from serata.schemas.dashboard import (
 )
 from serata.schemas.images import build_optional_image
 from serata.schemas.partner_experiences import DashboardExperience
+from serata.services.attendee import RESUBMISSION_PERIOD, REVIEW_PERIOD
 from serata.services.cities import get_city
 
 AVATAR_COUNT = 3
+# From an experience's end until the review of a late resubmission ends.
+MAX_SETTLEMENT_PERIOD = DELIVERY_PERIOD + REVIEW_PERIOD + RESUBMISSION_PERIOD + REVIEW_PERIOD
 
 
 def build_request_count(*criteria: ColumnElement[bool]) -> ScalarSelect[int]:
@@ -51,6 +54,8 @@ _IS_OWN = Experience.partner_id == bindparam("partner_id")
 _IS_DRAFT = Experience.state == ExperienceState.DRAFT
 _AWAITS_COMPLETION = Experience.state.in_([*OPEN_EXPERIENCE_STATES, ExperienceState.CLOSED])
 _IS_UPCOMING = and_(_AWAITS_COMPLETION, Experience.end_at > _NOW)
+# Spares the older experiences their subqueries, whose cost would grow with a partner's history.
+_MAY_HAVE_PENDING_DELIVERABLE = func.datediff(_NOW, Experience.end_at) <= MAX_SETTLEMENT_PERIOD.days
 _OWES_DELIVERABLE = AccessRequest.state.in_(
     [AccessRequestState.CONFIRMED, AccessRequestState.ATTENDED]
 )
@@ -67,7 +72,7 @@ _HAS_UNRATED_DELIVERABLE = exists().where(
 _NEEDS_RATING = and_(
     ~_IS_UPCOMING,
     Experience.confirmed_count > 0,
-    or_(_AWAITS_COMPLETION, _HAS_UNRATED_DELIVERABLE),
+    or_(_AWAITS_COMPLETION, and_(_MAY_HAVE_PENDING_DELIVERABLE, _HAS_UNRATED_DELIVERABLE)),
 )
 
 DASHBOARD_EXPERIENCES = (
@@ -88,6 +93,7 @@ DASHBOARD_EXPERIENCES = (
         ),
         build_request_count(
             Experience.start_at <= _NOW,
+            _MAY_HAVE_PENDING_DELIVERABLE,
             Experience.state != ExperienceState.CANCELLED,
             _OWES_DELIVERABLE,
             ~_HAS_SETTLED_DELIVERABLE,

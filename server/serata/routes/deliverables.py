@@ -8,13 +8,13 @@ from serata.schemas.deliverables import (
     AcceptanceBody,
     DeliverableTotals,
     ExperienceDeliverablesPage,
+    ExperienceDeliverablesQuery,
     OwnDeliverable,
     RejectionBody,
     ReviewUrlBody,
     StoryBody,
     SubmissionBody,
 )
-from serata.schemas.pagination import PageQuery
 from serata.services import deliverables
 from serata.services.attendee_store import lock_attendee
 from serata.services.deliverable_review import review_deliverable
@@ -73,7 +73,9 @@ def reject_deliverable(user: CurrentUser, request_id: int, json: RejectionBody) 
 
 
 @router.get("/partner/deliverables", PARTNER_MANAGER)
-def list_accepted_deliverables(user: CurrentUser, query: PageQuery) -> ExperienceDeliverablesPage:
+def list_accepted_deliverables(
+    user: CurrentUser, query: ExperienceDeliverablesQuery
+) -> ExperienceDeliverablesPage:
     """List the accepted Stories and reviews by experience, latest first."""
     return accepted_deliverables.fetch_accepted_deliverables(user.partner_id, query)
 

@@ -7,7 +7,7 @@ from serata.models.deliverable import DeliverableState, RejectReason
 from serata.schemas.base import RequestModel, ResponseModel
 from serata.schemas.fields import MULTI_LINE, SINGLE_LINE, IdempotencyKey, RecordId
 from serata.schemas.images import Image
-from serata.schemas.pagination import Page
+from serata.schemas.pagination import Page, PageQuery, PageSize
 
 ContentRating = Annotated[int, Field(ge=1, le=5)]
 # Pasted share text, which may hold more than the link.
@@ -88,6 +88,11 @@ class ExperienceDeliverables(ResponseModel):
     start_at: datetime
     time_zone: str
     deliverables: list[AcceptedDeliverable]
+
+
+class ExperienceDeliverablesQuery(PageQuery):
+    # An item holds every accepted Story of one experience, and fills a screen.
+    limit: PageSize = 5
 
 
 class ExperienceDeliverablesPage(Page):

@@ -13,7 +13,8 @@ def _join_words(alternatives: str) -> str:
 
 
 def _compile_alternatives(*patterns: str) -> re.Pattern[str]:
-    return re.compile("|".join(patterns))
+    # No alternative starts at a space or between two letters, so those positions fail at once.
+    return re.compile(f"(?! |(?<=[a-z])[a-z])(?:{'|'.join(patterns)})")
 
 
 _NUMBER_WORD = _join_words(
