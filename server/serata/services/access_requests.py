@@ -1,6 +1,7 @@
 """What a creator does with a request: make it, and withdraw it."""
 
-from sqlalchemy import bindparam, select, update
+from sqlalchemy import and_, bindparam, func, insert, select, update
+from sqlalchemy.exc import IntegrityError
 
 from serata.database import db, execute_statement
 from serata.errors import ApiError, NotFoundError
@@ -32,7 +33,12 @@ class WithdrawalClosedError(ApiError):
 
 
 _VISIBLE_EXPERIENCE = (
-    select(Invitation.id.label("invitation_id"), Invitation.state, PARTNER_MEMBER_IDS)
+    select(
+        Invitation.id.label("invitation_id"),
+        Invitation.state,
+        PARTNER_MEMBER_IDS,
+        and_(Experience.waitlist_count > 0, AccessRequest.id.is_(None)).label("is_new_to_waitlist"),
+    )
     .select_from(Experience)
     .join(CreatorProfile, CreatorProfile.user_id == bindparam("creator_id"))
     .join(User, User.id == CreatorProfile.user_id)
@@ -48,6 +54,13 @@ _ACCEPT_INVITATION = (
     .where(Invitation.id == bindparam("invitation_id"))
     .values(state=InvitationState.ACCEPTED)
 )
+# Locks the experience, and returns the new count as `lastrowid`.
+_RESIZE_WAITLIST = (
+    update(Experience)
+    .where(Experience.id == bindparam("experience_id"), Experience.waitlist_count > 0, IS_OPEN)
+    .values(waitlist_count=func.last_insert_id(Experience.waitlist_count + bindparam("change")))
+)
+_INSERT_REQUEST = insert(AccessRequest)
 _OPEN_REQUEST_EXPERIENCE_IDS = (
     select(Experience.id)
     .join(AccessRequest, IS_CREATOR_REQUEST)
@@ -71,6 +84,8 @@ def request_access(creator_id: int, experience_id: int) -> AccessRequest:
         publish_change([creator_id], Topic.INVITATIONS)
     publish_change([creator_id, *visible.partner_member_ids], Topic.EXPERIENCES)
 
+    if visible.is_new_to_waitlist and (entry := _append_to_waitlist(creator_id, experience_id)):
+        return entry
     experience, request = lock_experience_and_request(experience_id, creator_id)
     if request and request.state is not AccessRequestState.WITHDRAWN:
         return request
@@ -117,6 +132,30 @@ def withdraw_open_requests(creator_id: int) -> None:
         if request and request.state in OPEN_REQUEST_STATES:
             _store_withdrawal(experience, request)
             publish_partner_change(experience.partner_id, Topic.EXPERIENCES)
+
+
+def _append_to_waitlist(creator_id: int, experience_id: int) -> AccessRequest | None:
+    """Add a first request to an existing waitlist, with one statement between lock and commit.
+
+    Returns None, with nothing changed, if the waitlist has ended or the request exists by now.
+    """
+    parameters = {"experience_id": experience_id, "now": get_now()}
+    resize = execute_statement(_RESIZE_WAITLIST, {**parameters, "change": 1})
+    if resize.rowcount == 0:
+        return None
+    values = {
+        "experience_id": experience_id,
+        "creator_id": creator_id,
+        "state": AccessRequestState.WAITLISTED,
+        "waitlist_position": resize.lastrowid,
+        "created_at": get_now(),
+    }
+    try:
+        request_id = execute_statement(_INSERT_REQUEST, values).lastrowid
+    except IntegrityError:
+        execute_statement(_RESIZE_WAITLIST, {**parameters, "change": -1})
+        return None
+    return AccessRequest(id=request_id, **values)
 
 
 def _store_withdrawal(experience: Experience, request: AccessRequest) -> None:

@@ -99,12 +99,12 @@ def test_request_joins_an_existing_waitlist_despite_remaining_capacity(client):
     assert experience.state is ExperienceState.PUBLISHED
 
 
-def test_waitlist_join_runs_five_statements(client):
+def test_waitlist_join_runs_four_statements(client):
     experience, _, _ = create_full_experience()
     path = f"/experiences/{experience.id}/requests"
     callers = [client.sign_in(create_creator()) for _ in range(2)]
 
-    assert count_statements(lambda: callers.pop().post(path)) == 5
+    assert count_statements(lambda: callers.pop().post(path)) == 4
 
 
 def test_withdrawal_closes_the_gap_in_the_waitlist(client):

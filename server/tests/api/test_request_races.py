@@ -80,6 +80,18 @@ def test_parallel_repeats_of_one_join_create_one_request(client):
     assert [response.json["waitlistPos"] for response in responses] == [1] * 10
 
 
+def test_parallel_repeats_of_one_join_lengthen_an_existing_waitlist_by_one(client):
+    experience, _, _ = create_full_experience()
+    build_request_call(client, experience, create_creator())()
+    calls = [build_request_call(client, experience, create_creator())] * 10
+
+    with delay_commits():
+        responses = run_in_parallel(calls)
+
+    assert [response.json["waitlistPos"] for response in responses] == [2] * 10
+    assert experience.waitlist_count == 2
+
+
 def test_8_parallel_matching_runs_leave_nobody_above_5(app):
     creator_ids = [create_creator().user_id for _ in range(20)]
     experience_ids = [create_experience().id for _ in range(8)]
