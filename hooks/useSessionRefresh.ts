@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from "@tanstack/react-query";
 import { useEffect } from "react";
 
 import { useGetMe } from "@/api/generated/account/account";
@@ -20,7 +21,8 @@ export function useSessionRefresh(): void {
   useEffect(() => {
     const session = getSession();
     if (!isCurrent || !user || session?.user.id !== user.id) return;
-    void saveSession({ ...session, user });
+    // An unchanged user keeps its identity, so that the screens that read it do not render.
+    void saveSession({ ...session, user: replaceEqualDeep(session.user, user) });
     if (dataUpdatedAt - session.receivedAt > TOKEN_RENEWAL_AGE_MS) void renewToken(session.token);
   }, [user, dataUpdatedAt, isCurrent]);
 }

@@ -5,6 +5,7 @@ import type { OwnCreatorProfile } from "@/api/generated/model";
 import { Button, ButtonRow, Card, Column, Text } from "@/components/ui";
 import { SOCIAL_PLATFORMS } from "@/constants/socialPlatforms";
 import { useCopyText } from "@/hooks/useCopyText";
+import { useIsNarrowScreen } from "@/hooks/useIsNarrowScreen";
 import { useOpenUrl } from "@/hooks/useOpenUrl";
 
 /** The code that shows a moderator that the creator owns the social profile. */
@@ -12,6 +13,7 @@ export function BioCodeCard({ creator }: { creator: OwnCreatorProfile }): ReactE
   const { t } = useTranslation();
   const openUrl = useOpenUrl();
   const copyText = useCopyText();
+  const isNarrowScreen = useIsNarrowScreen();
   const { socialPlatform, socialHandle } = creator.pendingChange ?? creator;
 
   return (
@@ -20,7 +22,7 @@ export function BioCodeCard({ creator }: { creator: OwnCreatorProfile }): ReactE
         <Text variant="overline" color="primary">
           {t("auth.bioCode.title")}
         </Text>
-        <Text variant="display" color="onBrand" selectable>
+        <Text variant={isNarrowScreen ? "headline" : "display"} color="onBrand" selectable>
           {creator.bioCode}
         </Text>
         <Text variant="metadata" color="onBrandSecondary">

@@ -1,6 +1,7 @@
 import { act, screen, userEvent } from "@testing-library/react-native";
 import type { ComponentType } from "react";
 
+import { getMe } from "@/api/generated/account/account";
 import { listAttendees } from "@/api/generated/attendance/attendance";
 import { getCalendar } from "@/api/generated/briefs/briefs";
 import { getDashboardSummary, listDashboardExperiences } from "@/api/generated/dashboard/dashboard";
@@ -30,6 +31,7 @@ import { DashboardScreen } from "@/screens/partner/DashboardScreen";
 import { ExperienceEditorScreen } from "@/screens/partner/ExperienceEditorScreen";
 import { AttendeeListScreen } from "@/screens/partner/AttendeeListScreen";
 import { RequestsScreen } from "@/screens/partner/RequestsScreen";
+import { waitUntilCached } from "@/tests/support/device";
 import { server } from "@/tests/support/fakeServer";
 import { renderScreen } from "@/tests/support/renderScreen";
 import { fakeLiveUpdates } from "@/tests/support/testServices";
@@ -122,6 +124,18 @@ it("renders only the edited field of the experience editor on a keystroke", asyn
   await userEvent.type(titleInput, "Brunch");
 
   expect(new Set(listRenderedTexts())).toEqual(new Set(["Title"]));
+});
+
+it("renders nothing when the refetched account is unchanged", async () => {
+  const releaseAccount = server.holdResponse(getMe);
+  await renderScreen(ExperienceEditorScreen, { user: buildUser({ role: "partner" }) });
+  await screen.findByLabelText("Title");
+  renderText.mockClear();
+
+  await act(() => releaseAccount());
+  await waitUntilCached("/me");
+
+  expect(listRenderedTexts()).toEqual([]);
 });
 
 it("loads a feed row's thumbnail, and the full cover only for the featured card", async () => {
