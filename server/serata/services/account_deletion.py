@@ -2,7 +2,7 @@
 
 from sqlalchemy import delete, select
 
-from serata.database import db, execute_statement, lock_record
+from serata.database import db, execute_statement, find_record, lock_record
 from serata.errors import ForbiddenError, NotFoundError
 from serata.models.creator import CreatorCity, CreatorProfile
 from serata.models.partner import MemberRole, Partner, PartnerMember
@@ -57,7 +57,7 @@ def _close_profile(caller: CurrentUser) -> None:
 
 
 def _close_creator_profile(creator_id: int) -> None:
-    if db.session.get(CreatorProfile, creator_id, with_for_update=True):
+    if find_record(CreatorProfile, {"user_id": creator_id}, lock=True):
         withdraw_verification(load_verification(creator_id=creator_id))
         execute_statement(delete(CreatorCity).filter_by(creator_id=creator_id))
 

@@ -1,6 +1,6 @@
 """What a confirmed creator does up to their arrival: notices and the check-in."""
 
-from sqlalchemy import update
+from sqlalchemy import bindparam, update
 
 from serata.database import execute_statement
 from serata.errors import ApiError
@@ -9,6 +9,18 @@ from serata.models.notification import NotificationKind
 from serata.services.attendee import Attendee
 from serata.services.attendee_events import notify_attendee_partner, publish_attendee_change
 from serata.services.attendee_store import IS_ATTENDEE_REQUEST, save_request
+
+_RESET_ARRIVALS = (
+    update(AccessRequest)
+    .where(AccessRequest.experience_id == bindparam("reset_experience_id"), IS_ATTENDEE_REQUEST)
+    .values(
+        state=AccessRequestState.CONFIRMED,
+        notice=None,
+        check_in_at=None,
+        attendance=None,
+        attendance_marked_at=None,
+    )
+)
 
 
 class CheckInNotOpenError(ApiError):
@@ -57,14 +69,4 @@ def reset_arrivals(experience_id: int) -> None:
 
     Requires the lock on the experience.
     """
-    execute_statement(
-        update(AccessRequest)
-        .where(AccessRequest.experience_id == experience_id, IS_ATTENDEE_REQUEST)
-        .values(
-            state=AccessRequestState.CONFIRMED,
-            notice=None,
-            check_in_at=None,
-            attendance=None,
-            attendance_marked_at=None,
-        )
-    )
+    execute_statement(_RESET_ARRIVALS, {"reset_experience_id": experience_id})

@@ -1,6 +1,6 @@
 """Community posts, and the blocks between their authors."""
 
-from sqlalchemy import delete, exists, select, update
+from sqlalchemy import bindparam, delete, exists, select, update
 from sqlalchemy.dialects.mysql import insert
 
 from serata.database import db, execute_statement, lock_record
@@ -14,6 +14,12 @@ from serata.schemas.community import PostBody
 from serata.services.content_policy import refuse_payment_offer
 from serata.services.live_updates import publish_moderation_change
 from serata.services.uploads import require_own_uploads
+
+_ANONYMIZE_POSTS = (
+    update(CommunityPost)
+    .where(CommunityPost.author_id == bindparam("user_id"))
+    .values(author_id=None, photo_name=None)
+)
 
 
 def create_post(author_id: int, body: PostBody) -> int:
@@ -68,11 +74,7 @@ def resolve_post_reports(post: CommunityPost) -> None:
 
 def anonymize_posts(author_id: int) -> None:
     """Detach the posts of `author_id` from their account and from their photos."""
-    execute_statement(
-        update(CommunityPost)
-        .where(CommunityPost.author_id == author_id)
-        .values(author_id=None, photo_name=None)
-    )
+    execute_statement(_ANONYMIZE_POSTS, {"user_id": author_id})
 
 
 def block_member(blocker_id: int, blocked_id: int) -> None:

@@ -56,6 +56,10 @@ _CURRENT_USER = (
         User.status != UserStatus.DELETED,
     )
 )
+_DELETE_OTHER_SESSIONS = delete(AuthSession).where(
+    AuthSession.user_id == bindparam("user_id"),
+    AuthSession.id.is_distinct_from(bindparam("kept_session_id")),
+)
 
 
 def authenticate_token(token: str) -> CurrentUser:
@@ -97,11 +101,8 @@ def revoke_session(user: CurrentUser) -> None:
 
 def revoke_user_sessions(user_id: int, *, except_session_id: int | None = None) -> None:
     disconnect_user(user_id)
-    execute_statement(
-        delete(AuthSession).where(
-            AuthSession.user_id == user_id, AuthSession.id != except_session_id
-        )
-    )
+    parameters = {"user_id": user_id, "kept_session_id": except_session_id}
+    execute_statement(_DELETE_OTHER_SESSIONS, parameters)
 
 
 def delete_expired_sessions() -> bool:
