@@ -72,7 +72,7 @@ def compute_expected_score(ratings):
     return (sum(totals) / len(totals)).quantize(Decimal("0.1"), ROUND_HALF_UP) if totals else None
 
 
-class BookingMachine(RuleBasedStateMachine):
+class ExperienceStateMachine(RuleBasedStateMachine):
     def __init__(self, app, client, clock):
         super().__init__()
         self.app, self.clock = app, clock
@@ -290,7 +290,7 @@ class BookingMachine(RuleBasedStateMachine):
 
 def test_invariants_hold_after_every_step(app, client, clock):
     run_state_machine_as_test(
-        seed(1)(lambda: BookingMachine(app, client, clock)),
+        seed(1)(lambda: ExperienceStateMachine(app, client, clock)),
         settings=settings(
             max_examples=15,
             stateful_step_count=50,
