@@ -37,7 +37,12 @@ const screenProjects = PLATFORMS.map((platform) =>
     displayName: platform,
     testMatch: ["<rootDir>/**/*.test.{ts,tsx}"],
     testPathIgnorePatterns: ["/node_modules/", "<rootDir>/tests/(acceptance|build)/"],
-    setupFilesAfterEnv: ["./tests/support/setup.ts", "./tests/support/fakeServerSetup.ts"],
+    setupFilesAfterEnv: [
+      "@testing-library/react-native/dont-cleanup-after-each",
+      "./tests/support/setup.ts",
+      "./tests/support/reactSetup.ts",
+      "./tests/support/fakeServerSetup.ts",
+    ],
   }),
 );
 

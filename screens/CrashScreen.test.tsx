@@ -24,11 +24,13 @@ function FailingScreen() {
 }
 
 beforeEach(async () => {
-  // React logs each error that a boundary catches.
-  jest.spyOn(console, "error").mockImplementation(() => undefined);
   await renderScreen(FailingScreen, { user: buildUser({ id: "7", role: "partner" }) });
   await waitUntilCached("/me");
+  // React logs each error that a boundary catches.
+  const consoleError = jest.mocked(console.error).mockImplementationOnce(() => undefined);
   await pressButton("Fail");
+  expect(consoleError.mock.calls).toEqual([expect.arrayContaining([renderError])]);
+  consoleError.mockClear();
 });
 
 it("reports a render error", () => {

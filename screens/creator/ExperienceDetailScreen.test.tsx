@@ -115,7 +115,9 @@ it("withdraws only after the sheet's confirmation", async () => {
 });
 
 it("celebrates a confirmation once, and then links to the brief", async () => {
-  await renderDetail({ request: CONFIRMED });
+  // The celebration hides the heading that `renderDetail` waits for.
+  server.setResponse(getExperienceDetail, buildExperienceDetail({ request: CONFIRMED }));
+  await renderScreen(ExperienceDetailScreen, { params: { experienceId: "1" } });
   await screen.findByText("You're in");
   await cleanup();
 

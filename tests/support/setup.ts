@@ -1,8 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { notifyManager, timeoutManager } from "@tanstack/react-query";
+import { timeoutManager } from "@tanstack/react-query";
 import { configure } from "@testing-library/react-native";
 import { AxiosError } from "axios";
-import { act } from "react";
 import { configureReanimatedLogger, ReanimatedLogLevel } from "react-native-reanimated";
 
 import { httpClient } from "@/api/client";
@@ -22,12 +21,6 @@ timeoutManager.setTimeoutProvider({
   clearTimeout: (timer) => clearTimeout(timer),
   clearInterval: (timer) => clearInterval(timer),
 });
-
-// A response can arrive between two assertions, where React expects an `act`. Testing Library turns
-// that expectation off while it waits.
-notifyManager.setNotifyFunction((notify) =>
-  Reflect.get(globalThis, "IS_REACT_ACT_ENVIRONMENT") ? act(notify) : notify(),
-);
 
 httpClient.interceptors.request.use((config) => {
   if (!isDeviceConnected()) throw new AxiosError("Network Error", AxiosError.ERR_NETWORK, config);
