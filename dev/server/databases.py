@@ -36,9 +36,9 @@ def drop_database(url: URL) -> None:
     _execute_on_server(url, "DROP DATABASE IF EXISTS {database}")
 
 
-def migrate_database(app: Flask) -> None:
+def migrate_database(app: Flask, revision: str = "head") -> None:
     with app.app_context():
-        upgrade()
+        upgrade(revision=revision)
 
 
 def has_users(app: Flask) -> bool:

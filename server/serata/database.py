@@ -48,9 +48,10 @@ def execute_statement(
     return db.session.connection().execute(statement, parameters)
 
 
-def get_record(model: type[ModelT], primary_key: object) -> ModelT:
+def get_record(model: type[ModelT], primary_key: object, *, lock: bool = False) -> ModelT:
     """Return the `model` row with `primary_key`. Raises `NotFoundError` if there is none."""
-    record = db.session.get(model, primary_key)
+    [key_column] = inspect(model).primary_key
+    record = find_record(model, {key_column.name: primary_key}, lock=lock)
     if record is None:
         raise NotFoundError(f"{model.__name__} {primary_key} does not exist")
     return record
@@ -62,11 +63,7 @@ def lock_record(model: type[ModelT], primary_key: object) -> ModelT:
     Callers follow the lock order in docs/architecture.md. Raises `NotFoundError` if there is no
     row with `primary_key`.
     """
-    [key_column] = inspect(model).primary_key
-    record = find_record(model, {key_column.name: primary_key}, lock=True)
-    if record is None:
-        raise NotFoundError(f"{model.__name__} {primary_key} does not exist")
-    return record
+    return get_record(model, primary_key, lock=True)
 
 
 def find_record(

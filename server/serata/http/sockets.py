@@ -8,9 +8,9 @@ from flask_socketio import SocketIO, join_room
 from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 
 from serata.errors import ForbiddenError, ServiceUnavailableError, UnauthenticatedError
-from serata.http.access import ACTIVE_USER
+from serata.http.access import ACTIVE_USER, MODERATOR
 from serata.runtime import Runtime
-from serata.services.live_updates import get_user_room
+from serata.services.live_updates import MODERATORS_ROOM, get_user_room
 from serata.services.sessions import authenticate_token
 from serata.socket_managers import LocalManager, ValkeyManager
 
@@ -32,11 +32,11 @@ def register_sockets(app: Flask, runtime: Runtime) -> None:
     socketio = SocketIO(
         app, async_mode=runtime.socket_async_mode, client_manager=manager, **_ENGINE_OPTIONS
     )
-    socketio.on_event("connect", _join_user_room)
+    socketio.on_event("connect", _join_rooms)
     socketio.on_error_default(_refuse_after_failure)
 
 
-def _join_user_room(auth: object) -> None:
+def _join_rooms(auth: object) -> None:
     token = auth.get("token") if isinstance(auth, dict) else None
     if not isinstance(token, str):
         raise SocketRefusedError(UnauthenticatedError.code)
@@ -47,6 +47,8 @@ def _join_user_room(auth: object) -> None:
     if not ACTIVE_USER.admits_user(user):
         raise SocketRefusedError(ForbiddenError.code)
     join_room(get_user_room(user.id))
+    if MODERATOR.admits_user(user):
+        join_room(MODERATORS_ROOM)
 
 
 def _refuse_after_failure(error: BaseException) -> None:

@@ -11,6 +11,7 @@ from serata.models.base import Base, CityReference, UploadReference, UserReferen
 from serata.models.experience import ExperienceType
 
 MAX_PHOTO_COUNT = 3
+DAYS_PER_WEEK = 7
 ALL_WEEKDAYS_MASK = 0b1111111
 LAST_MINUTE_OF_DAY = 24 * 60 - 1
 
@@ -20,7 +21,18 @@ class SocialPlatform(StrEnum):
     TIKTOK = auto()
 
 
-class CreatorProfile(Base):
+class MatchPreferences:
+    """The columns that say which types and times a creator is matched on."""
+
+    interests: Mapped[set[str]] = mapped_column(SET(*[member.value for member in ExperienceType]))
+    # Bit 0 is Monday.
+    weekday_mask: Mapped[int] = mapped_column(SmallInteger, default=ALL_WEEKDAYS_MASK)
+    # Minutes after local midnight, both inclusive. The window crosses midnight if from > to.
+    available_from_minute: Mapped[int] = mapped_column(SmallInteger, default=0)
+    available_to_minute: Mapped[int] = mapped_column(SmallInteger, default=LAST_MINUTE_OF_DAY)
+
+
+class CreatorProfile(MatchPreferences, Base):
     __tablename__ = "creator_profiles"
     __table_args__ = (
         Index(None, "social_platform", "social_handle"),
@@ -47,13 +59,6 @@ class CreatorProfile(Base):
     second_photo_name: Mapped[UploadReference | None]
     third_photo_name: Mapped[UploadReference | None]
     submitted_at: Mapped[datetime]
-
-    interests: Mapped[set[str]] = mapped_column(SET(*[member.value for member in ExperienceType]))
-    # Bit 0 is Monday.
-    weekday_mask: Mapped[int] = mapped_column(SmallInteger, default=ALL_WEEKDAYS_MASK)
-    # Minutes after local midnight, both inclusive. The window crosses midnight if from > to.
-    available_from_minute: Mapped[int] = mapped_column(SmallInteger, default=0)
-    available_to_minute: Mapped[int] = mapped_column(SmallInteger, default=LAST_MINUTE_OF_DAY)
 
     # NULL while rated_count is 0.
     score: Mapped[Decimal | None] = mapped_column(Numeric(2, 1))

@@ -12,7 +12,7 @@ MAX_DAILY_INVITATIONS = 5
 
 
 class MatchingLock(Base):
-    """One row. Its lock serializes every transaction that sends invitations."""
+    """One row. Its lock serializes the matching jobs, so that the daily cap holds."""
 
     __tablename__ = "matching_lock"
 

@@ -36,7 +36,7 @@ class User(Base):
     email_confirmed_at: Mapped[datetime | None]
     password_hash: Mapped[str | None] = mapped_column(String(255))
     role: Mapped[UserRole] = mapped_column(index=True)
-    status: Mapped[UserStatus] = mapped_column(default=UserStatus.PENDING)
+    status: Mapped[UserStatus] = mapped_column(default=UserStatus.PENDING, index=True)
     # The moderator's reason for the status `rejected` or `suspended`.
     status_reason: Mapped[str | None] = mapped_column(String(500))
     language: Mapped[Language] = mapped_column(default=Language.EN)

@@ -1,7 +1,7 @@
 from sqlalchemy import and_, bindparam, case, func, select
 
 from serata.database import db, execute_statement
-from serata.models.creator import CreatorCity, CreatorProfile
+from serata.models.creator import DAYS_PER_WEEK, CreatorCity, CreatorProfile
 from serata.models.experience import ExperienceType
 from serata.models.partner import Partner, PartnerMember
 from serata.models.user import User
@@ -132,7 +132,9 @@ def _fetch_creator(user_id: int) -> OwnCreatorProfile | None:
         interests=sort_interests(row.interests),
         extra_cities=[get_city(slug) for slug in sorted(extra_city_slugs)],
         availability=Availability(
-            weekdays=[weekday for weekday in range(7) if row.weekday_mask >> weekday & 1],
+            weekdays=[
+                weekday for weekday in range(DAYS_PER_WEEK) if row.weekday_mask >> weekday & 1
+            ],
             time_from=_format_minute_of_day(row.available_from_minute),
             time_to=_format_minute_of_day(row.available_to_minute),
         ),

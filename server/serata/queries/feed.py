@@ -1,7 +1,6 @@
-from datetime import UTC, datetime, time, timedelta
 from typing import Any
 
-from sqlalchemy import JSON, Select, bindparam, func, or_, select
+from sqlalchemy import JSON, Select, and_, bindparam, func, or_, select
 
 from serata.database import execute_statement
 from serata.models.access_request import AccessRequest
@@ -13,8 +12,6 @@ from serata.queries.experience_previews import PREVIEW_COLUMNS, get_preview_fiel
 from serata.queries.pagination import PagedStatement
 from serata.runtime import get_now
 from serata.schemas.discovery import (
-    MAX_FILTER_DATE,
-    MIN_FILTER_DATE,
     FeedCard,
     FeedFilter,
     FeedPage,
@@ -29,6 +26,15 @@ MAX_COUNTED_EXPERIENCES = 50
 
 _CITY = bindparam("city", type_=Experience.city_slug.type)
 _TYPE = bindparam("type", type_=Experience.type.type)
+_FROM_DATE = bindparam("from_date", type_=Experience.local_start_date.type)
+_TO_DATE = bindparam("to_date", type_=Experience.local_start_date.type)
+# The bounds on `start_at` narrow the index range. No time zone is a whole day away from UTC.
+_IS_ON_OR_AFTER_FROM_DATE = and_(
+    Experience.local_start_date >= _FROM_DATE, Experience.start_at > func.subdate(_FROM_DATE, 1)
+)
+_IS_ON_OR_BEFORE_TO_DATE = and_(
+    Experience.local_start_date <= _TO_DATE, Experience.start_at < func.adddate(_TO_DATE, 2)
+)
 _FILTERED_FEED: Select[*tuple[Any, ...]] = (
     select()
     .select_from(CreatorProfile)
@@ -37,8 +43,8 @@ _FILTERED_FEED: Select[*tuple[Any, ...]] = (
         CreatorProfile.user_id == bindparam("creator_id"),
         or_(_CITY.is_(None), Experience.city_slug == _CITY),
         or_(_TYPE.is_(None), Experience.type == _TYPE),
-        Experience.local_start_date.between(bindparam("from_date"), bindparam("to_date")),
-        Experience.start_at.between(bindparam("min_start_at"), bindparam("max_start_at")),
+        or_(_FROM_DATE.is_(None), _IS_ON_OR_AFTER_FROM_DATE),
+        or_(_TO_DATE.is_(None), _IS_ON_OR_BEFORE_TO_DATE),
     )
     # Reading in index order stops at the end of the page; another plan would sort every match.
     .prefix_with("STRAIGHT_JOIN")
@@ -97,16 +103,11 @@ def fetch_feed_summary(creator_id: int, feed_filter: FeedFilter) -> FeedSummary:
 
 
 def _get_parameters(creator_id: int, feed_filter: FeedFilter) -> dict[str, object]:
-    from_date = feed_filter.from_date or MIN_FILTER_DATE
-    to_date = feed_filter.to_date or MAX_FILTER_DATE
     return {
         "creator_id": creator_id,
         "now": get_now(),
         "city": feed_filter.city and get_city(feed_filter.city).slug,
         "type": feed_filter.type,
-        "from_date": from_date,
-        "to_date": to_date,
-        # These narrow the index range. No time zone is a whole day away from UTC.
-        "min_start_at": datetime.combine(from_date, time.min, UTC) - timedelta(days=1),
-        "max_start_at": datetime.combine(to_date, time.max, UTC) + timedelta(days=1),
+        "from_date": feed_filter.from_date,
+        "to_date": feed_filter.to_date,
     }

@@ -1,6 +1,7 @@
 from serata.http.access import MODERATOR
 from serata.http.router import Router
-from serata.queries.members import fetch_member, fetch_members
+from serata.queries.member_search import fetch_members
+from serata.queries.members import fetch_member
 from serata.queries.moderation import fetch_action_log, fetch_queue_counts
 from serata.schemas.members import MemberDetail, MemberPage, MemberSearchQuery, StatusChangeBody
 from serata.schemas.moderation import ActionLogPage, ActionLogQuery, QueueCounts

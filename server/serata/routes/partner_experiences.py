@@ -17,7 +17,7 @@ from serata.services import experience_cancellation, experience_drafts, experien
 from serata.services.cities import get_city
 from serata.services.experience_access import get_partner_experience, lock_partner_experience
 from serata.services.local_schedule import resolve_local_time
-from serata.services.match_rule import count_matching_creators
+from serata.services.reach import count_matching_creators
 from serata.services.sessions import CurrentUser
 
 router = Router("partner_experiences")

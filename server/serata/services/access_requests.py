@@ -130,8 +130,10 @@ def withdraw_open_requests(creator_id: int) -> None:
     ]
     for experience, request in locked_pairs:
         if request and request.state in OPEN_REQUEST_STATES:
+            # Any other withdrawal notifies the partner, which publishes the change.
+            if request.state is AccessRequestState.WAITLISTED:
+                publish_partner_change(experience.partner_id, Topic.EXPERIENCES)
             _store_withdrawal(experience, request)
-            publish_partner_change(experience.partner_id, Topic.EXPERIENCES)
 
 
 def _append_to_waitlist(creator_id: int, experience_id: int) -> AccessRequest | None:

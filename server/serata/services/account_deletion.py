@@ -1,15 +1,16 @@
 """What deleting an account does at once. `erasure` removes its data later."""
 
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select, update
 
-from serata.database import db, execute_statement, find_record, lock_record
+from serata.database import db, execute_statement, lock_record
 from serata.errors import ForbiddenError, NotFoundError
-from serata.models.creator import CreatorCity, CreatorProfile
 from serata.models.partner import MemberRole, Partner, PartnerMember
 from serata.models.staff_invitation import StaffInvitation
 from serata.models.user import User, UserRole, UserStatus
 from serata.runtime import get_now
+from serata.services.overlaps import lock_creator_profile
 from serata.services.posts import anonymize_posts
+from serata.services.reach import subtract_from_reach
 from serata.services.sessions import (
     CurrentUser,
     authenticate_token,
@@ -20,21 +21,26 @@ from serata.services.staff import get_owner, lock_owned_partner, remove_member
 from serata.services.submissions import load_verification, withdraw_verification
 from serata.services.upcoming_activity import end_upcoming_activity
 
+_MARK_DELETED = (
+    update(User)
+    .where(User.id == bindparam("user_id"))
+    .values(status=UserStatus.DELETED, deleted_at=bindparam("now"), push_token=None)
+)
+
 
 def delete_account(caller: CurrentUser) -> None:
     """Close the caller's account, and end everything of theirs that is still to come."""
-    end_upcoming_activity(caller.id)
+    end_upcoming_activity(caller.id, caller.role)
     _close_profile(caller)
     anonymize_posts(caller.id)
+    # The rows changed so far precede the user in the lock order.
+    db.session.flush()
 
-    user = lock_record(User, caller.id)
-    # A request, experience or post may have been stored before the lock was granted.
-    end_upcoming_activity(caller.id)
+    execute_statement(_MARK_DELETED, {"user_id": caller.id, "now": get_now()})
+    # A request, experience or post may have been stored before that statement locked the user.
+    end_upcoming_activity(caller.id, caller.role)
     anonymize_posts(caller.id)
-    user.status = UserStatus.DELETED
-    user.deleted_at = get_now()
-    user.push_token = None
-    revoke_user_sessions(user.id)
+    revoke_user_sessions(caller.id)
 
 
 def delete_account_by_email(email: str) -> None:
@@ -57,9 +63,9 @@ def _close_profile(caller: CurrentUser) -> None:
 
 
 def _close_creator_profile(creator_id: int) -> None:
-    if find_record(CreatorProfile, {"user_id": creator_id}, lock=True):
-        withdraw_verification(load_verification(creator_id=creator_id))
-        execute_statement(delete(CreatorCity).filter_by(creator_id=creator_id))
+    lock_creator_profile(creator_id)
+    withdraw_verification(load_verification(creator_id=creator_id))
+    subtract_from_reach(creator_id)
 
 
 def _close_partner(owner: CurrentUser) -> None:

@@ -19,8 +19,9 @@ from serata.services.payment_offer_patterns import (
 _NEGATION_WINDOW_LENGTH = 60
 # Combining marks, such as diacritics, and zero-width formatting characters.
 _IGNORED_CATEGORIES = ("Mn", "Me", "Cf")
-_APOSTROPHES = str.maketrans("’‘`", "'''")
-_WHITESPACE = re.compile(r"\s+")
+_APOSTROPHE = re.compile("[’‘`]")
+# Any run of whitespace except a single space, which needs no replacing.
+_WHITESPACE = re.compile(r"[^\S ]\s*| \s+")
 
 _AT_SIGN = r"(?:@| ?[\[({] ?(?:at|arond|@) ?[\])}] ?| arond )"
 _DOT = r"(?:\.| ?[\[({] ?(?:dot|punct|\.) ?[\])}] ?| (?:dot|punct) )"
@@ -132,7 +133,7 @@ def find_contact_details(text: str, country_code: str) -> str | None:
 
 
 def _fold_text(text: str) -> _FoldedText:
-    decomposed = unicodedata.normalize("NFKD", text.translate(_APOSTROPHES)).casefold()
+    decomposed = unicodedata.normalize("NFKD", _APOSTROPHE.sub("'", text)).casefold()
     for character in set(decomposed):
         if unicodedata.category(character) in _IGNORED_CATEGORIES:
             decomposed = decomposed.replace(character, "")

@@ -16,6 +16,7 @@ from serata.schemas.profile import ApplicationBody, PreferencesBody, ProfileBody
 from serata.services.cities import get_city
 from serata.services.content_policy import enforce_content_policy
 from serata.services.handles import SocialHandle, parse_social_handle
+from serata.services.reach import add_to_reach, subtract_from_reach
 from serata.services.submissions import (
     load_verification,
     mark_user_pending,
@@ -41,6 +42,8 @@ def submit_application(creator_id: int, body: ApplicationBody) -> None:
     verification = load_verification(creator_id=creator_id)
 
     _apply_unverified_fields(profile, body)
+    if profile.home_city_slug != body.city:
+        _replace_home_city(profile, body.city)
     _apply_social_account(profile, handle, body.followers)
     _apply_social_account(verification, handle, body.followers)
     profile.interests = {interest.value for interest in body.interests}
@@ -59,6 +62,10 @@ def update_profile(creator_id: int, body: ProfileBody) -> None:
     verification = load_verification(creator_id=creator_id)
 
     _apply_unverified_fields(profile, body)
+    if profile.home_city_slug != body.city:
+        subtract_from_reach(creator_id)
+        _replace_home_city(profile, body.city)
+        add_to_reach(creator_id)
     verified_handle = SocialHandle(profile.social_platform, profile.social_handle)
     if handle == verified_handle and body.followers == profile.follower_count:
         withdraw_verification(verification)
@@ -71,6 +78,7 @@ def update_preferences(creator_id: int, body: PreferencesBody) -> None:
     """Set what the creator is matched on. Raises `UnknownCityError` for `extraCities`."""
     extra_city_slugs = [get_city(slug, field="extraCities").slug for slug in body.extra_cities]
     profile = lock_record(CreatorProfile, creator_id)
+    subtract_from_reach(creator_id)
     profile.interests = {interest.value for interest in body.interests}
     profile.weekday_mask = sum(1 << weekday for weekday in set(body.availability.weekdays))
     profile.available_from_minute = _parse_minute_of_day(body.availability.time_from)
@@ -83,6 +91,7 @@ def update_preferences(creator_id: int, body: PreferencesBody) -> None:
         )
     )
     _add_cities(creator_id, city_slugs)
+    add_to_reach(creator_id)
 
 
 def _validate_profile(creator_id: int, body: ProfileBody) -> SocialHandle:
@@ -108,8 +117,6 @@ def _lock_profile(creator_id: int) -> CreatorProfile | None:
 def _apply_unverified_fields(profile: CreatorProfile, body: ProfileBody) -> None:
     profile.display_name = body.display_name
     profile.photo_names = list(dict.fromkeys(body.photos))
-    if profile.home_city_slug != body.city:
-        _replace_home_city(profile, body.city)
 
 
 def _replace_home_city(profile: CreatorProfile, city_slug: str) -> None:

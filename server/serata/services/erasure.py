@@ -158,6 +158,7 @@ def _erase_uploads(owner_id: int) -> None:
 
 def _erase_credentials(user_id: int) -> None:
     user = lock_record(User, user_id)
+    # This also queues the removal of the user's search suffixes.
     user.email = None
     user.email_confirmed_at = None
     user.password_hash = None

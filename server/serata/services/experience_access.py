@@ -11,9 +11,21 @@ from serata.models.access_request import (
     UNANSWERED_REQUEST_STATES,
     AccessRequest,
 )
-from serata.models.experience import OPEN_EXPERIENCE_STATES, Experience
+from serata.models.experience import Experience
 from serata.runtime import get_now
+from serata.services.match_rule import IS_OPEN
 
+_UPCOMING_IDS = select(Experience.id).where(
+    Experience.partner_id == bindparam("partner_id"), IS_OPEN
+)
+_LOCK_EXPERIENCES = (
+    select(Experience)
+    .where(Experience.id.in_(bindparam("ids")))
+    .order_by(Experience.id)
+    .with_hint(Experience, "FORCE INDEX (PRIMARY)")
+    .with_for_update()
+    .execution_options(populate_existing=True)
+)
 _OPEN_REQUESTER_IDS = select(AccessRequest.creator_id).where(
     AccessRequest.experience_id == bindparam("experience_id"),
     AccessRequest.state.in_([*UNANSWERED_REQUEST_STATES, *ATTENDEE_REQUEST_STATES]),
@@ -32,16 +44,8 @@ def lock_upcoming_experiences(partner_id: int) -> Sequence[Experience]:
     """Lock the open experiences of `partner_id`, by id."""
     now = get_now()
     # A locking scan would also wait for an uncommitted publish, which may await the owner's lock.
-    experience_ids = db.session.scalars(
-        select(Experience.id)
-        .where(
-            Experience.partner_id == partner_id,
-            Experience.state.in_(OPEN_EXPERIENCE_STATES),
-            Experience.start_at > now,
-        )
-        .order_by(Experience.id)
-    ).all()
-    experiences = [lock_record(Experience, experience_id) for experience_id in experience_ids]
+    result = execute_statement(_UPCOMING_IDS, {"partner_id": partner_id, "now": now})
+    experiences = db.session.scalars(_LOCK_EXPERIENCES, {"ids": result.scalars().all()})
     return [experience for experience in experiences if experience.is_open(now)]
 
 

@@ -11,16 +11,15 @@ from sqlalchemy.orm import Session, SessionTransaction
 
 from serata.database import db, execute_statement
 from serata.models.partner import MemberRole, PartnerMember
-from serata.models.user import User, UserRole
 from serata.socket_managers import DISCONNECT_EVENT
 
 CHANGE_EVENT = "change"
+MODERATORS_ROOM = "moderators"
 _PENDING_EVENTS_KEY = "pending_events"
 
 _PARTNER_MEMBERS = select(PartnerMember.user_id, PartnerMember.role).where(
     PartnerMember.partner_id == bindparam("partner_id")
 )
-_MODERATOR_IDS = select(User.id).where(User.role == UserRole.MODERATOR)
 
 
 class Topic(StrEnum):
@@ -35,15 +34,13 @@ class Topic(StrEnum):
 
 @dataclass
 class _PendingEvents:
-    topics_by_user_id: dict[int, set[Topic]] = field(default_factory=dict)
+    topics_by_room: dict[str, set[Topic]] = field(default_factory=dict)
     disconnected_user_ids: set[int] = field(default_factory=set)
 
 
 def publish_change(user_ids: Iterable[int], topic: Topic) -> None:
     """Tell `user_ids` after the commit that `topic` changed. A notification implies this."""
-    topics_by_user_id = _get_pending_events().topics_by_user_id
-    for user_id in user_ids:
-        topics_by_user_id.setdefault(user_id, set()).add(topic)
+    _publish_to_rooms(map(get_user_room, user_ids), topic)
 
 
 def publish_partner_change(partner_id: int, topic: Topic) -> None:
@@ -51,7 +48,7 @@ def publish_partner_change(partner_id: int, topic: Topic) -> None:
 
 
 def publish_moderation_change() -> None:
-    publish_change(execute_statement(_MODERATOR_IDS).scalars(), Topic.MODERATION)
+    _publish_to_rooms([MODERATORS_ROOM], Topic.MODERATION)
 
 
 def disconnect_user(user_id: int) -> None:
@@ -72,6 +69,12 @@ def get_user_room(user_id: int) -> str:
     return f"user:{user_id}"
 
 
+def _publish_to_rooms(rooms: Iterable[str], topic: Topic) -> None:
+    topics_by_room = _get_pending_events().topics_by_room
+    for room in rooms:
+        topics_by_room.setdefault(room, set()).add(topic)
+
+
 def _get_pending_events() -> _PendingEvents:
     pending: _PendingEvents = db.session.info.setdefault(_PENDING_EVENTS_KEY, _PendingEvents())
     return pending
@@ -85,8 +88,8 @@ def _emit_pending_events(session: Session) -> None:
     pending: _PendingEvents = session.info.pop(_PENDING_EVENTS_KEY)
     # Users with the same topics share one message, so a matching batch publishes once.
     rooms_by_topics = defaultdict(list)
-    for user_id, topics in pending.topics_by_user_id.items():
-        rooms_by_topics[frozenset(topics)].append(get_user_room(user_id))
+    for room, topics in pending.topics_by_room.items():
+        rooms_by_topics[frozenset(topics)].append(room)
     socketio = current_app.extensions["socketio"]
     for shared_topics, rooms in rooms_by_topics.items():
         socketio.emit(CHANGE_EVENT, {"topics": sorted(shared_topics)}, to=rooms)

@@ -17,7 +17,6 @@ from serata.models.matching import MatchingExclusion
 from serata.models.moderator_action import ModeratorActionKind
 from serata.models.notification import NotificationKind
 from serata.runtime import get_now
-from serata.services.invitation_quotas import lock_matching
 from serata.services.live_updates import Topic, publish_change, publish_partner_change
 from serata.services.moderator_log import record_moderator_action
 from serata.services.notifications import notify_users
@@ -59,7 +58,7 @@ def invite_creator(moderator_id: int, experience_id: int, creator_id: int, reaso
         # A withdrawn request can be renewed; a declined one cannot.
         request.state = AccessRequestState.WITHDRAWN
         request.decline_cause = None
-    if exclusion := db.session.get(MatchingExclusion, (experience_id, creator_id)):
+    if exclusion := _find_exclusion(experience_id, creator_id):
         db.session.delete(exclusion)
     invitation = invitation or Invitation(experience_id=experience_id, creator_id=creator_id)
     invitation.state = InvitationState.SENT
@@ -78,7 +77,7 @@ def invite_creator(moderator_id: int, experience_id: int, creator_id: int, reaso
 def exclude_creator(moderator_id: int, experience_id: int, creator_id: int, reason: str) -> None:
     """Keep the experience from the creator, ending their invitation and any open request."""
     invitation, experience, request = _lock_pair(experience_id, creator_id)
-    if db.session.get(MatchingExclusion, (experience_id, creator_id)):
+    if _find_exclusion(experience_id, creator_id):
         return
     db.session.add(MatchingExclusion(experience_id=experience_id, creator_id=creator_id))
     if invitation:
@@ -113,13 +112,19 @@ def _lock_pair(
     if execute_statement(_PAIR, key).first() is None:
         raise NotFoundError(f"experience {experience_id} or creator {creator_id} does not exist")
     invitation = find_record(Invitation, key, lock=True)
-    if invitation is None:
-        # With no row to lock, only the matching lock keeps another transaction from inserting it.
-        lock_matching()
-        invitation = find_record(Invitation, key, lock=True)
     experience, request = lock_experience_and_request(experience_id, creator_id)
+    # Every insert of an invitation holds its experience's lock, so this answer is final.
+    if invitation is None and find_record(Invitation, key):
+        # Locking the new invitation now would break the lock order.
+        db.session.rollback()
+        return _lock_pair(experience_id, creator_id)
     check_experience_is_open(experience)
     return invitation, experience, request
+
+
+def _find_exclusion(experience_id: int, creator_id: int) -> MatchingExclusion | None:
+    key = {"experience_id": experience_id, "creator_id": creator_id}
+    return find_record(MatchingExclusion, key)
 
 
 def _decline_request(experience: Experience, request: AccessRequest) -> None:

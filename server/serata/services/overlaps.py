@@ -56,10 +56,15 @@ def reserve_creator(creator_id: int, experience: Experience) -> None:
     verified, or is confirmed for an experience that overlaps it.
     """
     parameters = {"creator_id": creator_id, **_get_schedule_parameters(experience)}
-    execute_statement(_LOCK_PROFILE, parameters)
+    lock_creator_profile(creator_id)
     # A statement of its own: one that waited for the lock would not see the holder's commit.
     if not execute_statement(_CREATOR_IS_FREE, parameters).scalar():
         raise CreatorUnavailableError(f"creator {creator_id} is unavailable")
+
+
+def lock_creator_profile(user_id: int) -> None:
+    """Lock the profile of `user_id` until the commit, if there is one, without loading it."""
+    execute_statement(_LOCK_PROFILE, {"creator_id": user_id})
 
 
 def check_creator_is_active(creator_id: int) -> None:

@@ -153,7 +153,7 @@ def _lock_invitation(typed_code: str) -> StaffInvitation:
 
 
 def _delete_unverified_partner(user_id: int) -> None:
-    membership = db.session.get(PartnerMember, user_id)
+    membership = find_record(PartnerMember, {"user_id": user_id})
     if membership is None:
         return
     partner = lock_record(Partner, membership.partner_id)

@@ -11,6 +11,7 @@ from serata.models.verification import Verification, VerificationKind, Verificat
 from serata.services.live_updates import fetch_owner_id
 from serata.services.moderator_log import AlreadyHandledError, record_moderator_action
 from serata.services.notifications import notify_partner, notify_users
+from serata.services.reach import add_to_reach
 
 _OUTCOMES = {
     (VerificationKind.APPLICATION, VerificationState.APPROVED): (
@@ -87,6 +88,8 @@ def _apply_application_outcome(
     user.status_reason = reject_reason
     if isinstance(subject, Partner):
         subject.status = PartnerStatus(user.status)
+    elif user.status is UserStatus.VERIFIED:
+        add_to_reach(user.id)
 
 
 def _apply_profile_change(subject: CreatorProfile | Partner, verification: Verification) -> None:

@@ -8,6 +8,7 @@ from serata.models.partner import MemberRole
 from serata.models.user import User
 from serata.runtime import get_settings
 from serata.services.erasure import ERASURE_DELAY, erase_deleted_accounts
+from serata.services.search_index import update_search_index
 from tests.support.client import run_job
 from tests.support.factories import (
     PASSWORD,
@@ -27,6 +28,8 @@ IMPERSONAL_TABLES = {
     "daily_matching_runs",
     "matching_lock",
     "matching_tasks",
+    "reach_changes",
+    "reach_deltas",
     "sent_reminders",
     "trust_figures",
 }
@@ -58,6 +61,7 @@ def erase_account(client, clock):
     client.delete("/me")
     clock.advance_time(ERASURE_DELAY)
     run_job(erase_deleted_accounts)
+    run_job(update_search_index)
 
 
 def read_cells():

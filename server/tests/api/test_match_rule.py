@@ -5,8 +5,8 @@ from zoneinfo import ZoneInfo
 
 import pytest
 
-from serata.services.match_rule import count_matching_creators
 from serata.services.matching import send_due_invitations
+from serata.services.reach import count_matching_creators, merge_reach_changes
 from tests.support.client import run_job
 from tests.support.factories import create_creator
 from tests.support.matching import create_due_experience, list_feed_ids, list_invited_creator_ids
@@ -49,9 +49,12 @@ def test_match_rule(client, creator_columns, local_start, expected_count):
     start_at = datetime.fromisoformat(local_start).replace(tzinfo=ZoneInfo("Europe/Bucharest"))
     creator = create_creator(**creator_columns)
     experience = create_due_experience(start_at=start_at)
+    unmerged_reach = count_matching_creators("bucuresti", experience.type, start_at)
 
     run_job(send_due_invitations)
+    run_job(merge_reach_changes)
 
     assert len(list_invited_creator_ids()) == expected_count
+    assert unmerged_reach == expected_count
     assert count_matching_creators("bucuresti", experience.type, start_at) == expected_count
     assert len(list_feed_ids(client.sign_in(creator))) == expected_count

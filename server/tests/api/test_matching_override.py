@@ -6,11 +6,14 @@ from sqlalchemy import select
 from serata.database import db
 from serata.models.access_request import AccessRequestState
 from serata.models.experience import ExperienceState
+from serata.models.invitation import Invitation
 from serata.models.moderator_action import ModeratorAction
 from serata.models.user import UserStatus
+from serata.services import matching_override
 from serata.services.matching import send_due_invitations
 from tests.support.access_requests import post_request
 from tests.support.client import get_error, run_job
+from tests.support.concurrency import Breakpoint
 from tests.support.factories import (
     create_creator,
     create_experience,
@@ -101,6 +104,26 @@ def test_invite_ignores_the_rule_and_the_cap_and_is_logged_once(client, moderato
     assert len(list_invited_pairs()) == 6
     assert experience.id in list_feed_ids(client.sign_in(creator))
     assert list_logged_actions() == [("invite_creator", "Asked by the venue")]
+
+
+@pytest.mark.parametrize(
+    ("resource", "expected_state"), [("invitations", "sent"), ("exclusions", "expired")]
+)
+def test_override_applies_to_an_invitation_inserted_before_its_lock(
+    moderator, monkeypatch, resource, expected_state
+):
+    experience, creator = create_experience(), create_creator()
+    before_lock = Breakpoint(monkeypatch, matching_override, "lock_experience_and_request")
+    path = f"/moderation/matching/{experience.id}"
+    body = {"creatorId": str(creator.user_id), "reason": "Asked by the venue"}
+
+    response, _ = before_lock.interleave_calls(
+        lambda: moderator.post(f"{path}/{resource}", body),
+        lambda: moderator.post(f"{path}/invitations", body),
+    )
+
+    assert response.status_code == 204
+    assert db.session.scalars(select(Invitation.state)).all() == [expected_state]
 
 
 def test_invite_refuses_an_unverified_creator(moderator):

@@ -1,11 +1,9 @@
-import re
 import uuid
 from datetime import timedelta
 
 import pytest
 from sqlalchemy import select
 
-from dev.server.fakes import get_text_body
 from serata.database import db
 from serata.models.notification import NotificationKind
 from serata.models.partner import MemberRole, Partner
@@ -24,6 +22,7 @@ from tests.support.factories import (
     list_notification_kinds,
 )
 from tests.support.mail import deliver_emails
+from tests.support.staff import receive_code, redeem_code, send_invitation
 
 INVALID_CODE = {"code": "invalid_staff_code"}
 
@@ -35,20 +34,6 @@ def colleague(client):
 
 def sign_in_applicant(client):
     return client.sign_in(create_user(UserRole.PARTNER, UserStatus.PENDING))
-
-
-def send_invitation(owner, **overrides):
-    body = {"idempotencyKey": str(uuid.uuid4()), "email": "staff@example.com", "role": "manager"}
-    return owner.post("/partner/staff/invitations", body | overrides)
-
-
-def receive_code(owner, **overrides):
-    send_invitation(owner, **overrides)
-    return re.search(r"\b[A-Z\d]{5}-[A-Z\d]{5}\b", get_text_body(deliver_emails()[-1])).group()
-
-
-def redeem_code(colleague, code):
-    return colleague.post("/partner/staff/join", {"code": code})
 
 
 @pytest.mark.parametrize("role", ["manager", "door_staff"])

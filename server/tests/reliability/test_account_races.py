@@ -1,9 +1,7 @@
 """A write that is in flight while its account is deleted or suspended leaves nothing open."""
 
 import uuid
-from concurrent.futures import ThreadPoolExecutor
 from functools import partial
-from threading import Event
 
 import pytest
 from sqlalchemy import select
@@ -22,6 +20,7 @@ from serata.models.user import User
 from serata.services import account_deletion, suspension
 from tests.support.access_requests import get_partner
 from tests.support.client import get_user_id
+from tests.support.concurrency import Breakpoint
 from tests.support.experiences import post_experience
 from tests.support.factories import (
     create_creator,
@@ -30,33 +29,6 @@ from tests.support.factories import (
     create_partner,
     create_request,
 )
-from tests.support.processes import TIMEOUT_SECONDS
-
-
-class Breakpoint:
-    """Pauses the first call of `module.name` whose arguments satisfy `is_target`."""
-
-    def __init__(self, monkeypatch, module, name, is_target=lambda *_arguments: True):
-        self._reached, self._resumed = Event(), Event()
-        function = getattr(module, name)
-
-        def pause_then_call(*arguments):
-            if is_target(*arguments) and not self._reached.is_set():
-                self._reached.set()
-                self._resumed.wait(TIMEOUT_SECONDS)
-            return function(*arguments)
-
-        monkeypatch.setattr(module, name, pause_then_call)
-
-    def interleave_calls(self, paused_call, other_call):
-        """Run all of `other_call` while `paused_call` is paused, and return both responses."""
-        db.session.commit()
-        with ThreadPoolExecutor(1) as executor:
-            future = executor.submit(paused_call)
-            assert self._reached.wait(TIMEOUT_SECONDS)
-            other_response = other_call()
-            self._resumed.set()
-            return future.result(), other_response
 
 
 @pytest.fixture(params=["delete", "suspend"])

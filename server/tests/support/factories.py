@@ -23,6 +23,7 @@ from serata.models.upload import Upload
 from serata.models.user import User, UserRole, UserStatus
 from serata.runtime import get_now
 from serata.services.cities import get_city
+from serata.services.reach import add_to_reach
 from tests.support.client import get_user_id
 
 # Monday, 12:00 in București.
@@ -74,7 +75,10 @@ def create_creator(*, status=UserStatus.VERIFIED, extra_cities=(), **columns):
     profile = CreatorProfile(user_id=user.id, **defaults | columns)
     for city_slug in (profile.home_city_slug, *extra_cities):
         db.session.add(CreatorCity(creator_id=user.id, city_slug=city_slug))
-    return save_record(profile)
+    db.session.add(profile)
+    add_to_reach(user.id)
+    db.session.commit()
+    return profile
 
 
 def create_partner(*, status=PartnerStatus.VERIFIED, **columns):

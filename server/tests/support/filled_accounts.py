@@ -77,6 +77,8 @@ def fill_accounts(app, clock):
     for account in accounts.values():
         _use_account_features(account, moderator)
     run_jobs()
+    # This leaves a search index task pending.
+    create_creator()
     return accounts
 
 
