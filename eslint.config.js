@@ -42,6 +42,11 @@ module.exports = defineConfig([
         {
           paths: [
             { name: "@expo/vector-icons", message: "Import @expo/vector-icons/Ionicons." },
+            {
+              name: "date-fns",
+              allowTypeImports: true,
+              message: "Import date-fns/<function>: the package root bundles every function.",
+            },
             { name: "react-native", importNames: ["Alert"], message: "Use a sheet or a toast." },
           ],
           patterns: [

@@ -1,17 +1,12 @@
 import { TZDate } from "@date-fns/tz";
-import {
-  addDays,
-  differenceInHours,
-  format,
-  formatDistanceStrict,
-  startOfISOWeek,
-  type Day,
-  type Locale,
-  type LocalizeFn,
-  type Month,
-} from "date-fns";
+import type { Day, Locale, LocalizeFn, Month } from "date-fns";
+import { addDays } from "date-fns/addDays";
+import { differenceInHours } from "date-fns/differenceInHours";
+import { format } from "date-fns/format";
+import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
 import { enGB } from "date-fns/locale/en-GB";
 import { ro } from "date-fns/locale/ro";
+import { startOfISOWeek } from "date-fns/startOfISOWeek";
 
 import type { Language } from "@/locales/i18n";
 

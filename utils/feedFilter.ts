@@ -1,4 +1,7 @@
-import { addDays, endOfISOWeek, max, parseISO } from "date-fns";
+import { addDays } from "date-fns/addDays";
+import { endOfISOWeek } from "date-fns/endOfISOWeek";
+import { max } from "date-fns/max";
+import { parseISO } from "date-fns/parseISO";
 
 import type { ExperienceType, GetFeedSummaryParams } from "@/api/generated/model";
 import { toDateKey } from "@/utils/dateFormatters";

@@ -9,6 +9,6 @@ import "@formatjs/intl-numberformat/polyfill.js";
 import "@formatjs/intl-numberformat/locale-data/en.js";
 import "@formatjs/intl-numberformat/locale-data/ro.js";
 import "@formatjs/intl-datetimeformat/polyfill.js";
+// @date-fns/tz reads offsets in "en-US", and date-fns has its own locales for displayed dates.
 import "@formatjs/intl-datetimeformat/locale-data/en.js";
-import "@formatjs/intl-datetimeformat/locale-data/ro.js";
 import "@formatjs/intl-datetimeformat/add-all-tz.js";

@@ -1,4 +1,6 @@
-import { addMonths, format, parseISO } from "date-fns";
+import { addMonths } from "date-fns/addMonths";
+import { format } from "date-fns/format";
+import { parseISO } from "date-fns/parseISO";
 
 /** Return the "yyyy-MM" of a "yyyy-MM-dd" `dateKey`. */
 export function toMonthKey(dateKey: string): string {
