@@ -26,7 +26,7 @@ from serata.schemas.members import MemberFilter, MemberPage, MemberSearchQuery
 from serata.services.search_index import SEARCHED_COLUMNS
 
 # With this many candidates, a scan of the members fills a page sooner than a sort of these.
-COMMON_TERM_CANDIDATE_COUNT = 5000
+COMMON_TERM_CANDIDATE_COUNT = 2000
 
 _TERM = bindparam("term", type_=String)
 # The collations of these columns ignore diacritics, except the email's.

@@ -15,8 +15,9 @@ from serata.errors import ApiError
 MAX_LONG_SIDE_PX = 1920
 MAX_THUMBNAIL_SHORT_SIDE_PX = 360
 MAX_MEGAPIXELS = 50
-# A JPEG is decoded at up to 1/8 scale, so it needs far less memory per source pixel.
-MAX_JPEG_MEGAPIXELS = 120
+# A baseline JPEG is decoded at up to 1/8 scale, so it needs far less memory per source pixel.
+# A progressive one needs all its coefficients in memory, at any scale.
+MAX_BASELINE_JPEG_MEGAPIXELS = 120
 
 _PIXELS_PER_MEGAPIXEL = 1_000_000
 _FULL_SIZE_QUALITY = 85
@@ -35,7 +36,7 @@ _DECODER_ERRORS = (
 
 register_heif_opener(thumbnails=False, depth_images=False, aux_images=False)
 # Pillow's own limit covers the buffers that `Image.open` allocates before the size is known here.
-Image.MAX_IMAGE_PIXELS = MAX_JPEG_MEGAPIXELS * _PIXELS_PER_MEGAPIXEL
+Image.MAX_IMAGE_PIXELS = MAX_BASELINE_JPEG_MEGAPIXELS * _PIXELS_PER_MEGAPIXEL
 warnings.simplefilter("error", Image.DecompressionBombWarning)
 
 
@@ -102,7 +103,8 @@ def _decode_image(source: IO[bytes]) -> Image.Image:
 
 
 def _check_pixel_count(image: Image.Image) -> None:
-    max_megapixels = MAX_JPEG_MEGAPIXELS if image.format in _JPEG_FORMATS else MAX_MEGAPIXELS
+    is_baseline_jpeg = image.format in _JPEG_FORMATS and not image.info.get("progressive")
+    max_megapixels = MAX_BASELINE_JPEG_MEGAPIXELS if is_baseline_jpeg else MAX_MEGAPIXELS
     if image.width * image.height > max_megapixels * _PIXELS_PER_MEGAPIXEL:
         raise TooManyPixelsError(max_megapixels)
 

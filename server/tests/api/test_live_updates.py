@@ -97,6 +97,18 @@ def test_door_staff_get_the_change_without_the_notification(client, connect_sock
     assert socket.receive_topics() == ["experiences"]
 
 
+def test_moderation_change_skips_a_creator(client, connect_socket):
+    creator = create_creator()
+    socket = connect_socket(client.sign_in(creator))
+
+    publish_moderation_change()
+    db.session.commit()
+    publish_change([creator.user_id], Topic.TICKETS)
+    db.session.commit()
+
+    assert socket.receive_topics() == ["tickets"]
+
+
 def test_moderation_change_reaches_a_moderator(client, connect_socket):
     socket = connect_socket(client.sign_in(create_moderator()))
 

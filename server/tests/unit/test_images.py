@@ -41,10 +41,10 @@ def create_exif(orientation):
     return exif.tobytes()
 
 
-def create_jpeg_header(width, height):
+def create_jpeg_header(width, height, *, progressive=False):
     """Return a JPEG that declares `width` and `height` but holds one block."""
-    data = save_image(Image.new("L", (8, 8)), "JPEG")
-    size_offset = data.index(b"\xff\xc0") + 5
+    data = save_image(Image.new("L", (8, 8)), "JPEG", progressive=progressive)
+    size_offset = data.index(b"\xff\xc2" if progressive else b"\xff\xc0") + 5
     return data[:size_offset] + struct.pack(">HH", height, width) + data[size_offset + 4 :]
 
 
@@ -184,8 +184,14 @@ def test_refuses_a_truncated_file(image_format):
         create_png_header(10_000, 5001),
         create_png_header(60_000, 60_000),
         create_jpeg_header(12_000, 10_001),
+        create_jpeg_header(10_000, 5001, progressive=True),
     ],
-    ids=["png-50-megapixels", "png-3600-megapixels", "jpeg-120-megapixels"],
+    ids=[
+        "png-50-megapixels",
+        "png-3600-megapixels",
+        "jpeg-120-megapixels",
+        "progressive-jpeg-50-megapixels",
+    ],
 )
 def test_refuses_too_many_pixels_before_decoding(data):
     with pytest.raises(TooManyPixelsError):
