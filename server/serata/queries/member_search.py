@@ -10,9 +10,9 @@ from sqlalchemy import (
     bindparam,
     or_,
     select,
+    text,
     true,
     union,
-    union_all,
 )
 
 from serata.database import execute_statement
@@ -26,7 +26,7 @@ from serata.schemas.members import MemberFilter, MemberPage, MemberSearchQuery
 from serata.services.search_index import SEARCHED_COLUMNS
 
 # With this many candidates, a scan of the members fills a page sooner than a sort of these.
-COMMON_TERM_CANDIDATE_COUNT = 2000
+COMMON_TERM_CANDIDATE_COUNT = 8000
 
 _TERM = bindparam("term", type_=String)
 # The collations of these columns ignore diacritics, except the email's.
@@ -37,13 +37,19 @@ _IS_HANDLE_PREFIX = and_(
 )
 _IS_EMAIL_PREFIX = User.email.startswith(_TERM, escape=LIKE_ESCAPE)
 
-# Together, a superset of the members for whom `_CONTAINS_TERM` holds.
-_INDEXED_IDS = select(SearchSuffix.user_id).where(
-    SearchSuffix.suffix.startswith(bindparam("prefix", type_=String), escape=LIKE_ESCAPE)
+# A superset of the members for whom `_CONTAINS_TERM` holds.
+_CANDIDATES = union(
+    select(SearchSuffix.user_id).where(
+        SearchSuffix.suffix.startswith(bindparam("prefix", type_=String), escape=LIKE_ESCAPE)
+    ),
+    select(SearchIndexTask.user_id),
+).subquery("candidates")
+# The optimizer's estimate takes the same time for any term. A count would read every candidate.
+_EXPLAIN_CANDIDATES = text(
+    "EXPLAIN FORMAT=TRADITIONAL "
+    f"SELECT 1 FROM search_suffixes WHERE suffix LIKE CONCAT(:prefix, '%') ESCAPE '{LIKE_ESCAPE}' "
+    "UNION ALL SELECT 1 FROM search_index_tasks"
 )
-_UNINDEXED_IDS = select(SearchIndexTask.user_id)
-_CANDIDATES = union(_INDEXED_IDS, _UNINDEXED_IDS).subquery("candidates")
-_NTH_CANDIDATE = union_all(_INDEXED_IDS, _UNINDEXED_IDS).limit(1).offset(bindparam("offset"))
 
 _FILTER_PREDICATES = {
     MemberFilter.ALL: true(),
@@ -89,6 +95,6 @@ def _select_searches(search: str, prefix: str) -> dict[MemberFilter, PagedStatem
         return _SEARCHES_WITHOUT_TERM
     if "@" in search:
         return _HANDLE_SEARCHES if search.startswith("@") else _EMAIL_SEARCHES
-    parameters = {"prefix": prefix, "offset": COMMON_TERM_CANDIDATE_COUNT - 1}
-    is_common = execute_statement(_NTH_CANDIDATE, parameters).first() is not None
+    plan = execute_statement(_EXPLAIN_CANDIDATES, {"prefix": prefix})
+    is_common = sum(step.rows or 0 for step in plan) >= COMMON_TERM_CANDIDATE_COUNT
     return _COMMON_TERM_SEARCHES if is_common else _RARE_TERM_SEARCHES

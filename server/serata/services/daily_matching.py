@@ -14,7 +14,7 @@ from serata.services.cities import list_cities
 from serata.services.invitation_quotas import IS_BELOW_CAP, lock_matching
 
 DAILY_RUN_TIME = time(9)
-CREATOR_ID_RANGE_SIZE = 5000
+CREATOR_ID_RANGE_SIZE = 2000
 
 _DELETE_CANDIDATES = delete(MatchingCandidate).where(
     MatchingCandidate.city_slug == bindparam("city"),

@@ -26,7 +26,7 @@ _LOCK_EXPERIENCES = (
     .with_for_update()
     .execution_options(populate_existing=True)
 )
-_OPEN_REQUESTER_IDS = select(AccessRequest.creator_id).where(
+OPEN_REQUESTER_IDS = select(AccessRequest.creator_id).where(
     AccessRequest.experience_id == bindparam("experience_id"),
     AccessRequest.state.in_([*UNANSWERED_REQUEST_STATES, *ATTENDEE_REQUEST_STATES]),
 )
@@ -51,7 +51,7 @@ def lock_upcoming_experiences(partner_id: int) -> Sequence[Experience]:
 
 def list_open_requester_ids(experience_id: int) -> Sequence[int]:
     """Return the creators whose request is requested, waitlisted or holds a spot."""
-    return execute_statement(_OPEN_REQUESTER_IDS, {"experience_id": experience_id}).scalars().all()
+    return execute_statement(OPEN_REQUESTER_IDS, {"experience_id": experience_id}).scalars().all()
 
 
 def _require_owner(partner_id: int, experience: Experience) -> Experience:

@@ -1,7 +1,5 @@
 """Edits to a published experience: their limits, and what they mean for its requests."""
 
-from collections.abc import Collection
-
 from serata.database import db, get_record
 from serata.errors import ApiError
 from serata.models.experience import Experience
@@ -10,11 +8,11 @@ from serata.models.partner import Partner
 from serata.runtime import get_now
 from serata.services.check_in import reset_arrivals
 from serata.services.experience_access import list_open_requester_ids
-from serata.services.experience_content import require_publishable
+from serata.services.experience_content import require_address, require_publishable
 from serata.services.experience_relocation import announce_relocation
 from serata.services.live_updates import Topic, publish_change
 from serata.services.notifications import notify_users
-from serata.services.overlaps import list_double_booked_creator_ids
+from serata.services.overlaps import list_requester_overlaps
 
 
 class CapacityBelowConfirmedError(ApiError):
@@ -29,15 +27,18 @@ def apply_published_edit(experience: Experience, content: Experience) -> None:
     """Give the open `experience` the values of `content`, and tell its requesters what changed.
 
     Requires a row lock on `experience`. Raises `CapacityBelowConfirmedError`,
-    `DeliverablesIncreasedError`, or the errors of `require_publishable`.
+    `DeliverablesIncreasedError`, or the errors of `require_publishable` and `require_address`.
     """
-    partner = get_record(Partner, experience.partner_id)
-    require_publishable(content, partner)
+    require_publishable(content)
+    is_relocated = False
+    if (content.city_slug, content.address_text) != (experience.city_slug, experience.address_text):
+        partner = get_record(Partner, experience.partner_id)
+        require_address(content, partner)
+        is_relocated = _get_location(content, partner) != _get_location(experience, partner)
     _require_confirmed_terms(experience, content)
 
     has_new_start = content.start_at != experience.start_at
     is_rescheduled = has_new_start or content.end_at != experience.end_at
-    is_relocated = _get_location(content, partner) != _get_location(experience, partner)
     if _may_reach_more_creators(experience, content):
         experience.matching_due_at = get_now()
     if is_rescheduled:
@@ -46,14 +47,12 @@ def apply_published_edit(experience: Experience, content: Experience) -> None:
     experience.update_open_state()
     db.session.flush()
 
-    requester_ids = list_open_requester_ids(experience.id)
-    publish_change(requester_ids, Topic.EXPERIENCES)
     if has_new_start:
         reset_arrivals(experience.id)
     if is_rescheduled:
-        _notify(requester_ids, NotificationKind.EXPERIENCE_RESCHEDULED, experience)
-        double_booked_ids = list_double_booked_creator_ids(experience)
-        _notify(double_booked_ids, NotificationKind.SCHEDULE_CONFLICT, experience)
+        _announce_new_schedule(experience)
+    else:
+        publish_change(list_open_requester_ids(experience.id), Topic.EXPERIENCES)
     if is_relocated:
         announce_relocation(experience)
 
@@ -93,5 +92,11 @@ def _get_location(experience: Experience, partner: Partner) -> tuple[str, str]:
     return experience.city_slug, experience.address_text or partner.address_text
 
 
-def _notify(creator_ids: Collection[int], kind: NotificationKind, experience: Experience) -> None:
-    notify_users(creator_ids, kind, experience_id=experience.id)
+def _announce_new_schedule(experience: Experience) -> None:
+    requesters = list_requester_overlaps(experience)
+    requester_ids = [requester.creator_id for requester in requesters]
+    double_booked_ids = [requester.creator_id for requester in requesters if requester.has_overlap]
+    notify_users(
+        requester_ids, NotificationKind.EXPERIENCE_RESCHEDULED, experience_id=experience.id
+    )
+    notify_users(double_booked_ids, NotificationKind.SCHEDULE_CONFLICT, experience_id=experience.id)

@@ -56,10 +56,8 @@ def parse_experience(body: ExperienceBody) -> Experience:
     return experience
 
 
-def require_publishable(experience: Experience, partner: Partner) -> None:
-    """Raise `ValidationFailedError`, `StartInPastError` or `AddressRequiredError` unless
-    `experience` may be shown to creators.
-    """
+def require_publishable(experience: Experience) -> None:
+    """Raise `ValidationFailedError` for an empty required text, or `StartInPastError`."""
     required_texts = {
         "title": experience.title,
         "description": experience.description,
@@ -69,6 +67,10 @@ def require_publishable(experience: Experience, partner: Partner) -> None:
         raise ValidationFailedError([FieldViolation(name, "required", {}) for name in empty_fields])
     if experience.start_at <= get_now():
         raise StartInPastError(f"start_at={experience.start_at} is not in the future", field="date")
+
+
+def require_address(experience: Experience, partner: Partner) -> None:
+    """Raise `AddressRequiredError` if `experience` has none and is outside the partner's city."""
     if experience.city_slug != partner.city_slug and experience.address_text is None:
         raise AddressRequiredError(
             f"address_text is required outside the partner's city_slug={partner.city_slug}",

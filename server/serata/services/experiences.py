@@ -7,7 +7,11 @@ from serata.models.partner import Partner
 from serata.runtime import get_now
 from serata.schemas.partner_experiences import ExperienceBody, NewExperienceBody
 from serata.services.experience_changes import apply_published_edit
-from serata.services.experience_content import parse_experience, require_publishable
+from serata.services.experience_content import (
+    parse_experience,
+    require_address,
+    require_publishable,
+)
 from serata.services.experience_drafts import insert_draft
 from serata.services.live_updates import Topic, publish_partner_change
 from serata.services.sessions import CurrentUser
@@ -48,7 +52,8 @@ def publish_experience(experience: Experience) -> None:
     """Open a draft to requests and mark it as due for matching. Requires its row lock."""
     with db.session.no_autoflush:
         check_owner_is_active(experience.partner_id)
-        require_publishable(experience, get_record(Partner, experience.partner_id))
+        require_publishable(experience)
+        require_address(experience, get_record(Partner, experience.partner_id))
     experience.state = ExperienceState.PUBLISHED
     experience.published_at = experience.matching_due_at = get_now()
 

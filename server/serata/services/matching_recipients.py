@@ -20,7 +20,7 @@ from serata.services.match_rule import IS_EXCLUDED, IS_MATCH
 
 BATCH_SIZE = 100
 # Bounds a transaction in which few creators are eligible, as when most have reached the cap.
-SCAN_LIMIT = 5000
+SCAN_LIMIT = 2500
 
 Cursor = tuple[Decimal, int]
 AnySelect = Select[*tuple[Any, ...]]
@@ -59,11 +59,12 @@ def _build_scan(
             IS_BELOW_CAP,
             User.status == UserStatus.VERIFIED,
             ~IS_EXCLUDED,
+            # Tied to the last table of the join, these run only for the creators who match.
             ~exists().where(
-                Invitation.experience_id == Experience.id, Invitation.creator_id == creator_id
+                Invitation.experience_id == Experience.id, Invitation.creator_id == User.id
             ),
             ~exists().where(
-                AccessRequest.experience_id == Experience.id, AccessRequest.creator_id == creator_id
+                AccessRequest.experience_id == Experience.id, AccessRequest.creator_id == User.id
             ),
         )
         .order_by(*ordering)

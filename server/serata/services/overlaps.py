@@ -1,6 +1,17 @@
 """A creator is never confirmed for two overlapping experiences."""
 
-from sqlalchemy import ColumnElement, Exists, SQLColumnExpression, bindparam, exists, select
+from collections.abc import Sequence
+
+from sqlalchemy import (
+    ColumnElement,
+    Exists,
+    Row,
+    SQLColumnExpression,
+    and_,
+    bindparam,
+    exists,
+    select,
+)
 from sqlalchemy.orm import aliased
 
 from serata.database import execute_statement
@@ -9,6 +20,7 @@ from serata.models.access_request import AccessRequest, AccessRequestState
 from serata.models.creator import CreatorProfile
 from serata.models.experience import Experience, ExperienceState
 from serata.models.user import User, UserStatus
+from serata.services.experience_access import OPEN_REQUESTER_IDS
 
 
 class CreatorUnavailableError(ApiError):
@@ -42,10 +54,11 @@ _LOCK_STATUS = (
     select(User.status).where(User.id == bindparam("creator_id")).with_for_update(read=True)
 )
 _CREATOR_IS_FREE = select(_IS_ACTIVE & ~_build_overlap_predicate(bindparam("creator_id")))
-_DOUBLE_BOOKED_CREATOR_IDS = select(AccessRequest.creator_id).where(
-    AccessRequest.experience_id == bindparam("experience_id"),
-    AccessRequest.state == AccessRequestState.CONFIRMED,
-    _build_overlap_predicate(AccessRequest.creator_id),
+_REQUESTER_OVERLAPS = OPEN_REQUESTER_IDS.add_columns(
+    and_(
+        AccessRequest.state == AccessRequestState.CONFIRMED,
+        _build_overlap_predicate(AccessRequest.creator_id),
+    ).label("has_overlap")
 )
 
 
@@ -74,10 +87,11 @@ def check_creator_is_active(creator_id: int) -> None:
         raise CreatorUnavailableError(f"creator {creator_id} is unavailable")
 
 
-def list_double_booked_creator_ids(experience: Experience) -> list[int]:
-    """Return the confirmed creators of `experience` who are confirmed for an overlapping one."""
-    result = execute_statement(_DOUBLE_BOOKED_CREATOR_IDS, _get_schedule_parameters(experience))
-    return list(result.scalars())
+def list_requester_overlaps(experience: Experience) -> Sequence[Row[int, bool]]:
+    """Return each open requester's `creator_id`, and `has_overlap` if they are confirmed both for
+    `experience` and for an overlapping one.
+    """
+    return execute_statement(_REQUESTER_OVERLAPS, _get_schedule_parameters(experience)).all()
 
 
 def _get_schedule_parameters(experience: Experience) -> dict[str, object]:
