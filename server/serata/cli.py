@@ -17,11 +17,13 @@ from serata.schemas.auth import NewCredentials
 from serata.schemas.cities import NewCity
 from serata.services import cities
 from serata.services.account_deletion import delete_account_by_email
+from serata.services.reach import reset_reach
 from serata.services.registration import register_user
+from serata.services.search_index import queue_all_members
 
 
 def register_commands(app: Flask) -> None:
-    for command in (create_moderator, delete_account, add_city, run_job):
+    for command in (create_moderator, delete_account, add_city, rebuild_indexes, run_job):
         app.cli.add_command(command)
 
 
@@ -66,6 +68,16 @@ def add_city(**values: str) -> None:
             raise click.ClickException(f"a city with slug={city.slug!r} already exists")
         cities.add_city(city)
     click.echo(f"Added {city.name} ({city.time_zone}).")
+
+
+@click.command("rebuild-indexes")
+@with_appcontext
+def rebuild_indexes() -> None:
+    """Repair the reach count and the member search. Stop the API and the scheduler first."""
+    with _commit_or_report():
+        reset_reach()
+        queue_all_members()
+    click.echo("Both are correct now, and fast again once the scheduler has indexed them.")
 
 
 @click.command("run-job")

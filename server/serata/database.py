@@ -48,13 +48,9 @@ def execute_statement(
     return db.session.connection().execute(statement, parameters)
 
 
-def get_record(model: type[ModelT], primary_key: object, *, lock: bool = False) -> ModelT:
+def get_record(model: type[ModelT], primary_key: object) -> ModelT:
     """Return the `model` row with `primary_key`. Raises `NotFoundError` if there is none."""
-    [key_column] = inspect(model).primary_key
-    record = find_record(model, {key_column.name: primary_key}, lock=lock)
-    if record is None:
-        raise NotFoundError(f"{model.__name__} {primary_key} does not exist")
-    return record
+    return _require_record(model, primary_key, lock=False)
 
 
 def lock_record(model: type[ModelT], primary_key: object) -> ModelT:
@@ -63,7 +59,7 @@ def lock_record(model: type[ModelT], primary_key: object) -> ModelT:
     Callers follow the lock order in docs/architecture.md. Raises `NotFoundError` if there is no
     row with `primary_key`.
     """
-    return get_record(model, primary_key, lock=True)
+    return _require_record(model, primary_key, lock=True)
 
 
 def find_record(
@@ -72,6 +68,14 @@ def find_record(
     """Return the `model` row with the column values `unique_key`. `lock` also reloads the row."""
     statement = _build_record_statement(model, tuple(unique_key), lock)
     record: ModelT | None = db.session.scalar(statement, dict(unique_key))
+    return record
+
+
+def _require_record(model: type[ModelT], primary_key: object, *, lock: bool) -> ModelT:
+    [key_column] = inspect(model).primary_key
+    record = find_record(model, {key_column.name: primary_key}, lock=lock)
+    if record is None:
+        raise NotFoundError(f"{model.__name__} {primary_key} does not exist")
     return record
 
 

@@ -8,6 +8,7 @@ from sqlalchemy import (
     String,
     and_,
     bindparam,
+    func,
     or_,
     select,
     text,
@@ -28,7 +29,8 @@ from serata.services.search_index import SEARCHED_COLUMNS
 # With this many candidates, a scan of the members fills a page sooner than a sort of these.
 COMMON_TERM_CANDIDATE_COUNT = 8000
 
-_TERM = bindparam("term", type_=String)
+# Emails are stored in lower case. Python's `lower` would turn "İ" into two characters.
+_TERM = func.lower(bindparam("term", type_=String), type_=String)
 # The collations of these columns ignore diacritics, except the email's.
 _CONTAINS_TERM = or_(*(column.contains(_TERM, escape=LIKE_ESCAPE) for column in SEARCHED_COLUMNS))
 _IS_HANDLE_PREFIX = and_(
@@ -83,14 +85,15 @@ _RARE_TERM_SEARCHES = _build_searches(
 
 
 def fetch_members(query: MemberSearchQuery) -> MemberPage:
-    term = query.search.lower().removeprefix("@")
+    term = query.search.removeprefix("@")
     prefix = escape_like_pattern(term[:MAX_SUFFIX_LENGTH])
-    statement = _select_searches(query.search, prefix)[query.filter]
+    statement = _choose_searches(query.search, prefix)[query.filter]
     rows, next_cursor = statement.fetch_page(query, term=escape_like_pattern(term), prefix=prefix)
     return MemberPage(items=[build_member_summary(row) for row in rows], next_cursor=next_cursor)
 
 
-def _select_searches(search: str, prefix: str) -> dict[MemberFilter, PagedStatement]:
+def _choose_searches(search: str, prefix: str) -> dict[MemberFilter, PagedStatement]:
+    """Return the statements for `search`. For a plain term, this asks MySQL how common it is."""
     if not search:
         return _SEARCHES_WITHOUT_TERM
     if "@" in search:

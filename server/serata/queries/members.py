@@ -11,10 +11,7 @@ from serata.models.partner import Partner, PartnerMember
 from serata.models.user import User, UserStatus
 from serata.queries.pagination import AnyRow
 from serata.schemas.images import build_optional_image
-from serata.schemas.members import (
-    MemberDetail,
-    MemberSummary,
-)
+from serata.schemas.members import MemberDetail, MemberSummary
 from serata.services.cities import get_city
 from serata.services.handles import SocialHandle
 from serata.services.search_index import MEMBERS

@@ -2,14 +2,14 @@
 
 from sqlalchemy import bindparam, delete, select, update
 
-from serata.database import db, execute_statement, lock_record
+from serata.database import db, execute_statement, find_record, lock_record
 from serata.errors import ForbiddenError, NotFoundError
 from serata.models.partner import MemberRole, Partner, PartnerMember
 from serata.models.staff_invitation import StaffInvitation
 from serata.models.user import User, UserRole, UserStatus
 from serata.runtime import get_now
-from serata.services.overlaps import lock_creator_profile
 from serata.services.posts import anonymize_posts
+from serata.services.profile_lock import lock_creator_profile
 from serata.services.reach import subtract_from_reach
 from serata.services.sessions import (
     CurrentUser,
@@ -65,6 +65,7 @@ def _close_profile(caller: CurrentUser) -> None:
 def _close_creator_profile(creator_id: int) -> None:
     lock_creator_profile(creator_id)
     withdraw_verification(load_verification(creator_id=creator_id))
+    # The profile's lock lasts until the commit, which also stores the new status.
     subtract_from_reach(creator_id)
 
 
@@ -84,4 +85,5 @@ def _leave_partner(member: CurrentUser) -> None:
     partner = lock_record(Partner, member.partner_id)
     if get_owner(partner.id).id == member.id:
         raise ForbiddenError(f"user {member.id} became the owner of partner {partner.id}")
-    execute_statement(delete(PartnerMember).filter_by(user_id=member.id))
+    if membership := find_record(PartnerMember, {"user_id": member.id}):
+        db.session.delete(membership)

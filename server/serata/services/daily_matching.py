@@ -9,6 +9,7 @@ from serata.models.creator import CreatorCity, CreatorProfile
 from serata.models.experience import Experience, ExperienceState
 from serata.models.invitation import Invitation
 from serata.models.matching import DailyMatchingRun, MatchingCandidate, MatchingTask
+from serata.models.user import User, UserStatus
 from serata.runtime import get_now
 from serata.services.cities import list_cities
 from serata.services.invitation_quotas import IS_BELOW_CAP, lock_matching
@@ -24,11 +25,14 @@ _INSERT_CANDIDATES = insert(MatchingCandidate).from_select(
     ["creator_id", "city_slug", "ranking_score"],
     select(CreatorCity.creator_id, CreatorCity.city_slug, CreatorProfile.ranking_score)
     .join(CreatorProfile, CreatorProfile.user_id == CreatorCity.creator_id)
+    .join(User, User.id == CreatorCity.creator_id)
     .where(
         CreatorCity.city_slug == bindparam("city"),
         CreatorCity.creator_id.between(bindparam("first_id"), bindparam("last_id")),
+        User.status == UserStatus.VERIFIED,
         IS_BELOW_CAP,
-    ),
+    )
+    .prefix_with("STRAIGHT_JOIN"),
 )
 _NEXT_CREATOR_ID = select(func.min(CreatorCity.creator_id)).where(
     CreatorCity.city_slug == bindparam("city"), CreatorCity.creator_id > bindparam("last_id")

@@ -17,10 +17,10 @@ from sqlalchemy.orm import aliased
 from serata.database import execute_statement
 from serata.errors import ApiError
 from serata.models.access_request import AccessRequest, AccessRequestState
-from serata.models.creator import CreatorProfile
 from serata.models.experience import Experience, ExperienceState
 from serata.models.user import User, UserStatus
 from serata.services.experience_access import OPEN_REQUESTER_IDS
+from serata.services.profile_lock import lock_creator_profile
 
 
 class CreatorUnavailableError(ApiError):
@@ -45,11 +45,6 @@ def _build_overlap_predicate(creator_id: SQLColumnExpression[int]) -> Exists:
 _IS_ACTIVE: ColumnElement[bool] = exists().where(
     User.id == bindparam("creator_id"), User.status == UserStatus.VERIFIED
 )
-_LOCK_PROFILE = (
-    select(CreatorProfile.user_id)
-    .where(CreatorProfile.user_id == bindparam("creator_id"))
-    .with_for_update()
-)
 _LOCK_STATUS = (
     select(User.status).where(User.id == bindparam("creator_id")).with_for_update(read=True)
 )
@@ -73,11 +68,6 @@ def reserve_creator(creator_id: int, experience: Experience) -> None:
     # A statement of its own: one that waited for the lock would not see the holder's commit.
     if not execute_statement(_CREATOR_IS_FREE, parameters).scalar():
         raise CreatorUnavailableError(f"creator {creator_id} is unavailable")
-
-
-def lock_creator_profile(user_id: int) -> None:
-    """Lock the profile of `user_id` until the commit, if there is one, without loading it."""
-    execute_statement(_LOCK_PROFILE, {"creator_id": user_id})
 
 
 def check_creator_is_active(creator_id: int) -> None:

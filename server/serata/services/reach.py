@@ -1,7 +1,8 @@
 """How many verified creators an experience would match, without reading their profiles.
 
 A write that changes a creator's status, cities, interests or availability holds the profile's
-lock, and calls `subtract_from_reach` before the change and `add_to_reach` after it.
+lock. It calls `subtract_from_reach` before the change if the creator may be verified before it,
+and `add_to_reach` after the change if they may be verified after it.
 """
 
 from collections.abc import Iterable
@@ -39,12 +40,15 @@ _PREFERENCE_COLUMNS = (
     CreatorProfile.available_from_minute,
     CreatorProfile.available_to_minute,
 )
-_INSERT_CHANGES = insert(ReachChange).from_select(
-    ["city_slug", "sign", *(column.key for column in _PREFERENCE_COLUMNS)],
-    select(CreatorCity.city_slug, bindparam("sign"), *_PREFERENCE_COLUMNS)
+_CHANGE_COLUMN_NAMES = ["city_slug", "sign", *(column.key for column in _PREFERENCE_COLUMNS)]
+_CHANGES = (
+    select(CreatorCity.city_slug, bindparam("sign", type_=Integer), *_PREFERENCE_COLUMNS)
     .join(CreatorProfile, CreatorProfile.user_id == CreatorCity.creator_id)
     .join(User, User.id == CreatorCity.creator_id)
-    .where(CreatorCity.creator_id == bindparam("creator_id"), User.status == UserStatus.VERIFIED),
+    .where(User.status == UserStatus.VERIFIED)
+)
+_INSERT_CHANGES = insert(ReachChange).from_select(
+    _CHANGE_COLUMN_NAMES, _CHANGES.where(CreatorCity.creator_id == bindparam("creator_id"))
 )
 
 _TYPE = bindparam("type", type_=ReachDelta.type.type)
@@ -128,6 +132,13 @@ def add_to_reach(user_id: int) -> None:
 def subtract_from_reach(user_id: int) -> None:
     """Stop counting `user_id`, if they are a verified creator."""
     execute_statement(_INSERT_CHANGES, {"creator_id": user_id, "sign": -1})
+
+
+def reset_reach() -> None:
+    """Count every verified creator anew. Requires that no other process writes meanwhile."""
+    for model in (ReachDelta, ReachChange):
+        execute_statement(delete(model))
+    execute_statement(insert(ReachChange).from_select(_CHANGE_COLUMN_NAMES, _CHANGES), {"sign": 1})
 
 
 def merge_reach_changes() -> bool:

@@ -67,6 +67,13 @@ def update_search_index() -> bool:
     return len(tasks) == INDEX_BATCH_SIZE
 
 
+def queue_all_members() -> None:
+    """Add a task for every user, so that the job rewrites the whole index."""
+    execute_statement(
+        insert(SearchIndexTask).from_select([SearchIndexTask.user_id], select(User.id))
+    )
+
+
 def _generate_suffixes(texts: Iterable[str | None]) -> Iterator[str]:
     for text in filter(None, texts):
         for index in range(len(text)):

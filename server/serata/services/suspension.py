@@ -11,7 +11,7 @@ from serata.models.user import User, UserRole, UserStatus
 from serata.services.live_updates import Topic, disconnect_user, publish_change
 from serata.services.moderator_log import AlreadyHandledError, record_moderator_action
 from serata.services.notifications import notify_users
-from serata.services.overlaps import lock_creator_profile
+from serata.services.profile_lock import lock_creator_profile
 from serata.services.reach import add_to_reach, subtract_from_reach
 from serata.services.upcoming_activity import end_upcoming_activity
 

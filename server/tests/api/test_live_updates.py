@@ -8,6 +8,7 @@ from werkzeug.serving import make_server
 
 from serata.database import db
 from serata.http import sockets
+from serata.models.access_request import AccessRequestState
 from serata.models.notification import NotificationKind
 from serata.models.partner import MemberRole
 from serata.models.user import UserStatus
@@ -16,9 +17,11 @@ from serata.services.notifications import notify_partner, notify_users
 from tests.support.factories import (
     PASSWORD,
     create_creator,
+    create_experience,
     create_moderator,
     create_partner,
     create_partner_member,
+    create_request,
     create_user,
 )
 from tests.support.sockets import SocketClient, SocketRefusedError
@@ -95,6 +98,17 @@ def test_door_staff_get_the_change_without_the_notification(client, connect_sock
     db.session.commit()
 
     assert socket.receive_topics() == ["experiences"]
+
+
+@pytest.mark.parametrize("state", [AccessRequestState.REQUESTED, AccessRequestState.WAITLISTED])
+def test_creators_deletion_reaches_the_partner_of_an_open_request(client, connect_socket, state):
+    partner, creator = create_partner(), create_creator()
+    create_request(create_experience(partner), creator, state=state)
+    socket = connect_socket(client.sign_in(partner))
+
+    client.sign_in(creator).delete("/me")
+
+    assert "experiences" in socket.receive_topics()
 
 
 def test_moderation_change_skips_a_creator(client, connect_socket):

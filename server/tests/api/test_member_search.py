@@ -79,8 +79,9 @@ def count_rows(model, *predicates):
         ("eats", ["Ana Pop"]),
         ("@Ana_Eats", ["Ana Pop"]),
         ("@eats", []),
-        ("Weiß", ["Weiß"]),
-        ("weiss", ["Weiß"]),
+        ("İstanbul", ["İstanbul Kebap"]),
+        ("ISTANBUL", ["İstanbul Kebap"]),
+        ("W.MEMB", ["new.member@example.com"]),
         ("w.memb", ["new.member@example.com"]),
         ("NEW.member@", ["new.member@example.com"]),
         ("_", ["Ana Pop"]),
@@ -92,7 +93,7 @@ def count_rows(model, *predicates):
 def test_searches_names_handles_and_emails(moderator, select_search_path, search, expected):
     create_partner(name="Bistro Timișoara Veche 🍷")
     create_creator(display_name="Ana Pop", social_handle="ana_eats")
-    create_creator(display_name="Weiß", social_handle="weiss")
+    create_partner(name="İstanbul Kebap")
     create_creator(display_name="Removed", status=UserStatus.DELETED)
     create_user(email="new.member@example.com")
     select_search_path()
@@ -125,6 +126,13 @@ def test_pages_the_members(moderator, select_search_path, search):
     cursor = moderator.get("/moderation/members", search=search, limit=1).json["nextCursor"]
 
     assert search_names(moderator, search=search, limit=1, cursor=cursor) == ["Luca"]
+
+
+@pytest.mark.parametrize("search", ["weiß", "weiss"])
+def test_index_keeps_suffixes_that_its_collation_equates(moderator, search):
+    create_creator(display_name="Weiß", social_handle="weiss")
+
+    assert search_indexed_names(moderator, search) == ["Weiß"]
 
 
 def test_finds_a_changed_email(client, moderator):
@@ -193,7 +201,11 @@ def test_index_drops_the_partners_name_from_a_removed_colleague(client):
 
 
 def test_write_that_changes_no_searched_text_adds_no_task(client):
-    sign_in_indexed(client, create_creator()).put("/me/language", {"language": "ro"})
+    creator = create_creator()
+
+    sign_in_indexed(client, create_moderator()).post(
+        f"/moderation/members/{creator.user_id}/suspend", {"reason": "Spam"}
+    )
 
     assert count_rows(SearchIndexTask) == 0
 

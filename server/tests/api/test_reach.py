@@ -3,9 +3,13 @@
 from functools import partial
 
 import pytest
+from sqlalchemy import select
 
+from serata.database import db
+from serata.models.creator import DAYS_PER_WEEK, CreatorProfile
+from serata.models.reach import ReachChange, ReachDelta
 from serata.models.user import UserStatus
-from serata.services import reach
+from serata.services import account_deletion, reach, suspension
 from serata.services.reach import merge_reach_changes
 from tests.support.accounts import (
     PROFILE_BODY,
@@ -14,7 +18,7 @@ from tests.support.accounts import (
     submit_application,
 )
 from tests.support.client import run_job
-from tests.support.concurrency import run_in_parallel
+from tests.support.concurrency import Breakpoint, run_in_parallel
 from tests.support.factories import create_creator, create_moderator, create_partner
 
 REASON = {"reason": "Checked"}
@@ -33,6 +37,16 @@ def get_reach(client):
     owner = client.sign_in(create_partner())
     query = {"city": "bucuresti", "type": "dining", "date": "2027-01-15", "startTime": "19:00"}
     return lambda **fields: owner.get("/partner/reach", **query | fields).json["creatorCount"]
+
+
+def list_unlocked_creator_ids():
+    creator_ids = db.session.scalars(
+        select(CreatorProfile.user_id)
+        .with_hint(CreatorProfile, "FORCE INDEX (PRIMARY)")
+        .with_for_update(skip_locked=True)
+    ).all()
+    db.session.rollback()
+    return creator_ids
 
 
 def test_counts_an_applicant_once_approved(client, moderator, get_reach):
@@ -103,8 +117,18 @@ def test_follows_a_change_of_preferences(client, get_reach, preferences, query, 
     assert get_reach(**query) == expected_count
 
 
-def test_merging_keeps_the_count(get_reach, monkeypatch):
+def test_job_merges_more_changes_than_one_batch_holds(app, monkeypatch):
     monkeypatch.setattr(reach, "MERGE_BATCH_SIZE", 2)
+    for _ in range(3):
+        create_creator()
+
+    run_job(merge_reach_changes)
+
+    assert db.session.scalars(select(ReachChange)).all() == []
+    assert db.session.scalars(select(ReachDelta.delta)).all() == [3] * DAYS_PER_WEEK
+
+
+def test_count_adds_merged_and_unmerged_changes(get_reach):
     for _ in range(3):
         create_creator()
 
@@ -137,14 +161,30 @@ def test_two_merges_at_once_count_each_change_once(app, get_reach):
     assert get_reach() == 20
 
 
-def test_suspension_during_a_change_of_preferences_leaves_no_count(client, moderator, get_reach):
-    creators = [create_creator() for _ in range(8)]
-    calls = []
-    for creator in creators:
-        calls.append(partial(client.sign_in(creator).put, "/me/preferences", PREFERENCES))
-        path = f"/moderation/members/{creator.user_id}/suspend"
-        calls.append(partial(moderator.post, path, REASON))
+@pytest.mark.parametrize(
+    ("function_name", "status", "action"),
+    [
+        ("subtract_from_reach", UserStatus.VERIFIED, "suspend"),
+        ("add_to_reach", UserStatus.SUSPENDED, "reinstate"),
+    ],
+)
+def test_moderator_changes_the_count_under_the_profiles_lock(
+    moderator, monkeypatch, function_name, status, action
+):
+    path = f"/moderation/members/{create_creator(status=status).user_id}/{action}"
 
-    run_in_parallel(calls)
+    _, unlocked_ids = Breakpoint(monkeypatch, suspension, function_name).interleave_calls(
+        partial(moderator.post, path, REASON), list_unlocked_creator_ids
+    )
 
-    assert (get_reach(), get_reach(startTime="12:00")) == (0, 0)
+    assert unlocked_ids == []
+
+
+def test_deletion_changes_the_count_under_the_profiles_lock(client, monkeypatch):
+    before_subtraction = Breakpoint(monkeypatch, account_deletion, "subtract_from_reach")
+
+    _, unlocked_ids = before_subtraction.interleave_calls(
+        partial(client.sign_in(create_creator()).delete, "/me"), list_unlocked_creator_ids
+    )
+
+    assert unlocked_ids == []
