@@ -77,7 +77,7 @@ def rebuild_indexes() -> None:
     with _commit_or_report():
         reset_reach()
         queue_all_members()
-    click.echo("Both are correct now, and fast again once the scheduler has indexed them.")
+    click.echo("Queued every member for the reach and search indexes. Start both processes.")
 
 
 @click.command("run-job")

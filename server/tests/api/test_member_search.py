@@ -34,16 +34,16 @@ def moderator(client):
 
 
 @pytest.fixture(params=["before_indexing", "after_indexing", "common_term"])
-def select_search_path(request, monkeypatch):
+def configure_search_strategy(request, monkeypatch):
     """Return the step, run after the members exist, that decides how a term is looked up."""
 
-    def select_path():
+    def configure_strategy():
         if request.param != "before_indexing":
             run_job(update_search_index)
         if request.param == "common_term":
             monkeypatch.setattr(member_search, "COMMON_TERM_CANDIDATE_COUNT", 1)
 
-    return select_path
+    return configure_strategy
 
 
 def search_names(moderator, **query):
@@ -51,7 +51,7 @@ def search_names(moderator, **query):
     return [member["name"] or member["email"] for member in members]
 
 
-def sign_in_indexed(client, account):
+def index_and_sign_in(client, account):
     run_job(update_search_index)
     return client.sign_in(account)
 
@@ -90,13 +90,13 @@ def count_rows(model, *predicates):
         ("Removed", []),
     ],
 )
-def test_searches_names_handles_and_emails(moderator, select_search_path, search, expected):
+def test_searches_names_handles_and_emails(moderator, configure_search_strategy, search, expected):
     create_partner(name="Bistro Timișoara Veche 🍷")
     create_creator(display_name="Ana Pop", social_handle="ana_eats")
     create_partner(name="İstanbul Kebap")
     create_creator(display_name="Removed", status=UserStatus.DELETED)
     create_user(email="new.member@example.com")
-    select_search_path()
+    configure_search_strategy()
 
     assert search_names(moderator, search=search) == expected
 
@@ -107,21 +107,21 @@ def test_searches_names_handles_and_emails(moderator, select_search_path, search
     [("creators", ["Lulu", "Luca"]), ("partners", ["Lumen"]), ("suspended", ["Lulu"])],
 )
 def test_filters_members_newest_first(
-    moderator, select_search_path, search, member_filter, expected
+    moderator, configure_search_strategy, search, member_filter, expected
 ):
     create_creator(display_name="Luca")
     create_partner(name="Lumen")
     create_creator(display_name="Lulu", status=UserStatus.SUSPENDED)
-    select_search_path()
+    configure_search_strategy()
 
     assert search_names(moderator, filter=member_filter, search=search) == expected
 
 
 @pytest.mark.parametrize("search", ["", "lu"])
-def test_pages_the_members(moderator, select_search_path, search):
+def test_pages_the_members(moderator, configure_search_strategy, search):
     for name in ("Luca", "Lulu"):
         create_creator(display_name=name)
-    select_search_path()
+    configure_search_strategy()
 
     cursor = moderator.get("/moderation/members", search=search, limit=1).json["nextCursor"]
 
@@ -136,7 +136,7 @@ def test_index_keeps_suffixes_that_its_collation_equates(moderator, search):
 
 
 def test_finds_a_changed_email(client, moderator):
-    user = sign_in_indexed(client, create_user())
+    user = index_and_sign_in(client, create_user())
 
     user.put("/me/email", {"email": "zamfir@example.com", "password": PASSWORD})
 
@@ -144,13 +144,13 @@ def test_finds_a_changed_email(client, moderator):
 
 
 def test_finds_a_creators_application(client, moderator):
-    submit_application(sign_in_indexed(client, create_applicant()), displayName="Zamfir")
+    submit_application(index_and_sign_in(client, create_applicant()), displayName="Zamfir")
 
     assert search_indexed_names(moderator, "zamfir") == ["Zamfir"]
 
 
 def test_finds_a_changed_display_name(client, moderator):
-    creator = sign_in_indexed(client, create_creator())
+    creator = index_and_sign_in(client, create_creator())
 
     creator.put("/me/profile", PROFILE_BODY | {"displayName": "Zamfir"})
 
@@ -167,7 +167,7 @@ def test_finds_an_approved_handle(client, moderator):
 
 
 def test_finds_a_partners_onboarding(client, moderator):
-    submit_onboarding(sign_in_indexed(client, create_applicant(UserRole.PARTNER)), name="Zamfir")
+    submit_onboarding(index_and_sign_in(client, create_applicant(UserRole.PARTNER)), name="Zamfir")
 
     assert search_indexed_names(moderator, "zamfir") == ["Zamfir"]
 
@@ -175,7 +175,7 @@ def test_finds_a_partners_onboarding(client, moderator):
 def test_finds_every_member_of_a_renamed_partner(client, moderator):
     partner = create_partner()
     create_partner_member(partner, MemberRole.MANAGER)
-    sign_in_indexed(client, partner).put("/me/partner", PARTNER_BODY | {"name": "Zamfir"})
+    index_and_sign_in(client, partner).put("/me/partner", PARTNER_BODY | {"name": "Zamfir"})
 
     decide_submission(moderator)
 
@@ -185,7 +185,7 @@ def test_finds_every_member_of_a_renamed_partner(client, moderator):
 def test_finds_a_colleague_by_the_partner_that_they_joined(client, moderator):
     code = receive_code(client.sign_in(create_partner(name="Zamfir")))
 
-    redeem_code(sign_in_indexed(client, create_applicant(UserRole.PARTNER)), code)
+    redeem_code(index_and_sign_in(client, create_applicant(UserRole.PARTNER)), code)
 
     assert search_indexed_names(moderator, "zamfir") == ["Zamfir", "Zamfir"]
 
@@ -194,7 +194,7 @@ def test_index_drops_the_partners_name_from_a_removed_colleague(client):
     partner = create_partner(name="Zamfir")
     colleague = create_partner_member(partner, MemberRole.MANAGER)
 
-    sign_in_indexed(client, partner).delete(f"/partner/staff/{colleague.id}")
+    index_and_sign_in(client, partner).delete(f"/partner/staff/{colleague.id}")
     run_job(update_search_index)
 
     assert count_rows(SearchSuffix, SearchSuffix.suffix == "Zamfir") == 1
@@ -203,7 +203,7 @@ def test_index_drops_the_partners_name_from_a_removed_colleague(client):
 def test_write_that_changes_no_searched_text_adds_no_task(client):
     creator = create_creator()
 
-    sign_in_indexed(client, create_moderator()).post(
+    index_and_sign_in(client, create_moderator()).post(
         f"/moderation/members/{creator.user_id}/suspend", {"reason": "Spam"}
     )
 
