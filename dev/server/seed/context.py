@@ -77,10 +77,15 @@ class SeedContext:
         return self.accounts[key]
 
     def run_jobs(self, *names: str) -> None:
-        """Run the jobs in `names`, or all but the `queue_` ones, which only write emails."""
         jobs = load_jobs()
-        for name in names or sorted(name for name in jobs if not name.startswith("queue_")):
+        for name in names:
             run_job(self.app, jobs[name])
+
+    def run_all_jobs(self) -> None:
+        """Run every job but the `queue_` ones, which only write emails."""
+        self.run_jobs(*sorted(name for name in load_jobs() if not name.startswith("queue_")))
+        # From 09:00, `start_daily_matching` leaves tasks for a job that sorts before it.
+        self.run_jobs("send_due_invitations")
 
 
 def get_credentials(key: str) -> dict[str, str]:

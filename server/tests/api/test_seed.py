@@ -1,4 +1,5 @@
 from contextvars import Context
+from datetime import datetime
 
 from sqlalchemy import select
 
@@ -8,6 +9,7 @@ from serata.models.access_request import AccessRequest
 from serata.models.deliverable import Deliverable
 from serata.models.experience import Experience
 from serata.models.invitation import Invitation
+from serata.models.matching import MatchingTask
 from serata.models.partner import Partner
 from serata.models.ticket import Ticket
 from serata.models.user import User
@@ -24,8 +26,6 @@ STATE_COLUMNS = [
 
 
 def test_seed_reaches_every_state_of_every_record(app, clock, mailer):
-    clock.set_time(None)
-
     Context().run(seed_database, app, clock, mailer)
 
     missing_states = [
@@ -34,3 +34,11 @@ def test_seed_reaches_every_state_of_every_record(app, clock, mailer):
         for state in set(column.type.enum_class) - set(db.session.scalars(select(column)))
     ]
     assert missing_states == []
+
+
+def test_seed_completes_the_daily_matching_run(app, clock, mailer):
+    clock.set_time(datetime.fromisoformat("2027-01-11T09:05+02:00"))
+
+    Context().run(seed_database, app, clock, mailer)
+
+    assert db.session.scalars(select(MatchingTask)).all() == []

@@ -21,6 +21,7 @@ from serata.models.city import City
 from serata.models.user import User
 from serata.services.sessions import authenticate_token
 from tests.support.contract_records import create_field_values, list_path_values
+from tests.support.factories import NOW
 
 SCHEMA = schemathesis.openapi.from_path(Path(__file__).parents[2] / "openapi.json")
 CHECKS = [not_a_server_error, content_type_conformance, response_schema_conformance]
@@ -109,7 +110,7 @@ def fetch_rows(table):
 @pytest.fixture(scope="module")
 def seeded_rows(session_app, session_clock, session_mailer):
     """The seed's rows by table, which load faster than the seed runs."""
-    session_clock.set_time(None)
+    session_clock.set_time(NOW)
     seed_database(session_app, session_clock, session_mailer)
     with session_app.app_context():
         tables = [table for table in db.metadata.sorted_tables if table is not City.__table__]
@@ -119,8 +120,7 @@ def seeded_rows(session_app, session_clock, session_mailer):
 
 
 @pytest.fixture(autouse=True)
-def _load_seed(seeded_rows, clock):
-    clock.set_time(None)
+def _load_seed(seeded_rows, app):
     for table, rows in seeded_rows.items():
         db.session.execute(insert(table), rows)
 
