@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { addMinutes } from "date-fns";
 
 import { getBrief } from "@/api/generated/briefs/briefs";
@@ -83,5 +83,6 @@ it("acceptance check 9: on_time, present and content 4 give an unrated creator 4
   await openTab("Profile");
 
   expect(await screen.findByText("1 visit")).toBeOnTheScreen();
-  expect(await screen.findAllByText("4.6")).toHaveLength(2);
+  // The score card and the history load separately, and each shows the score.
+  await waitFor(() => expect(screen.getAllByText("4.6")).toHaveLength(2));
 });
