@@ -1,21 +1,19 @@
 """The database session, and the statements that every feature shares."""
 
-from collections.abc import Callable, Mapping
+from collections.abc import Mapping
 from datetime import date, datetime
 from functools import cache
 from typing import Any, TypeVar
 
 from flask_sqlalchemy import SQLAlchemy
-from pymysql.constants import ER, FIELD_TYPE
+from pymysql.constants import FIELD_TYPE
 from pymysql.converters import conversions
 from sqlalchemy import URL, CursorResult, Executable, Select, bindparam, inspect, make_url, select
-from sqlalchemy.exc import OperationalError
 
 from serata.errors import NotFoundError
 from serata.models.base import Base
 
 ModelT = TypeVar("ModelT", bound=Base)
-ResultT = TypeVar("ResultT")
 
 # PyMySQL's own decoders parse each value with a regular expression, 20 times as slowly.
 _TIME_DECODERS = {FIELD_TYPE.DATETIME: datetime.fromisoformat, FIELD_TYPE.DATE: date.fromisoformat}
@@ -41,20 +39,6 @@ def build_engine_url(database_url: str) -> URL:
     """Return `database_url` with the PyMySQL driver and the utf8mb4 character set."""
     url = make_url(database_url).set(drivername="mysql+pymysql")
     return url.update_query_dict({"charset": "utf8mb4"})
-
-
-def retry_on_deadlock(run_transaction: Callable[[], ResultT]) -> ResultT:
-    """Call `run_transaction`, and once more if MySQL rolls it back to resolve a deadlock.
-
-    No other error is retried: after a lost connection, the transaction may have committed.
-    """
-    try:
-        return run_transaction()
-    except OperationalError as error:
-        if error.orig is None or error.orig.args[0] != ER.LOCK_DEADLOCK:
-            raise
-    db.session.rollback()
-    return run_transaction()
 
 
 def execute_statement(

@@ -28,7 +28,7 @@ def seed_database(app: Flask, clock: FakeClock, mailer: FakeMailer) -> None:
     ]
     _run_scripts(scripts, context, clock)
     clock.set_time(context.now)
-    context.run_all_jobs()
+    context.run_due_jobs()
     _settle_notifications(app, context)
     mailer.messages.clear()
     clock.set_time(None)
@@ -57,4 +57,4 @@ def _run_scripts(scripts: Sequence[Script], context: SeedContext, clock: FakeClo
 def _play_jobs(context: SeedContext) -> Script:
     for day_count in range(HISTORY_DAYS - 1, 0, -1):
         yield context.now - timedelta(days=day_count)
-        context.run_all_jobs()
+        context.run_due_jobs()

@@ -81,10 +81,10 @@ class SeedContext:
         for name in names:
             run_job(self.app, jobs[name])
 
-    def run_all_jobs(self) -> None:
+    def run_due_jobs(self) -> None:
         """Run every job but the `queue_` ones, which only write emails."""
         self.run_jobs(*sorted(name for name in load_jobs() if not name.startswith("queue_")))
-        # From 09:00, `start_daily_matching` leaves tasks for a job that sorts before it.
+        # From 09:00, `start_daily_matching` adds tasks after `send_due_invitations` has run.
         self.run_jobs("send_due_invitations")
 
 

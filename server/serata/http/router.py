@@ -13,7 +13,7 @@ from pydantic_core import from_json
 from werkzeug.exceptions import BadRequest, UnsupportedMediaType
 from werkzeug.routing import BaseConverter
 
-from serata.database import db, retry_on_deadlock
+from serata.database import db
 from serata.errors import ForbiddenError, UnauthenticatedError
 from serata.http.access import PUBLIC, Access
 from serata.http.validation import api
@@ -65,7 +65,8 @@ class Router:
         annotations = get_type_hints(view)
         validated_view = self._add_validation(view, annotations["return"], access)
 
-        def run_transaction(**arguments: object) -> Response:
+        @wraps(validated_view)
+        def handle_request(**arguments: object) -> Response:
             if access is not PUBLIC:
                 g.user = _authorize_request(access)
             if "user" in annotations:
@@ -74,10 +75,6 @@ class Router:
             response: Response = validated_view(**arguments)
             db.session.commit()
             return response
-
-        @wraps(validated_view)
-        def handle_request(**arguments: object) -> Response:
-            return retry_on_deadlock(lambda: run_transaction(**arguments))
 
         self.blueprint.add_url_rule(path, view_func=handle_request, methods=[method])
         self.access_by_endpoint[f"{self.blueprint.name}.{view.__name__}"] = access

@@ -26,6 +26,8 @@ STATE_COLUMNS = [
 
 
 def test_seed_reaches_every_state_of_every_record(app, clock, mailer):
+    clock.set_time(datetime.fromisoformat("2027-01-11T00:05+02:00"))
+
     Context().run(seed_database, app, clock, mailer)
 
     missing_states = [
