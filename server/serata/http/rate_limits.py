@@ -17,6 +17,7 @@ from pydantic import TypeAdapter
 from serata.config import Settings
 from serata.errors import ApiError
 from serata.http.error_handlers import build_error_response
+from serata.http.retries import is_retry
 from serata.schemas.fields import Email
 from serata.services.signatures import compute_signature
 
@@ -57,6 +58,8 @@ def _is_refusal(response: Response) -> bool:
 
 
 limiter = Limiter(_get_user_key, in_memory_fallback_enabled=True, swallow_errors=True)
+# The first attempt has already counted the request.
+limiter.request_filter(is_retry)
 
 limit_registrations = limiter.limit("200/hour", key_func=_get_network_key)
 limit_failures_per_network = limiter.limit(

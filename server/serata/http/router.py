@@ -16,6 +16,7 @@ from werkzeug.routing import BaseConverter
 from serata.database import db
 from serata.errors import ForbiddenError, UnauthenticatedError
 from serata.http.access import PUBLIC, Access
+from serata.http.retries import retry_on_deadlock
 from serata.http.validation import api
 from serata.schemas.fields import RECORD_ID_PATTERN
 from serata.services.sessions import CurrentUser, authenticate_token
@@ -43,6 +44,8 @@ class Router:
     validated models, and `user` receives the caller. The return type is a response model, `None`
     for 204, or Flask's `Response` for a file or page, which the OpenAPI file leaves out. The
     view's name is the operation id, and so names the app's generated hook.
+
+    After a deadlock a view runs twice, so its effects outside the transaction must be idempotent.
     """
 
     def __init__(self, name: str) -> None:
@@ -65,6 +68,7 @@ class Router:
         annotations = get_type_hints(view)
         validated_view = self._add_validation(view, annotations["return"], access)
 
+        @retry_on_deadlock
         @wraps(validated_view)
         def handle_request(**arguments: object) -> Response:
             if access is not PUBLIC:
