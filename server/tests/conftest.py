@@ -10,6 +10,8 @@ from tests.support.apps import open_test_app
 from tests.support.client import ApiClient
 from tests.support.factories import NOW
 
+pytest.register_assert_rewrite("tests.support.invariants")
+
 
 @pytest.fixture(scope="session")
 def session_clock():

@@ -1,9 +1,6 @@
 """Random sequences of requests, decisions, edits, deletions and clock changes."""
 
-from collections import Counter
 from datetime import timedelta
-from decimal import ROUND_HALF_UP, Decimal
-from zoneinfo import ZoneInfo
 
 from hypothesis import HealthCheck, seed, settings
 from hypothesis import strategies as st
@@ -14,21 +11,18 @@ from hypothesis.stateful import (
     rule,
     run_state_machine_as_test,
 )
-from sqlalchemy import select
 
 from dev.server import databases
 from serata.database import db
 from serata.models.access_request import AccessRequest, AccessRequestState
-from serata.models.creator import CreatorProfile
-from serata.models.deliverable import Deliverable
 from serata.models.experience import Experience
-from serata.models.invitation import Invitation
 from serata.services.attendance import complete_overdue_experiences
 from serata.services.closing import close_started_experiences
 from serata.services.deliverable_review import (
     accept_unreviewed_deliverables,
     settle_due_deliverables,
 )
+from tests.support import invariants
 from tests.support.attendees import REVIEW_URL, AttendeeDriver, build_story_urls
 from tests.support.client import run_job
 from tests.support.experiences import post_experience, put_experience
@@ -39,13 +33,10 @@ from tests.support.factories import (
     create_partner,
     create_request,
 )
+from tests.support.invariants import ATTENDEE_STATES, OPEN_STATES, TIME_ZONE, fetch_rows
 from tests.support.matching import run_daily_matching
 
-TIME_ZONE = ZoneInfo("Europe/Bucharest")
-ATTENDEE_STATES = ("confirmed", "attended", "no_show")
-OPEN_STATES = ("requested", "waitlisted", "confirmed")
-
-# Record ids differ between examples, so a rule draws a position in a list instead.
+# Record ids differ between examples, so a rule draws a list index instead.
 INDEXES = st.integers(0, 59)
 CAPACITIES = st.integers(1, 3)
 START_HOURS = st.sampled_from([1, 2, 23, 25, 26, 72])
@@ -53,23 +44,6 @@ START_HOURS = st.sampled_from([1, 2, 23, 25, 26, 72])
 
 def select_item(items, index):
     return items[index % len(items)]
-
-
-def fetch_rows(model):
-    table = model.__table__
-    return db.session.execute(select(table).order_by(*table.primary_key)).all()
-
-
-def compute_expected_score(ratings):
-    """Apply the spec's formula to `(attendance, content_rating)` pairs."""
-    totals = [
-        Decimal("0.4")
-        if attendance == "no_show"
-        else Decimal("0.3") * (10 if attendance == "on_time" else 8) + Decimal("0.4") * content
-        for attendance, content in ratings
-        if attendance == "no_show" or (attendance and content)
-    ]
-    return (sum(totals) / len(totals)).quantize(Decimal("0.1"), ROUND_HALF_UP) if totals else None
 
 
 class ExperienceStateMachine(RuleBasedStateMachine):
@@ -84,7 +58,7 @@ class ExperienceStateMachine(RuleBasedStateMachine):
         self.as_creator = {creator.user_id: client.sign_in(creator) for creator in creators}
         self.deleted_at = {}
         self._reload_records()
-        self.previous_waitlists = self._get_waitlists()
+        self.previous_waitlists = invariants.build_waitlists(self.experiences, self.requests)
 
     def teardown(self):
         db.session.close()
@@ -177,55 +151,13 @@ class ExperienceStateMachine(RuleBasedStateMachine):
     @invariant()
     def check_stored_records(self):
         self._reload_records()
-        self._check_counts()
-        self._check_waitlist_order()
-        self._check_invitation_cap()
-        self._check_scores()
-        self._check_deleted_accounts()
-
-    def _check_counts(self):
-        for experience in self.experiences.values():
-            states = Counter(row.state for row in self._list_requests(experience.id))
-            attendee_count = sum(states[state] for state in ATTENDEE_STATES)
-            assert experience.confirmed_count == attendee_count <= experience.capacity
-            assert experience.waitlist_count == states["waitlisted"]
-            if experience.state in ("published", "full"):
-                assert (experience.state == "full") == (attendee_count == experience.capacity)
-            if experience.state in ("closed", "completed"):
-                assert states["requested"] == states["waitlisted"] == 0
-
-    def _check_waitlist_order(self):
-        waitlists = self._get_waitlists()
-        for experience_id, waitlist in waitlists.items():
-            assert list(waitlist.values()) == list(range(1, len(waitlist) + 1))
-            previous_ids = self.previous_waitlists.get(experience_id, {})
-            remaining_ids = [request_id for request_id in previous_ids if request_id in waitlist]
-            assert list(waitlist)[: len(remaining_ids)] == remaining_ids
+        waitlists = invariants.build_waitlists(self.experiences, self.requests)
+        invariants.check_counts(self.experiences, self.requests)
+        invariants.check_waitlist_order(waitlists, self.previous_waitlists)
+        invariants.check_invitation_cap()
+        invariants.check_scores(self.requests)
+        invariants.check_deleted_accounts(self.experiences, self.requests, self.deleted_at)
         self.previous_waitlists = waitlists
-
-    def _check_invitation_cap(self):
-        daily_counts = Counter(
-            (row.creator_id, row.sent_at.astimezone(TIME_ZONE).date())
-            for row in fetch_rows(Invitation)
-        )
-        assert max(daily_counts.values(), default=0) <= 5
-
-    def _check_scores(self):
-        content_ratings = {row.request_id: row.content_rating for row in fetch_rows(Deliverable)}
-        for profile in fetch_rows(CreatorProfile):
-            ratings = [
-                (request.attendance, content_ratings.get(request.id))
-                for request in self.requests
-                if request.creator_id == profile.user_id
-            ]
-            assert profile.score == compute_expected_score(ratings)
-
-    def _check_deleted_accounts(self):
-        for request in self.requests:
-            experience = self.experiences[request.experience_id]
-            deleted_at = self.deleted_at.get(request.creator_id)
-            if deleted_at and deleted_at < experience.start_at and experience.state != "cancelled":
-                assert request.state not in OPEN_STATES
 
     def _check_status(self, response):
         assert response.status_code in (200, 204, 401, 404, 409, 422)
@@ -249,17 +181,6 @@ class ExperienceStateMachine(RuleBasedStateMachine):
     def _reload_records(self):
         self.experiences = {row.id: row for row in fetch_rows(Experience)}
         self.requests = fetch_rows(AccessRequest)
-
-    def _list_requests(self, experience_id):
-        return [row for row in self.requests if row.experience_id == experience_id]
-
-    def _get_waitlists(self):
-        """Return `{experience_id: {request_id: waitlist_position}}`, by position."""
-        waitlists = {experience_id: {} for experience_id in self.experiences}
-        waitlisted = [row for row in self.requests if row.state == "waitlisted"]
-        for row in sorted(waitlisted, key=lambda row: row.waitlist_position):
-            waitlists[row.experience_id][row.id] = row.waitlist_position
-        return waitlists
 
     def _select_experience(self, index):
         experiences = list(self.experiences.values())
