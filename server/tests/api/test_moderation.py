@@ -10,16 +10,13 @@ from tests.support.factories import (
     create_moderator,
     create_user,
 )
+from tests.support.moderation import post_suspension
 from tests.support.statements import count_statements
 
 
 @pytest.fixture
 def moderator_client(client):
     return client.sign_in(create_moderator())
-
-
-def suspend_creator(caller, creator, reason):
-    caller.post(f"/moderation/members/{creator.user_id}/suspend", {"reason": reason})
 
 
 def test_counts_the_items_that_await_a_decision(moderator_client):
@@ -56,7 +53,7 @@ def test_the_log_names_the_actor_the_member_and_the_reason(client):
     moderator = create_moderator()
     caller = client.sign_in(moderator)
     for name in ("Ana", "Radu"):
-        suspend_creator(caller, create_creator(display_name=name), f"About {name}")
+        post_suspension(caller, create_creator(display_name=name).user_id, f"About {name}")
 
     entries = caller.get("/moderation/actions").json["items"]
 
@@ -70,8 +67,8 @@ def test_the_log_names_the_actor_the_member_and_the_reason(client):
 
 def test_the_log_filters_by_member(moderator_client):
     creator = create_creator()
-    suspend_creator(moderator_client, creator, "Expected")
-    suspend_creator(moderator_client, create_creator(), "Other")
+    post_suspension(moderator_client, creator.user_id, "Expected")
+    post_suspension(moderator_client, create_creator().user_id, "Other")
 
     entries = moderator_client.get("/moderation/actions", memberId=creator.user_id).json["items"]
 
@@ -81,6 +78,6 @@ def test_the_log_filters_by_member(moderator_client):
 @pytest.mark.parametrize(("name", "expected"), [("members", 2), ("actions", 3), ("counts", 2)])
 def test_statement_count_does_not_grow_with_the_list(moderator_client, name, expected):
     for _ in range(4):
-        suspend_creator(moderator_client, create_creator(), "Spam")
+        post_suspension(moderator_client, create_creator().user_id, "Spam")
 
     assert count_statements(lambda: moderator_client.get(f"/moderation/{name}")) == expected

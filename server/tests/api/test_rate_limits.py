@@ -9,6 +9,7 @@ import pytest
 from serata.runtime import get_settings
 from tests.support.client import get_error
 from tests.support.factories import PASSWORD, create_creator, create_user
+from tests.support.moderation import post_ticket
 from tests.support.rate_limits import collect_login_statuses
 
 GUEST_WIFI = "203.0.113.7"
@@ -26,11 +27,6 @@ def log_in(client, email, password=PASSWORD, address=GUEST_WIFI):
 def exhaust_login_attempts(client, email, address=GUEST_WIFI):
     statuses = [log_in(client, email, "wrong", address).status_code for _ in range(10)]
     assert statuses == [422] * 10
-
-
-def create_ticket(client):
-    body = {"idempotencyKey": str(uuid.uuid4()), "subject": "Help", "body": "A question."}
-    return client.post("/tickets", body)
 
 
 def create_post(client):
@@ -120,7 +116,7 @@ def test_one_network_can_register_200_accounts_an_hour(client, monkeypatch):
 @pytest.mark.parametrize(
     ("send_request", "limit"),
     [
-        (create_ticket, 10),
+        (post_ticket, 10),
         (create_post, 30),
         (report_post, 30),
         (upload_file, 120),

@@ -29,6 +29,7 @@ from tests.support.factories import (
     create_partner,
     create_request,
 )
+from tests.support.moderation import post_suspension
 
 
 @pytest.fixture(params=["delete", "suspend"])
@@ -70,8 +71,7 @@ def build_post_call(client, creator):
 
 
 def build_suspension_call(client, account):
-    path = f"/moderation/members/{get_user_id(account)}/suspend"
-    return partial(client.sign_in(create_moderator()).post, path, {"reason": "Abuse"})
+    return partial(post_suspension, client.sign_in(create_moderator()), get_user_id(account))
 
 
 def list_open_request_ids():

@@ -1,6 +1,5 @@
 """A request that MySQL rolls back to resolve a deadlock runs again."""
 
-import uuid
 from functools import partial
 from itertools import chain, repeat
 from threading import Barrier
@@ -19,16 +18,13 @@ from serata.services import credentials, suspension, tickets
 from tests.support.client import get_error
 from tests.support.concurrency import run_in_parallel
 from tests.support.factories import PASSWORD, create_creator, create_moderator
+from tests.support.moderation import post_suspension, post_ticket
 from tests.support.processes import TIMEOUT_SECONDS
 
 
 @pytest.fixture
 def caller(client):
     return client.sign_in(create_creator())
-
-
-def suspend_user(moderator, user_id):
-    return moderator.post(f"/moderation/members/{user_id}/suspend", {"reason": "Abuse"})
 
 
 def inject_deadlock(monkeypatch, first_id, second_id):
@@ -57,17 +53,14 @@ def inject_errors(monkeypatch, module, name, error_numbers):
     monkeypatch.setattr(module, name, Mock(wraps=getattr(module, name), side_effect=side_effects))
 
 
-def create_ticket(caller):
-    body = {"idempotencyKey": str(uuid.uuid4()), "subject": "Help", "body": "A question."}
-    return caller.post("/tickets", body)
-
-
 def test_both_requests_of_a_deadlock_are_stored_once(monkeypatch, client):
     moderator = client.sign_in(create_moderator())
     user_ids = [create_creator().user_id, create_creator().user_id]
     inject_deadlock(monkeypatch, *user_ids)
 
-    responses = run_in_parallel([partial(suspend_user, moderator, user_id) for user_id in user_ids])
+    responses = run_in_parallel(
+        [partial(post_suspension, moderator, user_id) for user_id in user_ids]
+    )
 
     assert [response.status_code for response in responses] == [204, 204]
     assert sorted(db.session.scalars(select(ModeratorAction.affected_user_id))) == user_ids
@@ -76,14 +69,14 @@ def test_both_requests_of_a_deadlock_are_stored_once(monkeypatch, client):
 def test_second_deadlock_returns_503(monkeypatch, caller):
     inject_errors(monkeypatch, tickets, "create_ticket", [ER.LOCK_DEADLOCK] * 2)
 
-    assert get_error(create_ticket(caller)) == (503, "service_unavailable")
+    assert get_error(post_ticket(caller)) == (503, "service_unavailable")
 
 
 @pytest.mark.parametrize("error_number", [CR.CR_SERVER_LOST, ER.LOCK_WAIT_TIMEOUT])
 def test_other_database_error_is_not_retried(monkeypatch, caller, error_number):
     inject_errors(monkeypatch, tickets, "create_ticket", [error_number])
 
-    assert get_error(create_ticket(caller)) == (503, "service_unavailable")
+    assert get_error(post_ticket(caller)) == (503, "service_unavailable")
 
 
 def test_retry_refuses_a_caller_whose_session_has_ended(monkeypatch, caller):
@@ -94,13 +87,13 @@ def test_retry_refuses_a_caller_whose_session_has_ended(monkeypatch, caller):
 
     monkeypatch.setattr(tickets, "create_ticket", end_session_then_deadlock)
 
-    assert get_error(create_ticket(caller)) == (401, "unauthenticated")
+    assert get_error(post_ticket(caller)) == (401, "unauthenticated")
 
 
 def test_retried_request_counts_once_against_its_rate_limit(monkeypatch, caller):
     inject_errors(monkeypatch, tickets, "create_ticket", [ER.LOCK_DEADLOCK])
 
-    statuses = [create_ticket(caller).status_code for _ in range(11)]
+    statuses = [post_ticket(caller).status_code for _ in range(11)]
 
     assert statuses == [200] * 10 + [429]
 
