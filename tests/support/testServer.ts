@@ -21,7 +21,10 @@ export async function startTestServer(suiteName: string): Promise<() => void> {
     ),
     { stdio: ["ignore", "ignore", "inherit"] },
   );
-  const stopServer = () => void server.kill();
+  const stopServer = () => {
+    // A second SIGTERM would interrupt the removal of the server's uploads.
+    if (!server.killed) server.kill();
+  };
   process.once("exit", stopServer);
 
   const url = `http://127.0.0.1:${port}`;
